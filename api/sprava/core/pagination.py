@@ -1,0 +1,78 @@
+"""Keyset pagination. A cursor encodes the sort key values of a page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from types import GenericAlias
+from typing import Any, Generic, TypeVar
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy.orm import QueryableAttribute, Session
+
+from sprava.core.errors import InvalidFieldError
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+ItemT = TypeVar("ItemT")
+SortKey = ColumnElement[Any] | QueryableAttribute[Any]
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+@dataclass(frozen=True)
+class Page(Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+def fetch_page(
+    session: Session,
+    statement: Select[ItemT],
+    page_request: PageRequest,
+    *,
+    sort_keys: Sequence[SortKey],
+    descending: bool,
+) -> Page[ItemT]:
+    """Fetch one page of `statement`. `sort_keys` must be non-null and unique as a tuple."""
+    if page_request.cursor:
+        row_key = tuple_(*sort_keys)
+        cursor_key = _decode_cursor(page_request.cursor, sort_keys)
+        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+
+    ordering = [key.desc() if descending else key.asc() for key in sort_keys]
+    statement = statement.add_columns(*sort_keys).order_by(*ordering)
+    rows = session.execute(statement.limit(page_request.limit + 1)).all()
+
+    page_rows = rows[: page_request.limit]
+    has_next_page = len(rows) > page_request.limit
+    return Page(
+        items=[row[0] for row in page_rows],
+        next_cursor=_encode_cursor(page_rows[-1][1:]) if has_next_page else None,
+    )
+
+
+def _encode_cursor(key_values: Sequence[object]) -> str:
+    return urlsafe_b64encode(to_json(key_values)).decode()
+
+
+def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]:
+    key_types: tuple[type, ...] = tuple(key.type.python_type for key in sort_keys)
+    adapter = _get_cursor_adapter(key_types)
+    try:
+        return adapter.validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidFieldError("cursor", "validation.invalid") from error
+
+
+@cache
+def _get_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    cursor_type: Any = GenericAlias(tuple, key_types)
+    return TypeAdapter(cursor_type)

@@ -1,0 +1,28 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sprava.models.base import Entity
+
+
+class OutboxChannel(StrEnum):
+    MAIL = "mail"
+    PUSH = "push"
+
+
+class OutboxEntry(Entity):
+    """A mail or push awaiting delivery. Delivery or expiry deletes the row."""
+
+    __tablename__ = "outbox_entries"
+
+    channel: Mapped[OutboxChannel]
+    # NULL for a one-time code, whose address may have no account.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    payload: Mapped[dict[str, Any]]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,64 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import Index, Numeric, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sprava.core.i18n import Language
+from sprava.models.base import Entity
+
+
+class Role(StrEnum):
+    CLIENT = "client"
+    PERFORMER = "performer"
+    ORGANIZER = "organizer"
+    RENTAL = "rental"
+
+
+class User(Entity):
+    __tablename__ = "users"
+    __table_args__ = (
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
+
+    # NULL after account deletion.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    language: Mapped[Language]
+    roles: Mapped[list[str]] = mapped_column(default=lambda: [Role.CLIENT.value])
+
+    # `display_name` and `city` are empty until onboarding.
+    display_name: Mapped[str] = mapped_column(default="")
+    city: Mapped[str] = mapped_column(default="")
+    bio: Mapped[str | None]
+    skills: Mapped[list[str]] = mapped_column(default=list)
+    # `avatar` and `portfolio` hold values of `Upload.file_name`.
+    avatar: Mapped[str | None]
+    portfolio: Mapped[list[str]] = mapped_column(default=list)
+
+    # Denormalized, because every card shows them.
+    rating: Mapped[Decimal | None] = mapped_column(Numeric(3, 2))
+    review_count: Mapped[int] = mapped_column(default=0)
+    completed_project_count: Mapped[int] = mapped_column(default=0)
+    completed_rental_count: Mapped[int] = mapped_column(default=0)
+
+    is_moderator: Mapped[bool] = mapped_column(default=False)
+    suspended_at: Mapped[datetime | None]
+    suspension_reason: Mapped[str | None]
+    deleted_at: Mapped[datetime | None]
+
+    @property
+    def is_onboarded(self) -> bool:
+        return bool(self.display_name and self.city)
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.deleted_at is not None
+
+    @property
+    def is_active(self) -> bool:
+        return self.deleted_at is None and self.suspended_at is None
+
+    @property
+    def link_path(self) -> str:
+        return f"users/{self.id}"

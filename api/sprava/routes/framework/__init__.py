@@ -1,0 +1,1 @@
+"""The request handling that all routes share."""

@@ -1,0 +1,47 @@
+from enum import Enum, auto
+
+from flask import g, request
+
+from sprava.core.database import get_session
+from sprava.core.errors import ApiError, ErrorCode
+from sprava.core.i18n import Language
+from sprava.models.auth import AuthSession
+from sprava.models.user import User
+from sprava.services.auth_sessions import authenticate_token
+
+
+class Access(Enum):
+    """Who may call an endpoint."""
+
+    PUBLIC = auto()
+    SIGNED_IN = auto()
+    ONBOARDED = auto()
+    MODERATOR = auto()
+
+
+def authorize_request(access: Access) -> None:
+    if access is Access.PUBLIC:
+        return
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
+    g.auth_session = authenticate_token(get_session(), authorization.token)
+
+    user = get_current_user()
+    if access is Access.ONBOARDED and not user.is_onboarded:
+        raise ApiError(ErrorCode.ONBOARDING_REQUIRED)
+    if access is Access.MODERATOR and not user.is_moderator:
+        raise ApiError(ErrorCode.FORBIDDEN)
+
+
+def get_current_auth_session() -> AuthSession:
+    auth_session: AuthSession = g.auth_session
+    return auth_session
+
+
+def get_current_user() -> User:
+    return get_current_auth_session().user
+
+
+def get_request_language() -> Language:
+    return Language(request.accept_languages.best_match(list(Language), default=Language.EN))

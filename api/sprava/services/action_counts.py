@@ -1,0 +1,34 @@
+"""The number of items that await the user's action, per segment of the Orders tab."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session
+
+from sprava.models.base import Entity
+from sprava.models.order import Order
+from sprava.models.project import Project
+from sprava.models.user import User
+from sprava.services.orders import build_received_order_filter
+from sprava.services.projects import build_awaiting_confirmation_filter
+
+
+@dataclass(frozen=True)
+class ActionCounts:
+    orders: int
+    offers: int
+    projects: int
+
+
+def get_action_counts(session: Session, *, user: User) -> ActionCounts:
+    return ActionCounts(
+        orders=_count_rows(
+            session, Order, Order.owner_id == user.id, Order.pending_offer_count > 0
+        ),
+        offers=_count_rows(session, Order, build_received_order_filter(user)),
+        projects=_count_rows(session, Project, build_awaiting_confirmation_filter(user)),
+    )
+
+
+def _count_rows(session: Session, model: type[Entity], *conditions: ColumnElement[bool]) -> int:
+    return session.scalars(select(func.count()).select_from(model).where(*conditions)).one()

@@ -1,0 +1,90 @@
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from blinker import Signal
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.orm import Session
+
+from sprava.core.clock import get_current_time
+from sprava.core.database import run_after_commit
+from sprava.core.errors import ApiError, ErrorCode
+from sprava.core.i18n import Language
+from sprava.core.settings import get_settings
+from sprava.models.auth import AuthSession
+from sprava.models.user import User
+
+AUTH_SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+# Sent after commit. The sender is the list of revoked `AuthSession.id` values.
+auth_sessions_revoked = Signal()
+
+
+def create_auth_session(session: Session, *, email: str, language: Language) -> AuthSession:
+    """Sign in the owner of the verified `email`, registering a new user if there is none."""
+    user = session.scalar(select(User).where(User.email == email))
+    if user is None:
+        user = User(email=email, language=language)
+    if user.suspended_at is not None:
+        raise ApiError(
+            ErrorCode.ACCOUNT_SUSPENDED,
+            reason=user.suspension_reason,
+            support_email=get_settings().support_email,
+        )
+    auth_session = AuthSession(user=user, expires_at=get_current_time() + AUTH_SESSION_LIFETIME)
+    session.add(auth_session)
+    session.flush()
+    return auth_session
+
+
+def issue_token(auth_session: AuthSession) -> str:
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "exp": auth_session.expires_at,
+    }
+    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, token: str) -> AuthSession:
+    try:
+        claims = jwt.decode(
+            token,
+            _load_signing_key(),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["sub", "sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED) from error
+    return get_valid_auth_session(session, UUID(claims["sid"]))
+
+
+def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
+    auth_session = session.get(AuthSession, auth_session_id)
+    if (
+        auth_session is None
+        or auth_session.expires_at <= get_current_time()
+        or not auth_session.user.is_active
+    ):
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
+    return auth_session
+
+
+def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
+    _revoke_matching_sessions(session, AuthSession.id == auth_session.id)
+
+
+def revoke_all_auth_sessions(session: Session, user: User) -> None:
+    _revoke_matching_sessions(session, AuthSession.user_id == user.id)
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def _revoke_matching_sessions(session: Session, condition: ColumnElement[bool]) -> None:
+    revoked_ids = session.scalars(
+        delete(AuthSession).where(condition).returning(AuthSession.id)
+    ).all()
+    run_after_commit(session, lambda: auth_sessions_revoked.send(revoked_ids))

@@ -1,0 +1,88 @@
+"""The life cycle that all listing types share."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from sprava.core.clock import get_current_time
+from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
+from sprava.core.pagination import Page, PageRequest, SortKey, fetch_page
+from sprava.models.listing import Listing, ListingType
+from sprava.models.user import User
+from sprava.services.entities import fetch_entity, lock_entity
+from sprava.services.uploads import require_own_uploads
+from sprava.services.visibility import build_readable_listing_filter
+
+ListingT = TypeVar("ListingT", bound=Listing)
+
+
+def get_listing(
+    session: Session, model: type[ListingT], *, listing_id: UUID, viewer: User
+) -> ListingT:
+    return fetch_entity(
+        session, select(model).where(model.id == listing_id, build_readable_listing_filter(viewer))
+    )
+
+
+def lock_listing(
+    session: Session, model: type[ListingT], *, listing_id: UUID, viewer: User
+) -> ListingT:
+    listing = get_listing(session, model, listing_id=listing_id, viewer=viewer)
+    lock_entity(session, listing)
+    if listing.is_deleted:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return listing
+
+
+def lock_own_listing(
+    session: Session, model: type[ListingT], *, listing_id: UUID, owner: User
+) -> ListingT:
+    listing = lock_listing(session, model, listing_id=listing_id, viewer=owner)
+    if listing.owner_id != owner.id:
+        raise ApiError(ErrorCode.FORBIDDEN)
+    return listing
+
+
+def list_own_listings(
+    session: Session,
+    model: type[ListingT],
+    *,
+    owner: User,
+    page_request: PageRequest,
+    priority_keys: tuple[SortKey, ...] = (),
+) -> Page[ListingT]:
+    """List by descending `priority_keys`, then newest first."""
+    statement = select(model).where(
+        Listing.owner_id == owner.id,
+        Listing.listing_type == model.__mapper__.polymorphic_identity,
+        Listing.deleted_at.is_(None),
+    )
+    sort_keys = (*priority_keys, Listing.created_at, Listing.id)
+    return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
+
+
+def save_listing(session: Session, listing: Listing) -> None:
+    """Check and flush the shared fields of a new or edited listing."""
+    session.add(listing)
+    session.flush()
+    require_own_uploads(session, owner=listing.owner, file_names=listing.photos, field="photos")
+
+
+def mark_listing_deleted(listing: Listing) -> None:
+    listing.deleted_at = get_current_time()
+
+
+def require_own_event(session: Session, *, event_id: UUID | None, owner: User) -> None:
+    """Raise InvalidFieldError unless `event_id` is None or an event that `owner` organizes."""
+    if event_id is None:
+        return
+    statement = select(Listing.id).where(
+        Listing.id == event_id,
+        Listing.listing_type == ListingType.EVENT,
+        Listing.owner_id == owner.id,
+        Listing.deleted_at.is_(None),
+    )
+    if session.scalar(statement) is None:
+        raise InvalidFieldError("eventId", "validation.event_not_own")

@@ -1,0 +1,44 @@
+"""The PostgreSQL and Redis databases of the tests, on the servers that the environment names."""
+
+import os
+from pathlib import Path
+from urllib.parse import urlsplit
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import NullPool, create_engine, text
+
+from sprava.core.database import parse_database_url
+
+API_DIRECTORY = Path(__file__).parents[2]
+REDIS_DATABASE_INDEX = 14
+
+
+def get_test_database_url():
+    url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql:///sprava"))
+    return url.set(database=f"{url.database}_test").render_as_string(hide_password=False)
+
+
+def get_test_redis_url():
+    url = urlsplit(os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"))
+    return url._replace(path=f"/{REDIS_DATABASE_INDEX}").geturl()
+
+
+def create_alembic_config(database_url):
+    return Config(API_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def recreate_database(database_url):
+    url = parse_database_url(database_url)
+    engine = create_engine(
+        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
+    name = engine.dialect.identifier_preparer.quote(url.database)
+    with engine.connect() as connection:
+        connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        # The C locale has no case mapping for Cyrillic, so no test can come to depend on one.
+        connection.execute(
+            text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
+        )
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,13 @@
+from sqlalchemy import func, select
+
+from sprava.core.database import get_session
+from sprava.models.notification import Notification
+
+
+def count_rows(model, *conditions):
+    return get_session().scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+def get_notification_kinds(user):
+    statement = select(Notification.kind).where(Notification.user_id == user.id)
+    return get_session().scalars(statement.order_by(Notification.created_at)).all()

@@ -253,6 +253,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("published", "cancelled", name="eventstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column("is_opportunity", sa.Boolean(), nullable=False),
+        sa.Column("roles_wanted", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("application_count", sa.Integer(), nullable=False),
+        sa.Column("pending_application_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_events_time_range")),
+        sa.ForeignKeyConstraint(["id"], ["listings.id"], name=op.f("fk_events_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -354,6 +375,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
     )
     op.create_index(op.f("ix_orders_event_id"), "orders", ["event_id"], unique=False)
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("applicant_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["applicant_id"], ["users.id"], name=op.f("fk_applications_applicant_id")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_applications_event_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+    )
+    op.create_index(
+        op.f("ix_applications_applicant_id"), "applications", ["applicant_id"], unique=False
+    )
+    op.create_index(op.f("ix_applications_event_id"), "applications", ["event_id"], unique=False)
+    op.create_index(
+        "uq_applications_not_withdrawn",
+        "applications",
+        ["event_id", "applicant_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
     op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -462,10 +521,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_offers_performer_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_order_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(
+        "uq_applications_not_withdrawn",
+        table_name="applications",
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
+    op.drop_index(op.f("ix_applications_event_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_applicant_id"), table_name="applications")
+    op.drop_table("applications")
     op.drop_index(op.f("ix_orders_event_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
+    op.drop_table("events")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_table("reports")

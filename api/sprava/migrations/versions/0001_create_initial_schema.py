@@ -253,6 +253,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lower_user_id", sa.Uuid(), nullable=False),
+        sa.Column("higher_user_id", sa.Uuid(), nullable=False),
+        sa.Column("context_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "lower_user_id < higher_user_id", name=op.f("ck_conversations_ordered_users")
+        ),
+        sa.ForeignKeyConstraint(
+            ["context_id"], ["listings.id"], name=op.f("fk_conversations_context_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["higher_user_id"], ["users.id"], name=op.f("fk_conversations_higher_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["lower_user_id"], ["users.id"], name=op.f("fk_conversations_lower_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "lower_user_id",
+            "higher_user_id",
+            "context_id",
+            name=op.f("uq_conversations_lower_user_id_higher_user_id_context_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -414,6 +444,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'withdrawn'"),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo", sa.Text(), nullable=True),
+        sa.Column("photo_width", sa.Integer(), nullable=True),
+        sa.Column("photo_height", sa.Integer(), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("sequence > 0", name=op.f("ck_messages_sequence_positive")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_conversation_id_client_message_id"),
+        ),
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -451,6 +510,19 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "participants",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("emailed_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_participants_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_participants_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_participants")),
+    )
+    op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
     op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -515,12 +587,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_projects_performer_id"), table_name="projects")
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_participants_user_id"), table_name="participants")
+    op.drop_table("participants")
     op.drop_index(
         "uq_offers_pending", table_name="offers", postgresql_where=sa.text("status = 'pending'")
     )
     op.drop_index(op.f("ix_offers_performer_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_order_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_table("messages")
     op.drop_index(
         "uq_applications_not_withdrawn",
         table_name="applications",
@@ -535,6 +610,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_table("events")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_table("reports")

@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from sprava.models.base import Entity
+from sprava.models.conversation import Conversation
+from sprava.models.user import User
+
+
+class Message(Entity):
+    __tablename__ = "messages"
+    __table_args__ = (
+        CheckConstraint("sequence > 0", name="sequence_positive"),
+        UniqueConstraint("conversation_id", "sequence"),
+        UniqueConstraint("sender_id", "conversation_id", "client_message_id"),
+    )
+
+    conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"))
+    # Counts from 1 within the conversation, without gaps and in commit order.
+    sequence: Mapped[int]
+    sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    client_message_id: Mapped[str | None]
+    # Empty for a photo without a caption.
+    text: Mapped[str]
+    # A file name in the private media directory.
+    photo: Mapped[str | None]
+    photo_width: Mapped[int | None]
+    photo_height: Mapped[int | None]
+    # Set when a moderator removes the message.
+    removed_at: Mapped[datetime | None]
+
+    conversation: Mapped[Conversation] = relationship()
+    sender: Mapped[User] = relationship()
+
+    @property
+    def read_by(self) -> list[UUID]:
+        return [
+            participant.user_id
+            for participant in self.conversation.participants
+            if participant.user_id == self.sender_id or participant.read_sequence >= self.sequence
+        ]

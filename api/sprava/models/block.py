@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sprava.models.base import Entity
+from sprava.models.user import User
 
 
 class Block(Entity):
@@ -15,3 +16,6 @@ class Block(Entity):
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+
+    blocker: Mapped[User] = relationship(foreign_keys=blocker_id)
+    blocked: Mapped[User] = relationship(foreign_keys=blocked_id)

@@ -13,6 +13,7 @@ from sprava.core.i18n import Language
 from sprava.core.settings import get_settings
 from sprava.models.auth import AuthSession
 from sprava.models.user import User
+from sprava.services.account_locks import acquire_shared_account_lock
 
 AUTH_SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -47,7 +48,8 @@ def issue_token(auth_session: AuthSession) -> str:
     return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, token: str) -> AuthSession:
+def authenticate_token(session: Session, token: str, *, for_write: bool = False) -> AuthSession:
+    """Return the auth session of `token`. `for_write` takes the shared account lock first."""
     try:
         claims = jwt.decode(
             token,
@@ -57,6 +59,8 @@ def authenticate_token(session: Session, token: str) -> AuthSession:
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED) from error
+    if for_write:
+        acquire_shared_account_lock(session, UUID(claims["sub"]))
     return get_valid_auth_session(session, UUID(claims["sid"]))
 
 

@@ -233,14 +233,59 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("snapshot_author_name", sa.Text(), nullable=False),
+        sa.Column("snapshot_title", sa.Text(), nullable=True),
+        sa.Column("snapshot_text", sa.Text(), nullable=False),
+        sa.Column("snapshot_photos", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "dismissed",
+                "content_removed",
+                "user_suspended",
+                name="reportdecision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("suspension_lifted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspension_lifted_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nulls(decision, decided_at, moderator_id) IN (0, 3)",
+            name=op.f("ck_reports_decision_complete"),
+        ),
+        sa.CheckConstraint("reporter_id <> author_id", name=op.f("ck_reports_distinct_users")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_reports_moderator_id")
+        ),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["suspension_lifted_by_id"],
+            ["users.id"],
+            name=op.f("fk_reports_suspension_lifted_by_id"),
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
         sa.UniqueConstraint(
             "reporter_id", "target_id", name=op.f("uq_reports_reporter_id_target_id")
         ),
     )
+    op.create_index(op.f("ix_reports_decided_at_id"), "reports", ["decided_at", "id"], unique=False)
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -613,6 +658,11 @@ def downgrade() -> None:
     op.drop_table("conversations")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_open", table_name="reports", postgresql_where=sa.text("decided_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_decided_at_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_outbox_entries_user_id"), table_name="outbox_entries")
     op.drop_index(op.f("ix_outbox_entries_next_attempt_at"), table_name="outbox_entries")

@@ -25,7 +25,9 @@ def authorize_request(access: Access) -> None:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise ApiError(ErrorCode.UNAUTHENTICATED)
-    g.auth_session = authenticate_token(get_session(), authorization.token)
+    g.auth_session = authenticate_token(
+        get_session(), authorization.token, for_write=request.method not in ("GET", "HEAD")
+    )
 
     user = get_current_user()
     if access is Access.ONBOARDED and not user.is_onboarded:

@@ -1,0 +1,23 @@
+"""A readers-writer lock per account, held until the transaction ends.
+
+A transaction takes it before any row lock and never upgrades it, which rules out deadlocks.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+
+def acquire_shared_account_lock(session: Session, user_id: UUID) -> None:
+    """Wait for a running deletion of the account, and delay one that starts later."""
+    session.execute(select(func.pg_advisory_xact_lock_shared(_compute_lock_key(user_id))))
+
+
+def acquire_exclusive_account_lock(session: Session, user_id: UUID) -> None:
+    """Wait for the running writes of the account, and delay those that start later."""
+    session.execute(select(func.pg_advisory_xact_lock(_compute_lock_key(user_id))))
+
+
+def _compute_lock_key(user_id: UUID) -> int:
+    return int.from_bytes(user_id.bytes[8:], signed=True)

@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, event, text
@@ -61,6 +62,9 @@ class Listing(Entity):
         ),
     )
 
+    # The text attributes that search covers besides `title`, `category` and `city`.
+    searchable_attributes: ClassVar[tuple[str, ...]] = ("description",)
+
     listing_type: Mapped[ListingType]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     target_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
@@ -99,6 +103,10 @@ class Listing(Entity):
 
     def compute_expiry(self) -> datetime | None:
         """Return the time at which this listing leaves Discover, if there is one."""
+        return None
+
+    def compute_scheduled_time(self) -> datetime | None:
+        """Return the time by which the sort order "soonest" ranks this listing, if there is one."""
         return None
 
 

@@ -287,6 +287,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "listing_type",
+            sa.Enum(
+                "service",
+                "order",
+                "event",
+                "equipment",
+                name="listingtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("query", sa.Text(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("price_min", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("price_max", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("is_opportunity", sa.Boolean(), nullable=True),
+        sa.Column("text_query", postgresql.TSQUERY(), nullable=True),
+        sa.Column("city_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(
+        op.f("ix_saved_searches_listing_type_city_key"),
+        "saved_searches",
+        ["listing_type", "city_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_saved_searches_user_id_created_at_id"),
+        "saved_searches",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -348,6 +392,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_table(
+        "favorites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_favorites_listing_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favorites")),
+        sa.UniqueConstraint("user_id", "listing_id", name=op.f("uq_favorites_user_id_listing_id")),
+    )
+    op.create_index(
+        op.f("ix_favorites_user_id_created_at_id"),
+        "favorites",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "matching_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_matching_jobs_listing_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matching_jobs")),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -653,11 +726,17 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("matching_jobs")
+    op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
+    op.drop_table("favorites")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_table("events")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_index(op.f("ix_saved_searches_user_id_created_at_id"), table_name="saved_searches")
+    op.drop_index(op.f("ix_saved_searches_listing_type_city_key"), table_name="saved_searches")
+    op.drop_table("saved_searches")
     op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
     op.drop_index(
         "ix_reports_open", table_name="reports", postgresql_where=sa.text("decided_at IS NULL")

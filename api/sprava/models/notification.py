@@ -3,11 +3,12 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sprava.models.base import Entity
 from sprava.models.listing import Listing
+from sprava.models.user import User
 
 
 class NotificationKind(StrEnum):
@@ -56,6 +57,11 @@ class NotificationKind(StrEnum):
     SAVED_SEARCH_MATCHED = "saved_search_matched"
     CONTENT_REMOVED = "content_removed"
 
+    @property
+    def prefix(self) -> str:
+        """The first word of the value, which names the type of the subject."""
+        return self.value.partition("_")[0]
+
 
 class Notification(Entity):
     """Holds no text: it is rendered from `kind` in the reader's language."""
@@ -63,6 +69,7 @@ class Notification(Entity):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         UniqueConstraint("user_id", "kind", "deduplication_key"),
     )
 
@@ -75,4 +82,5 @@ class Notification(Entity):
     deduplication_key: Mapped[str | None]
     read_at: Mapped[datetime | None]
 
+    user: Mapped[User] = relationship()
     listing: Mapped[Listing | None] = relationship(lazy="joined")

@@ -3,7 +3,7 @@
 from dataclasses import asdict
 from datetime import timedelta
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -12,7 +12,7 @@ from sprava.core.task_queue import enqueue_task_after_commit
 from sprava.integrations.mail import MailMessage
 from sprava.models.outbox import OutboxChannel, OutboxEntry
 
-DELIVER_ENTRY_TASK = "outbox.deliver_entry"
+DELIVER_ENTRIES_TASK = "outbox.deliver_due_entries"
 DEFAULT_ENTRY_LIFETIME = timedelta(days=1)
 
 
@@ -26,7 +26,6 @@ def add_outbox_entry(
 ) -> None:
     now = get_current_time()
     entry = OutboxEntry(
-        id=uuid4(),
         channel=channel,
         user_id=user_id,
         payload=payload,
@@ -34,7 +33,7 @@ def add_outbox_entry(
         expires_at=now + lifetime,
     )
     session.add(entry)
-    enqueue_task_after_commit(session, DELIVER_ENTRY_TASK, str(entry.id))
+    enqueue_task_after_commit(session, DELIVER_ENTRIES_TASK, channel.value)
 
 
 def enqueue_mail(

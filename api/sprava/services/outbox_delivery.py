@@ -1,44 +1,104 @@
 import logging
+import traceback
+from collections.abc import Callable
 from datetime import timedelta
-from uuid import UUID
+from functools import partial
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
 from sprava.integrations.mail import MailMessage
+from sprava.integrations.push import PushMessage
 from sprava.integrations.registry import get_integrations
-from sprava.models.outbox import OutboxEntry
+from sprava.models.device import Device
+from sprava.models.outbox import OutboxChannel, OutboxEntry
+from sprava.services.devices import list_active_devices
 
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY_STEP = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=5)
+MAIL_LOCK_NAME = "outbox.mail"
 
 
-def lock_due_entry(session: Session, *, entry_id: UUID | None = None) -> OutboxEntry | None:
-    """Lock the oldest due entry that no other worker holds, optionally only `entry_id`."""
-    statement = select(OutboxEntry).where(OutboxEntry.next_attempt_at <= get_current_time())
-    if entry_id is not None:
-        statement = statement.where(OutboxEntry.id == entry_id)
+def lock_due_entry(session: Session, channel: OutboxChannel) -> OutboxEntry | None:
+    """Lock a due entry of `channel` that no other worker holds.
+
+    The entry that expires first is taken first, so a sign-in code overtakes queued digests.
+    """
+    if channel is OutboxChannel.MAIL and not _try_acquire_mail_lock(session):
+        return None
     return session.scalar(
-        statement.order_by(OutboxEntry.next_attempt_at).limit(1).with_for_update(skip_locked=True)
+        select(OutboxEntry)
+        .where(OutboxEntry.channel == channel, OutboxEntry.next_attempt_at <= get_current_time())
+        .order_by(OutboxEntry.expires_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
     )
 
 
 def deliver_entry(session: Session, entry: OutboxEntry) -> None:
     """Send and delete the locked `entry`, or schedule its retry."""
-    if entry.expires_at <= get_current_time():
+    if entry.expires_at <= get_current_time() or _try_send_entry(session, entry):
         session.delete(entry)
-        return
-    try:
-        get_integrations().mail_sender.send_mail(MailMessage(**entry.payload))
-    except OSError as error:
-        # An SMTP error's message can contain the recipient's address.
-        logger.warning("Delivery of entry_id=%s failed: %s", entry.id, type(error).__name__)
-        _schedule_retry(entry)
     else:
-        session.delete(entry)
+        _schedule_retry(entry)
+
+
+def _try_acquire_mail_lock(session: Session) -> bool:
+    """Admit one worker process at a time, so that a hanging SMTP server cannot occupy them all."""
+    lock_key = func.hashtextextended(MAIL_LOCK_NAME, 0)
+    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
+
+
+def _try_send_entry(session: Session, entry: OutboxEntry) -> bool:
+    if entry.channel is OutboxChannel.MAIL:
+        return _try_call_sender(entry, partial(_send_mail, entry))
+    return _try_send_to_devices(session, entry)
+
+
+def _try_send_to_devices(session: Session, entry: OutboxEntry) -> bool:
+    assert entry.user_id is not None
+    is_complete = True
+    for device in list_active_devices(session, user_id=entry.user_id):
+        if str(device.id) in entry.delivered_device_ids:
+            continue
+        if _try_call_sender(entry, partial(_send_push, entry, device)):
+            entry.delivered_device_ids = [*entry.delivered_device_ids, str(device.id)]
+        else:
+            is_complete = False
+    return is_complete
+
+
+def _try_call_sender(entry: OutboxEntry, send_message: Callable[[], None]) -> bool:
+    """Return whether `send_message` succeeded. No exception escapes to stop later entries."""
+    try:
+        send_message()
+    except Exception as error:
+        # The exception's message is omitted, because it can contain an address or a token.
+        logger.warning(
+            "Delivery of entry_id=%s failed: %s\n%s",
+            entry.id,
+            type(error).__name__,
+            "".join(traceback.format_tb(error.__traceback__, limit=-1)).rstrip(),
+        )
+        return False
+    return True
+
+
+def _send_mail(entry: OutboxEntry) -> None:
+    get_integrations().mail_sender.send_mail(MailMessage(**entry.payload))
+
+
+def _send_push(entry: OutboxEntry, device: Device) -> None:
+    message = PushMessage(
+        user_id=str(entry.user_id),
+        device_token=device.token,
+        platform=device.platform,
+        **entry.payload,
+    )
+    get_integrations().push_sender.send_push(message)
 
 
 def _schedule_retry(entry: OutboxEntry) -> None:

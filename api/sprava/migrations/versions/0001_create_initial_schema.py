@@ -187,6 +187,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("target_user_id IS NOT NULL"),
     )
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("messages", sa.Boolean(), nullable=False),
+        sa.Column("offers", sa.Boolean(), nullable=False),
+        sa.Column("bookings", sa.Boolean(), nullable=False),
+        sa.Column("events", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Boolean(), nullable=False),
+        sa.Column("last_digest_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
         "outbox_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -196,6 +210,9 @@ def upgrade() -> None:
         ),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "delivered_device_ids", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False
+        ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -204,9 +221,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
     )
     op.create_index(
-        op.f("ix_outbox_entries_next_attempt_at"),
+        op.f("ix_outbox_entries_channel_expires_at_next_attempt_at"),
         "outbox_entries",
-        ["next_attempt_at"],
+        ["channel", "expires_at", "next_attempt_at"],
         unique=False,
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
@@ -372,6 +389,28 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_devices_auth_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -491,6 +530,13 @@ def upgrade() -> None:
             "deduplication_key",
             name=op.f("uq_notifications_user_id_kind_deduplication_key"),
         ),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -725,12 +771,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_event_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_table("notifications")
     op.drop_table("matching_jobs")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_table("events")
+    op.drop_table("devices")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
@@ -744,8 +796,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_decided_at_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_outbox_entries_user_id"), table_name="outbox_entries")
-    op.drop_index(op.f("ix_outbox_entries_next_attempt_at"), table_name="outbox_entries")
+    op.drop_index(
+        op.f("ix_outbox_entries_channel_expires_at_next_attempt_at"), table_name="outbox_entries"
+    )
     op.drop_table("outbox_entries")
+    op.drop_table("notification_preferences")
     op.drop_index(
         "ix_listings_target_user",
         table_name="listings",

@@ -1,0 +1,49 @@
+"""The text and link that the list, the socket event, the push and the digest share."""
+
+from dataclasses import dataclass
+
+from sprava.core.i18n import Language, translate_text
+from sprava.models.notification import Notification, NotificationKind
+
+_KINDS_WITH_AMOUNT = {
+    NotificationKind.OFFER_RECEIVED,
+    NotificationKind.OFFER_UPDATED,
+    NotificationKind.OFFER_ACCEPTED,
+    NotificationKind.BOOKING_REQUESTED,
+}
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    title: str
+    body: str
+    link: str
+
+
+def build_deep_link(link_path: str) -> str:
+    return f"sprava://{link_path}"
+
+
+def render_notification(notification: Notification, language: Language) -> NotificationContent:
+    return NotificationContent(
+        title=_render_title(notification, language),
+        body=_render_body(notification, language),
+        link=build_deep_link(notification.link_path),
+    )
+
+
+def _render_title(notification: Notification, language: Language) -> str:
+    title = translate_text(f"notifications.{notification.kind}", language)
+    if notification.kind not in _KINDS_WITH_AMOUNT or notification.amount is None:
+        return title
+    return translate_text(
+        "notifications.title_with_amount", language, title=title, amount=notification.amount
+    )
+
+
+def _render_body(notification: Notification, language: Language) -> str:
+    if notification.listing is not None:
+        return notification.listing.title
+    if notification.kind is NotificationKind.CONTENT_REMOVED:
+        return translate_text("notifications.content_removed_body", language)
+    return ""

@@ -411,6 +411,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
     )
     op.create_table(
+        "equipment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("deposit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("deposit >= 0", name=op.f("ck_equipment_deposit_not_negative")),
+        sa.CheckConstraint("quantity >= 1", name=op.f("ck_equipment_quantity_positive")),
+        sa.ForeignKeyConstraint(["id"], ["listings.id"], name=op.f("fk_equipment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_equipment")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -608,6 +619,101 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'withdrawn'"),
     )
     op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("renter_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("equipment_name", sa.Text(), nullable=False),
+        sa.Column("daily_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("deposit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "approved",
+                "declined",
+                "cancelled",
+                "returned",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_expired", sa.Boolean(), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("cancelled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("returned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("overdue_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("owner_id <> renter_id", name=op.f("ck_bookings_distinct_parties")),
+        sa.CheckConstraint("quantity >= 1", name=op.f("ck_bookings_quantity_positive")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_bookings_date_range")),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_id"], ["users.id"], name=op.f("fk_bookings_cancelled_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_bookings_equipment_id")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["listings.id"], name=op.f("fk_bookings_event_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_bookings_owner_id")),
+        sa.ForeignKeyConstraint(["renter_id"], ["users.id"], name=op.f("fk_bookings_renter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        "ix_bookings_approved",
+        "bookings",
+        ["end_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_index(
+        op.f("ix_bookings_equipment_id_status_end_date"),
+        "bookings",
+        ["equipment_id", "status", "end_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
+    op.create_index(op.f("ix_bookings_owner_id"), "bookings", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_bookings_renter_id"), "bookings", ["renter_id"], unique=False)
+    op.create_index(
+        "ix_bookings_requested",
+        "bookings",
+        ["start_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_table(
+        "downtimes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("quantity >= 1", name=op.f("ck_downtimes_quantity_positive")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_downtimes_date_range")),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"], ["equipment.id"], name=op.f("fk_downtimes_equipment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_downtimes")),
+    )
+    op.create_index(
+        op.f("ix_downtimes_equipment_id_end_date"),
+        "downtimes",
+        ["equipment_id", "end_date"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -760,6 +866,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_offers_order_id"), table_name="offers")
     op.drop_table("offers")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_downtimes_equipment_id_end_date"), table_name="downtimes")
+    op.drop_table("downtimes")
+    op.drop_index(
+        "ix_bookings_requested",
+        table_name="bookings",
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.drop_index(op.f("ix_bookings_renter_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_owner_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_equipment_id_status_end_date"), table_name="bookings")
+    op.drop_index(
+        "ix_bookings_approved",
+        table_name="bookings",
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.drop_table("bookings")
     op.drop_index(
         "uq_applications_not_withdrawn",
         table_name="applications",
@@ -782,6 +905,7 @@ def downgrade() -> None:
     op.drop_table("favorites")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_table("events")
+    op.drop_table("equipment")
     op.drop_table("devices")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")

@@ -1,11 +1,14 @@
 """The single definition of what a viewer may see."""
 
+from datetime import datetime
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
     and_,
+    bindparam,
     exists,
     literal,
     or_,
@@ -23,14 +26,23 @@ from sprava.models.user import User
 _SuspendedUser = aliased(User, name="suspended_users")
 
 
+class Viewer(Protocol):
+    """A User, or a stand-in whose `id` is a column or a bound parameter."""
+
+    @property
+    def id(self) -> UUID | SQLColumnExpression[UUID]: ...
+
+
 def build_unreported_filter(
-    viewer: User, target_id: SQLColumnExpression[UUID]
+    viewer: Viewer, target_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match rows whose `target_id` has not been reported by `viewer`."""
     return target_id.not_in(select(Report.target_id).where(Report.reporter_id == viewer.id))
 
 
-def build_unblocked_filter(viewer: User, user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def build_unblocked_filter(
+    viewer: Viewer, user_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
     """Match rows whose `user_id` neither blocks nor is blocked by `viewer`."""
     return user_id.not_in(
         union_all(
@@ -40,7 +52,9 @@ def build_unblocked_filter(viewer: User, user_id: SQLColumnExpression[UUID]) -> 
     )
 
 
-def build_author_filter(viewer: User, author_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def build_author_filter(
+    viewer: Viewer, author_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
     """Match rows whose `author_id` is not suspended, blocked or reported by `viewer`."""
     return and_(
         build_unblocked_filter(viewer, author_id),
@@ -50,19 +64,19 @@ def build_author_filter(viewer: User, author_id: SQLColumnExpression[UUID]) -> C
 
 
 def build_content_filter(
-    viewer: User, *, content_id: SQLColumnExpression[UUID], author_id: SQLColumnExpression[UUID]
+    viewer: Viewer, *, content_id: SQLColumnExpression[UUID], author_id: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match content that `viewer` has not reported and whose author is visible."""
     return and_(build_unreported_filter(viewer, content_id), build_author_filter(viewer, author_id))
 
 
-def build_profile_filter(viewer: User) -> ColumnElement[bool]:
+def build_profile_filter(viewer: Viewer) -> ColumnElement[bool]:
     return and_(
         User.deleted_at.is_(None), User.display_name != "", build_author_filter(viewer, User.id)
     )
 
 
-def build_readable_listing_filter(viewer: User) -> ColumnElement[bool]:
+def build_readable_listing_filter(viewer: Viewer) -> ColumnElement[bool]:
     """Match the listings that `viewer` may open."""
     return and_(
         Listing.visibility != Visibility.DELETED,
@@ -76,11 +90,15 @@ def build_readable_listing_filter(viewer: User) -> ColumnElement[bool]:
     )
 
 
-def build_discoverable_listing_filter(viewer: User) -> ColumnElement[bool]:
+def build_discoverable_listing_filter(viewer: Viewer) -> ColumnElement[bool]:
     """Match the listings that Discover and public profiles show to `viewer`."""
+    # Evaluated at execution, so that a statement with this filter can be cached.
+    current_time: ColumnElement[datetime] = bindparam(
+        "current_time", callable_=get_current_time, unique=True
+    )
     return and_(
         Listing.visibility == Visibility.PUBLIC,
-        or_(Listing.expires_at.is_(None), Listing.expires_at > get_current_time()),
+        or_(Listing.expires_at.is_(None), Listing.expires_at > current_time),
         build_content_filter(viewer, content_id=Listing.id, author_id=Listing.owner_id),
     )
 

@@ -8,7 +8,7 @@ from sprava.core.pagination import MAX_PAGE_SIZE
 from sprava.models.notification import Notification, NotificationKind
 from sprava.schemas.base import OMITTED, PageResponse, PatchSchema, RequestSchema, ResponseSchema
 from sprava.schemas.response_fields import Instant
-from sprava.services.notification_content import render_notification
+from sprava.services.notification_content import build_deep_link, render_notification
 
 
 class NotificationResponse(ResponseSchema):
@@ -28,7 +28,7 @@ class NotificationResponse(ResponseSchema):
             kind=notification.kind,
             title=content.title,
             body=content.body,
-            link=content.link,
+            link=build_deep_link(content.link_path),
             is_read=notification.read_at is not None,
             created_at=notification.created_at,
         )

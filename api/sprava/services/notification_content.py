@@ -17,7 +17,7 @@ _KINDS_WITH_AMOUNT = {
 class NotificationContent:
     title: str
     body: str
-    link: str
+    link_path: str
 
 
 def build_deep_link(link_path: str) -> str:
@@ -28,7 +28,7 @@ def render_notification(notification: Notification, language: Language) -> Notif
     return NotificationContent(
         title=_render_title(notification, language),
         body=_render_body(notification, language),
-        link=build_deep_link(notification.link_path),
+        link_path=notification.link_path,
     )
 
 

@@ -3,41 +3,58 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.clock import get_current_time
 from sprava.core.pagination import Page, PageRequest, fetch_page
-from sprava.models.listing import Listing, Visibility
+from sprava.models.listing import Listing
 from sprava.models.notification import Notification, NotificationKind
 from sprava.models.user import User
-from sprava.services.visibility import build_content_filter
+from sprava.services.visibility import (
+    build_readable_listing_filter,
+    build_unblocked_filter,
+    build_unreported_filter,
+)
 
-# A party must learn what happens to an agreement even after a block, report or suspension.
+# A party must learn what happens to an agreement even after a block or a report.
 _ALWAYS_VISIBLE_KINDS = (
     *(kind for kind in NotificationKind if kind.prefix in ("project", "booking")),
     NotificationKind.OFFER_ACCEPTED,
     NotificationKind.EVENT_CANCELLED,
 )
+# These only invite the user to open a listing, so they disappear with it.
+_INVITATION_KINDS = (NotificationKind.ORDER_REQUESTED, NotificationKind.SAVED_SEARCH_MATCHED)
+
+
+def is_notification_visible(
+    session: Session, *, recipient: User, kind: NotificationKind, listing: Listing | None
+) -> bool:
+    if listing is None:
+        return True
+    visibility_filter = _build_visibility_filter(recipient, literal(kind.value))
+    return bool(session.scalar(select(exists().where(Listing.id == listing.id, visibility_filter))))
 
 
 def select_visible_notifications(user: User) -> Select[Notification]:
-    """Select the notifications of `user`, except those about a listing hidden from `user`."""
     return (
         select(Notification)
         .outerjoin(Notification.listing)
         .options(contains_eager(Notification.listing))
         .where(
             Notification.user_id == user.id,
-            or_(
-                Notification.kind.in_(_ALWAYS_VISIBLE_KINDS),
-                Notification.listing_id.is_(None),
-                build_content_filter(user, content_id=Listing.id, author_id=Listing.owner_id),
-            ),
-            or_(
-                Notification.kind != NotificationKind.SAVED_SEARCH_MATCHED,
-                Listing.visibility.in_((Visibility.PUBLIC, Visibility.UNLISTED)),
-            ),
+            or_(Listing.id.is_(None), _build_visibility_filter(user, Notification.kind)),
         )
     )
 
@@ -69,3 +86,17 @@ def mark_notifications_read(
     if notification_ids is not None:
         statement = statement.where(Notification.id.in_(notification_ids))
     session.execute(statement.values(read_at=get_current_time()))
+
+
+def _build_visibility_filter(user: User, kind: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Match the listings about which `user` may see a notification of `kind`."""
+    return or_(
+        kind.in_(_ALWAYS_VISIBLE_KINDS),
+        and_(kind.in_(_INVITATION_KINDS), build_readable_listing_filter(user)),
+        and_(
+            kind.not_in(_INVITATION_KINDS),
+            build_unblocked_filter(user, Listing.owner_id),
+            build_unreported_filter(user, Listing.owner_id),
+            build_unreported_filter(user, Listing.id),
+        ),
+    )

@@ -1,3 +1,7 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -7,10 +11,19 @@ from sprava.services.entities import FieldValues, apply_changes
 
 
 def get_preferences(session: Session, *, user: User) -> NotificationPreferences:
-    """Return the stored preferences of `user`, or unsaved defaults."""
-    return session.get(NotificationPreferences, user.id) or NotificationPreferences(
-        user_id=user.id, messages=True, offers=True, bookings=True, events=True, email=True
-    )
+    return get_preferences_by_user_id(session, [user.id])[user.id]
+
+
+def get_preferences_by_user_id(
+    session: Session, user_ids: Sequence[UUID]
+) -> dict[UUID, NotificationPreferences]:
+    """Return the stored preferences of each user, or unsaved defaults."""
+    statement = select(NotificationPreferences).where(NotificationPreferences.user_id.in_(user_ids))
+    stored_rows = {row.user_id: row for row in session.scalars(statement)}
+    return {
+        user_id: stored_rows.get(user_id) or _build_default_preferences(user_id)
+        for user_id in user_ids
+    }
 
 
 def lock_preferences(session: Session, *, user: User) -> NotificationPreferences:
@@ -29,3 +42,9 @@ def update_preferences(
     preferences = lock_preferences(session, user=user)
     apply_changes(preferences, values)
     return preferences
+
+
+def _build_default_preferences(user_id: UUID) -> NotificationPreferences:
+    return NotificationPreferences(
+        user_id=user_id, messages=True, offers=True, bookings=True, events=True, email=True
+    )

@@ -1,17 +1,20 @@
-"""The one way to tell a user about a change. `notification_inbox` reads the result."""
+"""The one way to tell users about a change. `notification_inbox` reads the result."""
 
+from collections.abc import Sequence
 from decimal import Decimal
+from functools import partial
 
 from blinker import Signal
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sprava.core.database import run_after_commit
+from sprava.models.digest_trigger import DigestTrigger
 from sprava.models.listing import Listing
 from sprava.models.notification import Notification, NotificationKind
 from sprava.models.user import User
-from sprava.services.notification_inbox import select_visible_notifications
-from sprava.services.push import enqueue_notification_push
+from sprava.services.notification_inbox import is_notification_visible
+from sprava.services.push import enqueue_message_push, enqueue_notification_pushes
 
 # Sent after commit. The sender is the Notification.
 notification_created = Signal()
@@ -27,29 +30,57 @@ def notify_user(
     amount: Decimal | None = None,
     deduplication_key: str | None = None,
 ) -> None:
-    """Notify `recipient`, at most once per `kind` and non-null `deduplication_key`."""
-    if recipient.is_deleted:
-        return
-    notification_id = session.scalar(
-        insert(Notification)
-        .values(
-            user_id=recipient.id,
-            kind=kind,
+    """Call `notify_users` for `recipient`, unless a block or report hides `listing` from them."""
+    if is_notification_visible(session, recipient=recipient, kind=kind, listing=listing):
+        notify_users(
+            session,
+            [recipient],
+            kind,
             link_path=link_path,
-            listing_id=listing.id if listing else None,
+            listing=listing,
             amount=amount,
             deduplication_key=deduplication_key,
         )
-        .on_conflict_do_nothing()
-        .returning(Notification.id)
-    )
-    if notification_id is None:
+
+
+def notify_users(
+    session: Session,
+    recipients: Sequence[User],
+    kind: NotificationKind,
+    *,
+    link_path: str,
+    listing: Listing | None,
+    amount: Decimal | None = None,
+    deduplication_key: str | None = None,
+) -> None:
+    """Give each recipient a list row, a socket event, a push and a digest trigger.
+
+    A recipient is notified at most once per `kind` and non-null `deduplication_key`. The caller
+    must have checked that every recipient may see `listing`.
+    """
+    shared_values = {
+        "kind": kind,
+        "link_path": link_path,
+        "listing_id": listing.id if listing else None,
+        "amount": amount,
+        "deduplication_key": deduplication_key,
+    }
+    rows = [{"user_id": user.id, **shared_values} for user in recipients if not user.is_deleted]
+    if not rows:
         return
-    statement = select_visible_notifications(recipient).where(Notification.id == notification_id)
-    if visible_notification := session.scalar(statement):
-        _dispatch_notification(session, visible_notification)
+    notifications = session.scalars(
+        insert(Notification).on_conflict_do_nothing().returning(Notification), rows
+    ).all()
+
+    enqueue_notification_pushes(session, notifications)
+    for notification in notifications:
+        session.add(DigestTrigger(user_id=notification.user_id, notification_id=notification.id))
+        run_after_commit(session, partial(notification_created.send, notification))
 
 
-def _dispatch_notification(session: Session, notification: Notification) -> None:
-    run_after_commit(session, lambda: notification_created.send(notification))
-    enqueue_notification_push(session, notification)
+def notify_message_recipient(
+    session: Session, *, recipient: User, sender: User, link_path: str
+) -> None:
+    """A chat message gets a push and a digest trigger. Unread counts replace the list row."""
+    enqueue_message_push(session, recipient=recipient, sender=sender, link_path=link_path)
+    session.add(DigestTrigger(user_id=recipient.id))

@@ -1,8 +1,8 @@
 """Writing to the transactional outbox. `outbox_delivery` reads from it."""
 
+from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -10,30 +10,15 @@ from sqlalchemy.orm import Session
 from sprava.core.clock import get_current_time
 from sprava.core.task_queue import enqueue_task_after_commit
 from sprava.integrations.mail import MailMessage
-from sprava.models.outbox import OutboxChannel, OutboxEntry
+from sprava.models.outbox import DEFAULT_ENTRY_LIFETIME, OutboxChannel, OutboxEntry
 
 DELIVER_ENTRIES_TASK = "outbox.deliver_due_entries"
-DEFAULT_ENTRY_LIFETIME = timedelta(days=1)
 
 
-def add_outbox_entry(
-    session: Session,
-    channel: OutboxChannel,
-    payload: dict[str, Any],
-    *,
-    user_id: UUID | None,
-    lifetime: timedelta = DEFAULT_ENTRY_LIFETIME,
-) -> None:
-    now = get_current_time()
-    entry = OutboxEntry(
-        channel=channel,
-        user_id=user_id,
-        payload=payload,
-        next_attempt_at=now,
-        expires_at=now + lifetime,
-    )
-    session.add(entry)
-    enqueue_task_after_commit(session, DELIVER_ENTRIES_TASK, channel.value)
+def add_outbox_entries(session: Session, entries: Sequence[OutboxEntry]) -> None:
+    session.add_all(entries)
+    for channel in {entry.channel for entry in entries}:
+        enqueue_task_after_commit(session, DELIVER_ENTRIES_TASK, channel.value)
 
 
 def enqueue_mail(
@@ -43,6 +28,10 @@ def enqueue_mail(
     user_id: UUID | None,
     lifetime: timedelta = DEFAULT_ENTRY_LIFETIME,
 ) -> None:
-    add_outbox_entry(
-        session, OutboxChannel.MAIL, asdict(message), user_id=user_id, lifetime=lifetime
+    entry = OutboxEntry(
+        channel=OutboxChannel.MAIL,
+        user_id=user_id,
+        payload=asdict(message),
+        expires_at=get_current_time() + lifetime,
     )
+    add_outbox_entries(session, [entry])

@@ -1,46 +1,55 @@
 """A queued push names a user, not a token: by delivery time the token may have a new owner."""
 
-from dataclasses import asdict
+from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
 from sprava.core.i18n import translate_text
 from sprava.models.notification import Notification
-from sprava.models.outbox import OutboxChannel
+from sprava.models.outbox import OutboxChannel, OutboxEntry
 from sprava.models.user import User
 from sprava.services.notification_content import (
     NotificationContent,
     build_deep_link,
     render_notification,
 )
-from sprava.services.notification_preferences import get_preferences
-from sprava.services.outbox import add_outbox_entry
+from sprava.services.notification_preferences import get_preferences, get_preferences_by_user_id
+from sprava.services.outbox import add_outbox_entries
 
 MESSAGE_PUSH_KIND = "message_received"
 
 
-def enqueue_notification_push(session: Session, notification: Notification) -> None:
-    recipient = notification.user
-    if get_preferences(session, user=recipient).allows_kind(notification.kind):
-        content = render_notification(notification, recipient.language)
-        _enqueue_push(session, recipient, notification.kind, content)
+def enqueue_notification_pushes(session: Session, notifications: Sequence[Notification]) -> None:
+    preferences = get_preferences_by_user_id(session, [item.user_id for item in notifications])
+    entries = [
+        _build_push_entry(item.user, item.kind, render_notification(item, item.user.language))
+        for item in notifications
+        if preferences[item.user_id].allows_kind(item.kind)
+    ]
+    add_outbox_entries(session, entries)
 
 
 def enqueue_message_push(
     session: Session, *, recipient: User, sender: User, link_path: str
 ) -> None:
     """Enqueue a push that names `sender`. The message's text never enters the outbox."""
-    if get_preferences(session, user=recipient).messages:
-        content = NotificationContent(
-            title=sender.display_name,
-            body=translate_text("notifications.message_body", recipient.language),
-            link=build_deep_link(link_path),
-        )
-        _enqueue_push(session, recipient, MESSAGE_PUSH_KIND, content)
+    if not get_preferences(session, user=recipient).messages:
+        return
+    content = NotificationContent(
+        title=sender.display_name,
+        body=translate_text("notifications.message_body", recipient.language),
+        link_path=link_path,
+    )
+    entry = _build_push_entry(recipient, MESSAGE_PUSH_KIND, content)
+    entry.sender_id = sender.id
+    add_outbox_entries(session, [entry])
 
 
-def _enqueue_push(
-    session: Session, recipient: User, kind: str, content: NotificationContent
-) -> None:
-    payload = {"kind": kind, **asdict(content)}
-    add_outbox_entry(session, OutboxChannel.PUSH, payload, user_id=recipient.id)
+def _build_push_entry(recipient: User, kind: str, content: NotificationContent) -> OutboxEntry:
+    payload = {
+        "kind": kind,
+        "title": content.title,
+        "body": content.body,
+        "link": build_deep_link(content.link_path),
+    }
+    return OutboxEntry(channel=OutboxChannel.PUSH, user_id=recipient.id, payload=payload)

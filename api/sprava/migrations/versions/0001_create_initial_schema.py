@@ -209,6 +209,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "delivered_device_ids", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False
@@ -217,6 +218,9 @@ def upgrade() -> None:
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_outbox_entries_sender_id")
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_entries_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
     )
@@ -225,6 +229,9 @@ def upgrade() -> None:
         "outbox_entries",
         ["channel", "expires_at", "next_attempt_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_sender_id"), "outbox_entries", ["sender_id"], unique=False
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
     op.create_table(
@@ -692,6 +699,32 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'requested'"),
     )
     op.create_table(
+        "digest_triggers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_digest_triggers_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_digest_triggers_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_digest_triggers")),
+    )
+    op.create_index(op.f("ix_digest_triggers_due_at"), "digest_triggers", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_digest_triggers_notification_id"),
+        "digest_triggers",
+        ["notification_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_digest_triggers_user_id"), "digest_triggers", ["user_id"], unique=False
+    )
+    op.create_table(
         "downtimes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
@@ -868,6 +901,10 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_downtimes_equipment_id_end_date"), table_name="downtimes")
     op.drop_table("downtimes")
+    op.drop_index(op.f("ix_digest_triggers_user_id"), table_name="digest_triggers")
+    op.drop_index(op.f("ix_digest_triggers_notification_id"), table_name="digest_triggers")
+    op.drop_index(op.f("ix_digest_triggers_due_at"), table_name="digest_triggers")
+    op.drop_table("digest_triggers")
     op.drop_index(
         "ix_bookings_requested",
         table_name="bookings",
@@ -920,6 +957,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_decided_at_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_outbox_entries_user_id"), table_name="outbox_entries")
+    op.drop_index(op.f("ix_outbox_entries_sender_id"), table_name="outbox_entries")
     op.drop_index(
         op.f("ix_outbox_entries_channel_expires_at_next_attempt_at"), table_name="outbox_entries"
     )

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from sqlalchemy import Index, Numeric, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from sprava.core.i18n import Language
 from sprava.models.base import Entity
@@ -41,6 +41,11 @@ class User(Entity):
     review_count: Mapped[int] = mapped_column(default=0)
     completed_project_count: Mapped[int] = mapped_column(default=0)
     completed_rental_count: Mapped[int] = mapped_column(default=0)
+
+    # Not columns: they depend on the viewer, and `services.users.get_profile` loads them.
+    service_count: Mapped[int] = query_expression()
+    event_count: Mapped[int] = query_expression()
+    equipment_count: Mapped[int] = query_expression()
 
     is_moderator: Mapped[bool] = mapped_column(default=False)
     suspended_at: Mapped[datetime | None]

@@ -28,6 +28,18 @@ class UserSummary(ResponseSchema):
     created_at: Instant
 
 
+class ProfileResponse(UserSummary):
+    """The listing counts include only what Discover shows to the viewer."""
+
+    bio: str | None
+    roles: list[Role]
+    skills: list[str]
+    portfolio: list[MediaUrl]
+    service_count: int
+    event_count: int
+    equipment_count: int
+
+
 class AccountResponse(ResponseSchema):
     """The signed-in user. It extends no public schema, so it cannot be returned as one."""
 

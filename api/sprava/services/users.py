@@ -7,7 +7,7 @@ from sprava.core.errors import ApiError, ErrorCode
 from sprava.models.listing import Listing, ListingType
 from sprava.models.user import Role, User
 from sprava.services.entities import FieldValues, apply_changes, fetch_entity
-from sprava.services.uploads import require_own_uploads
+from sprava.services.uploads import require_own_upload, require_own_uploads
 from sprava.services.visibility import build_discoverable_listing_filter, build_profile_filter
 
 
@@ -36,8 +36,8 @@ def get_profile(session: Session, *, user_id: UUID, viewer: User) -> User:
 def update_profile(session: Session, *, user: User, values: FieldValues) -> User:
     changed_names = apply_changes(user, values)
     user.roles = [role.value for role in Role if role is Role.CLIENT or role in user.roles]
-    if "avatar" in changed_names and user.avatar:
-        require_own_uploads(session, owner=user, file_names=[user.avatar], field="avatarUrl")
+    if "avatar" in changed_names:
+        require_own_upload(session, owner=user, file_name=user.avatar, field="avatarUrl")
     if "portfolio" in changed_names:
         require_own_uploads(session, owner=user, file_names=user.portfolio, field="portfolio")
     return user

@@ -29,6 +29,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_email_hash"), "email_codes", ["email_hash"], unique=False)
     op.create_table(
+        "image_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "directory",
+            sa.Enum("public", "private", name="mediadirectory", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_image_deletions")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -588,6 +600,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_event_id"), "orders", ["event_id"], unique=False)
     op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "price_unit",
+            sa.Enum("hour", "day", "project", name="priceunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["listings.id"], name=op.f("fk_services_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -928,6 +952,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_applications_event_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_applicant_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_table("services")
     op.drop_index(op.f("ix_orders_event_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
@@ -988,6 +1013,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.drop_table("users")
+    op.drop_table("image_deletions")
     op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
     op.drop_table("email_codes")
     # ### end Alembic commands ###

@@ -1,0 +1,61 @@
+"""Stores and deletes images. An image is the file NAME.jpg and its thumbnails."""
+
+import logging
+from collections.abc import Iterable, Mapping
+from functools import partial
+from uuid import uuid4
+
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from sprava.core.database import run_after_commit
+from sprava.core.errors import ApiError, ErrorCode
+from sprava.integrations import media_storage
+from sprava.integrations.media_storage import MediaDirectory
+from sprava.models.image_deletion import ImageDeletion
+from sprava.services.images import THUMBNAIL_FORMATS, ProcessedImage
+
+logger = logging.getLogger(__name__)
+
+IMAGE_SUFFIX = ".jpg"
+
+
+def store_image(directory: MediaDirectory, image: ProcessedImage) -> str:
+    """Return the generated file name, or raise SERVICE_UNAVAILABLE and store nothing."""
+    return _write_image(directory, {IMAGE_SUFFIX: image.content, **image.thumbnails_by_suffix})
+
+
+def copy_to_private_directory(source_directory: MediaDirectory, file_name: str) -> str:
+    """Copy an image without its thumbnails, and return the file name of the copy."""
+    content = media_storage.get_file_path(source_directory, file_name).read_bytes()
+    return _write_image(MediaDirectory.PRIVATE, {IMAGE_SUFFIX: content})
+
+
+def delete_images(session: Session, directory: MediaDirectory, file_names: Iterable[str]) -> None:
+    """Delete the files once `session` commits; `complete_image_deletions` covers a crash."""
+    for file_name in file_names:
+        session.add(ImageDeletion(directory=directory, file_name=file_name))
+        run_after_commit(session, partial(_delete_image, directory, file_name))
+
+
+def complete_image_deletions(session: Session) -> None:
+    statement = delete(ImageDeletion).returning(ImageDeletion.directory, ImageDeletion.file_name)
+    for directory, file_name in session.execute(statement):
+        _delete_image(directory, file_name)
+
+
+def _write_image(directory: MediaDirectory, contents_by_suffix: Mapping[str, bytes]) -> str:
+    stem = uuid4().hex
+    contents_by_name = {stem + suffix: content for suffix, content in contents_by_suffix.items()}
+    try:
+        media_storage.write_files(directory, contents_by_name)
+    except OSError as error:
+        logger.exception("Writing to MEDIA_DIRECTORY failed")
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "media.storage_unavailable") from error
+    return stem + IMAGE_SUFFIX
+
+
+def _delete_image(directory: MediaDirectory, file_name: str) -> None:
+    stem = file_name.removesuffix(IMAGE_SUFFIX)
+    thumbnail_names = [stem + thumbnail_format.suffix for thumbnail_format in THUMBNAIL_FORMATS]
+    media_storage.delete_files(directory, [file_name, *thumbnail_names])

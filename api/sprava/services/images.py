@@ -1,0 +1,169 @@
+"""Converts an uploaded image to an upright sRGB JPEG without metadata, and to thumbnails."""
+
+import math
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from io import BytesIO
+from threading import Lock
+from typing import IO
+
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+
+from sprava.core.errors import ApiError, ErrorCode
+from sprava.core.limits import MAX_IMAGE_BYTES
+from sprava.core.threads import run_in_thread
+
+# The JPEG decoder also opens MPO files.
+INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
+MAX_INPUT_MEGAPIXELS = 50
+# Pillow's memory use also grows with the row count, whatever the width.
+MAX_INPUT_SIDE_PIXELS = 65_535
+MAX_OUTPUT_SIDE_PIXELS = 1600
+JPEG_QUALITY = 85
+THUMBNAIL_QUALITIES = (75, 60, 45, 30)
+
+register_heif_opener()
+
+# Bounds the memory of a process to one decoded image.
+_decoder_lock = Lock()
+
+
+@dataclass(frozen=True)
+class ThumbnailFormat:
+    suffix: str
+    max_side_pixels: int
+    # The quality is lowered along THUMBNAIL_QUALITIES until the file is no larger than this.
+    target_bytes: int
+
+
+THUMBNAIL_FORMATS = (
+    ThumbnailFormat(".small.webp", max_side_pixels=480, target_bytes=24_000),
+    # A page of 20 cards must stay under 0.8 MB.
+    ThumbnailFormat(".medium.webp", max_side_pixels=900, target_bytes=36_000),
+)
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    content: bytes
+    width: int
+    height: int
+    thumbnails_by_suffix: dict[str, bytes]
+
+
+def process_image(
+    stream: IO[bytes], thumbnail_formats: Sequence[ThumbnailFormat] = THUMBNAIL_FORMATS
+) -> ProcessedImage:
+    """Raise PAYLOAD_TOO_LARGE or INVALID_IMAGE unless `stream` holds a supported image."""
+    with _decoder_lock:
+        return run_in_thread(lambda: _convert_image(stream, thumbnail_formats))
+
+
+def _convert_image(
+    stream: IO[bytes], thumbnail_formats: Sequence[ThumbnailFormat]
+) -> ProcessedImage:
+    content = stream.read(MAX_IMAGE_BYTES + 1)
+    if len(content) > MAX_IMAGE_BYTES:
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE)
+
+    image = _decode_image(content)
+    icc_profile = image.info.get("icc_profile")
+    # Malformed EXIF data raises many exception types, and the pixels are usable regardless.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    image = _convert_to_opaque_8_bit(image)
+    image.thumbnail((MAX_OUTPUT_SIDE_PIXELS, MAX_OUTPUT_SIDE_PIXELS), Image.Resampling.LANCZOS)
+    image = _convert_to_srgb(image, icc_profile)
+    image.info.clear()
+
+    return ProcessedImage(
+        content=_encode_image(image, "JPEG", quality=JPEG_QUALITY, progressive=True),
+        width=image.width,
+        height=image.height,
+        thumbnails_by_suffix={
+            thumbnail_format.suffix: _encode_thumbnail(image, thumbnail_format)
+            for thumbnail_format in thumbnail_formats
+        },
+    )
+
+
+def _decode_image(content: bytes) -> Image.Image:
+    try:
+        image = Image.open(BytesIO(content), formats=INPUT_FORMATS)
+        _check_dimensions(image)
+        _reduce_decoding_scale(image)
+        image.load()
+    except UnidentifiedImageError as error:
+        raise ApiError(ErrorCode.INVALID_IMAGE, "media.unsupported_format") from error
+    except Image.DecompressionBombError as error:
+        raise ApiError(
+            ErrorCode.INVALID_IMAGE, "media.too_many_pixels", megapixels=MAX_INPUT_MEGAPIXELS
+        ) from error
+    except Exception as error:
+        # Each decoder raises its own exception types on malformed data.
+        raise ApiError(ErrorCode.INVALID_IMAGE, "media.corrupt_file") from error
+    return image
+
+
+def _check_dimensions(image: Image.Image) -> None:
+    megapixels = image.width * image.height / 1_000_000
+    if megapixels > MAX_INPUT_MEGAPIXELS or max(image.size) > MAX_INPUT_SIDE_PIXELS:
+        raise Image.DecompressionBombError(f"size={image.size} exceeds the input limits")
+
+
+def _reduce_decoding_scale(image: Image.Image) -> None:
+    """Let a decoder that can do so skip the resolution that the output does not need."""
+    scale = MAX_OUTPUT_SIDE_PIXELS / max(image.size)
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+
+
+def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
+    """Return an L, RGB or CMYK image in the same color space, so its ICC profile still applies."""
+    if image.mode == "I;16":
+        # `convert` alone clips 16-bit values to 255.
+        return image.point(lambda value: value / 257).convert("L")
+    if image.mode == "CMYK":
+        return image
+
+    mode = "L" if Image.getmodebase(image.mode) == "L" else "RGB"
+    if not image.has_transparency_data:
+        return _convert_mode(image, mode)
+    foreground = _convert_mode(image, f"{mode}A")
+    background = Image.new(mode, image.size, "white")
+    background.paste(foreground, mask=foreground)
+    return background
+
+
+def _convert_mode(image: Image.Image, mode: str) -> Image.Image:
+    """Unlike `Image.convert`, return an image that is already in `mode` without copying it."""
+    return image if image.mode == mode else image.convert(mode)
+
+
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    if icc_profile:
+        # Image viewers also ignore a profile that is malformed or made for another mode.
+        with suppress(ImageCms.PyCMSError):
+            transform = ImageCms.buildTransform(
+                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
+            )
+            return transform.apply(image)
+    return image.convert("RGB")
+
+
+def _encode_thumbnail(image: Image.Image, thumbnail_format: ThumbnailFormat) -> bytes:
+    side_pixels = thumbnail_format.max_side_pixels
+    thumbnail = image.copy()
+    thumbnail.thumbnail((side_pixels, side_pixels))
+    for quality in THUMBNAIL_QUALITIES:
+        content = _encode_image(thumbnail, "WEBP", quality=quality)
+        if len(content) <= thumbnail_format.target_bytes:
+            break
+    return content
+
+
+def _encode_image(image: Image.Image, image_format: str, **options: object) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, image_format, **options)
+    return buffer.getvalue()

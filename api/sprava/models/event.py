@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sprava.core.clock import get_current_time
@@ -19,10 +20,9 @@ class Event(Listing):
 
     __tablename__ = "events"
     __mapper_args__ = {"polymorphic_identity": ListingType.EVENT}
-    __table_args__ = (
-        CheckConstraint("ends_at > starts_at", name="time_range"),
-        Index(None, "starts_at", "id"),
-    )
+    __table_args__ = (CheckConstraint("ends_at > starts_at", name="time_range"),)
+
+    searchable_attributes = ("description", "venue", "roles_wanted")
 
     id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"), primary_key=True)
     status: Mapped[EventStatus]
@@ -37,11 +37,23 @@ class Event(Listing):
     pending_application_count: Mapped[int] = mapped_column(default=0)
 
     @property
-    def has_ended(self) -> bool:
-        return self.ends_at <= get_current_time()
+    def cover(self) -> str | None:
+        return super().cover
+
+    @cover.setter
+    def cover(self, file_name: str | None) -> None:
+        self.photos = [file_name] if file_name else []
+
+    @hybrid_property
+    def is_scheduled(self) -> bool:
+        """Whether the event is neither cancelled nor over. Also usable as a WHERE clause."""
+        return (self.status == EventStatus.PUBLISHED) & (self.ends_at > get_current_time())
 
     def compute_visibility(self) -> Visibility:
         return Visibility.PUBLIC if self.status is EventStatus.PUBLISHED else Visibility.UNLISTED
 
     def compute_expiry(self) -> datetime:
         return self.ends_at
+
+    def compute_scheduled_time(self) -> datetime:
+        return self.starts_at

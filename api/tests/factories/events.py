@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import factory
 
@@ -15,6 +15,9 @@ class EventFactory(ListingFactory):
 
     class Meta:
         model = Event
+
+    class Params:
+        ended = factory.Trait(starts_at=datetime(2020, 6, 19, 11, tzinfo=UTC))
 
     status = EventStatus.PUBLISHED
     starts_at = factory.LazyFunction(

@@ -460,7 +460,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id"], ["listings.id"], name=op.f("fk_events_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
-    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
     op.create_table(
         "favorites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -965,7 +964,6 @@ def downgrade() -> None:
     op.drop_table("matching_jobs")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
-    op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_table("events")
     op.drop_table("equipment")
     op.drop_table("devices")

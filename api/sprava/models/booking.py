@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sprava.core.clock import get_current_date, get_current_time
 from sprava.models.equipment import Equipment
-from sprava.models.reservation import Reservation, build_reservation_constraints
+from sprava.models.reservation import DayAvailability, Reservation, build_reservation_constraints
 from sprava.models.user import User
 
 
@@ -25,6 +25,7 @@ ONGOING_BOOKING_STATUSES = (BookingStatus.REQUESTED, BookingStatus.APPROVED)
 
 class Booking(Reservation):
     __tablename__ = "bookings"
+    __allow_unmapped__ = True
     __table_args__ = (
         *build_reservation_constraints(),
         CheckConstraint("owner_id <> renter_id", name="distinct_parties"),
@@ -61,6 +62,9 @@ class Booking(Reservation):
     )
     owner: Mapped[User] = relationship(foreign_keys=owner_id, lazy="joined", innerjoin=True)
     renter: Mapped[User] = relationship(foreign_keys=renter_id, lazy="joined", innerjoin=True)
+
+    # The first day on which a request does not fit. Not stored: `load_shortages` sets it.
+    shortage: DayAvailability | None = None
 
     @property
     def has_started(self) -> bool:

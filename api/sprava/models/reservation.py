@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
@@ -5,6 +6,12 @@ from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sprava.models.base import Entity
+
+
+@dataclass(frozen=True)
+class DayAvailability:
+    date: date
+    available_quantity: int
 
 
 class Reservation(Entity):

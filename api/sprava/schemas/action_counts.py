@@ -2,6 +2,10 @@ from sprava.schemas.base import ResponseSchema
 
 
 class ActionCountsResponse(ResponseSchema):
+    """`bookings` counts unanswered requests and due returns; `bookingRequests` only the former."""
+
     orders: int
     offers: int
     projects: int
+    bookings: int
+    booking_requests: int

@@ -6,9 +6,14 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from sprava.models.base import Entity
+from sprava.models.booking import Booking
 from sprava.models.order import Order
 from sprava.models.project import Project
 from sprava.models.user import User
+from sprava.services.booking_queries import (
+    build_awaiting_answer_filter,
+    build_awaiting_return_filter,
+)
 from sprava.services.orders import build_received_order_filter
 from sprava.services.projects import build_awaiting_confirmation_filter
 
@@ -18,15 +23,21 @@ class ActionCounts:
     orders: int
     offers: int
     projects: int
+    bookings: int
+    booking_requests: int
 
 
 def get_action_counts(session: Session, *, user: User) -> ActionCounts:
+    request_count = _count_rows(session, Booking, build_awaiting_answer_filter(user))
+    due_return_count = _count_rows(session, Booking, build_awaiting_return_filter(user))
     return ActionCounts(
         orders=_count_rows(
             session, Order, Order.owner_id == user.id, Order.pending_offer_count > 0
         ),
         offers=_count_rows(session, Order, build_received_order_filter(user)),
         projects=_count_rows(session, Project, build_awaiting_confirmation_filter(user)),
+        bookings=request_count + due_return_count,
+        booking_requests=request_count,
     )
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from sprava.models.base import Entity
 from sprava.models.conversation import Conversation
@@ -22,17 +22,24 @@ class Message(Entity):
     sequence: Mapped[int]
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     client_message_id: Mapped[str | None]
-    # Empty for a photo without a caption.
+    # Empty in a photo message.
     text: Mapped[str]
     # A file name in the private media directory.
     photo: Mapped[str | None]
     photo_width: Mapped[int | None]
     photo_height: Mapped[int | None]
-    # Set when a moderator removes the message.
+    # A removed message keeps its row, so that `sequence` has no gap.
     removed_at: Mapped[datetime | None]
+
+    # Whether the viewer has reported the message; None unless the query had a viewer.
+    is_reported: Mapped[bool | None] = query_expression()
 
     conversation: Mapped[Conversation] = relationship()
     sender: Mapped[User] = relationship()
+
+    @property
+    def is_hidden(self) -> bool:
+        return self.removed_at is not None or bool(self.is_reported)
 
     @property
     def read_by(self) -> list[UUID]:

@@ -1,0 +1,119 @@
+"""Conversations as one of their participants sees them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session, selectinload
+
+from sprava.core.pagination import Page, PageRequest, fetch_page
+from sprava.models.conversation import Conversation
+from sprava.models.listing import Listing, ListingType
+from sprava.models.message import Message
+from sprava.models.user import User
+from sprava.services.conversations import (
+    SendRestriction,
+    build_unread_message_filter,
+    build_visible_message_filter,
+    get_send_restrictions,
+    select_own_conversations,
+)
+
+
+@dataclass(frozen=True)
+class InboxEntry:
+    id: UUID
+    participant_ids: list[UUID]
+    participant: User
+    context_type: ListingType | None
+    context_id: UUID | None
+    context: Listing | None
+    last_message: Message | None
+    last_message_at: datetime
+    last_sequence: int
+    read_sequence: int
+    participant_read_sequence: int
+    unread_count: int
+    send_restriction: SendRestriction | None
+
+
+def list_inbox_entries(
+    session: Session, *, viewer: User, page_request: PageRequest
+) -> Page[InboxEntry]:
+    """List the conversations that have a message, the most recently active first."""
+    statement = (
+        select_own_conversations(viewer)
+        .where(Conversation.last_sequence > 0)
+        .options(selectinload(Conversation.context))
+    )
+    sort_keys = (Conversation.last_message_at, Conversation.id)
+    page = fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
+    return Page(_build_inbox_entries(session, page.items, viewer), page.next_cursor)
+
+
+def build_inbox_entry(session: Session, conversation: Conversation, *, viewer: User) -> InboxEntry:
+    return _build_inbox_entries(session, [conversation], viewer)[0]
+
+
+def count_unread_messages(session: Session, *, user: User) -> int:
+    statement = select(func.count(Message.id)).where(build_unread_message_filter(user))
+    return session.scalars(statement).one()
+
+
+def _build_inbox_entries(
+    session: Session, conversations: Sequence[Conversation], viewer: User
+) -> list[InboxEntry]:
+    conversation_ids = [conversation.id for conversation in conversations]
+    others = [conversation.get_other_participant(viewer) for conversation in conversations]
+    last_messages = _fetch_last_messages(session, conversation_ids, viewer)
+    unread_counts = _fetch_unread_counts(session, conversation_ids, viewer)
+    restrictions = get_send_restrictions(
+        session, sender=viewer, recipients=[other.user for other in others]
+    )
+    return [
+        InboxEntry(
+            id=conversation.id,
+            participant_ids=conversation.participant_ids,
+            participant=other.user,
+            context_type=conversation.context.listing_type if conversation.context else None,
+            context_id=conversation.context_id,
+            context=conversation.context,
+            last_message=last_messages.get(conversation.id),
+            last_message_at=conversation.last_message_at,
+            last_sequence=conversation.last_sequence,
+            read_sequence=conversation.get_participant(viewer).read_sequence,
+            participant_read_sequence=other.read_sequence,
+            unread_count=unread_counts.get(conversation.id, 0),
+            send_restriction=restrictions.get(other.user_id),
+        )
+        for conversation, other in zip(conversations, others, strict=True)
+    ]
+
+
+def _fetch_last_messages(
+    session: Session, conversation_ids: list[UUID], viewer: User
+) -> dict[UUID, Message]:
+    last_message_id = (
+        select(Message.id)
+        .where(Message.conversation_id == Conversation.id, build_visible_message_filter(viewer))
+        .order_by(Message.sequence.desc())
+        .limit(1)
+        .correlate(Conversation)
+        .scalar_subquery()
+    )
+    last_message_ids = select(last_message_id).where(Conversation.id.in_(conversation_ids))
+    messages = session.scalars(select(Message).where(Message.id.in_(last_message_ids)))
+    return {message.conversation_id: message for message in messages}
+
+
+def _fetch_unread_counts(
+    session: Session, conversation_ids: list[UUID], viewer: User
+) -> dict[UUID, int]:
+    statement = (
+        select(Message.conversation_id, func.count())
+        .where(Message.conversation_id.in_(conversation_ids), build_unread_message_filter(viewer))
+        .group_by(Message.conversation_id)
+    )
+    return dict(session.execute(statement).all())

@@ -62,9 +62,7 @@ def open_conversation(
     """Return the conversation of the pair and context, creating it if there is none."""
     if participant_id == viewer.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "chat.own_conversation")
-    other_user = fetch_entity(
-        session, select(User).where(User.id == participant_id)
-    )
+    other_user = fetch_entity(session, select(User).where(User.id == participant_id))
     context = _get_context(session, context_type, context_id)
     lower_user_id, higher_user_id = sorted((viewer.id, other_user.id))
     key = {
@@ -142,7 +140,9 @@ def _get_context(
     if context_type is None and context_id is None:
         return None
     if context_type is None or context_id is None:
-        raise InvalidFieldError("contextId" if context_type else "contextType", "validation.missing")
+        raise InvalidFieldError(
+            "contextId" if context_type else "contextType", "validation.missing"
+        )
     return fetch_entity(
         session,
         select(Listing).where(Listing.id == context_id, Listing.listing_type == context_type),

@@ -6,7 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, immediateload, selectinload
 
 from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.conversation import Conversation
@@ -104,7 +104,12 @@ def _fetch_last_messages(
         .scalar_subquery()
     )
     last_message_ids = select(last_message_id).where(Conversation.id.in_(conversation_ids))
-    messages = session.scalars(select(Message).where(Message.id.in_(last_message_ids)))
+    messages = session.scalars(
+        select(Message)
+        .where(Message.id.in_(last_message_ids))
+        # Loaded from the identity map, which would drop the conversations before a lazy load.
+        .options(immediateload(Message.conversation))
+    )
     return {message.conversation_id: message for message in messages}
 
 

@@ -19,7 +19,7 @@ from sprava.services.conversations import (
     require_available_recipient,
 )
 from sprava.services.entities import fetch_entity
-from sprava.services.push import enqueue_message_push
+from sprava.services.notifications import notify_message_recipient
 from sprava.services.visibility import build_unreported_filter
 
 # Sent after commit. The sender is the Message.
@@ -111,7 +111,7 @@ def append_message(session: Session, conversation: Conversation, message: Messag
     session.flush()
 
     run_after_commit(session, lambda: message_created.send(message))
-    enqueue_message_push(
+    notify_message_recipient(
         session, recipient=recipient, sender=sender, link_path=conversation.link_path
     )
 

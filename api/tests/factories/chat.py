@@ -2,7 +2,9 @@ import factory
 
 from sprava.models.conversation import Conversation, Participant
 from sprava.models.message import Message
+from sprava.models.report import ReportTargetType
 from tests.factories.base import ModelFactory
+from tests.factories.safety import ReportFactory
 from tests.factories.users import UserFactory
 
 
@@ -40,3 +42,12 @@ class MessageFactory(ModelFactory):
     def update_conversation(self, _create, _extracted):
         self.conversation.last_sequence = self.sequence
         self.conversation.last_message_at = self.created_at
+
+
+def report_message(message, reporter):
+    return ReportFactory(
+        reporter=reporter,
+        author=message.sender,
+        target_type=ReportTargetType.MESSAGE,
+        target_id=message.id,
+    )

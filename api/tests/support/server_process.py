@@ -1,0 +1,39 @@
+import os
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+
+from tests.support.environment import API_DIRECTORY
+
+
+@contextmanager
+def run_server_process(settings):
+    """Run the production entry point in one gunicorn worker, and yield its port."""
+    values = settings.model_dump(mode="json", exclude_none=True)
+    environment = {
+        **os.environ,
+        **{name.upper(): str(value) for name, value in values.items()},
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+    }
+    # Binding here lets a client connect at once and wait in the backlog for the worker.
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        options = [f"--bind=fd://{listener.fileno()}", "--workers=1", "--graceful-timeout=0"]
+        with subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", "--no-control-socket", *options],
+            cwd=API_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+        ) as process:
+            try:
+                yield listener.getsockname()[1]
+            finally:
+                process.terminate()
+
+
+@contextmanager
+def reserve_closed_port():
+    """Yield a loopback port that refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]

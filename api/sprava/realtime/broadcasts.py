@@ -28,7 +28,7 @@ def emit_to_users(event_name: str, payload: BaseModel, user_ids: Sequence[UUID])
     # python-socketio sends to all clients if the list of rooms is empty.
     assert user_ids
     rooms = [get_user_room(user_id) for user_id in user_ids]
-    _get_socket_server().emit(event_name, payload.model_dump(mode="json"), to=rooms)
+    _get_socket_server().emit(event_name, payload.model_dump(mode="json"), to=rooms)  # type: ignore[arg-type]
 
 
 def _get_socket_server() -> SocketIO:

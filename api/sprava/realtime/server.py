@@ -17,7 +17,7 @@ from sprava.realtime.rate_limits import register_event_rate_limiter
 def register_socket_server(app: Flask, settings: Settings) -> None:
     """Serve Socket.IO from `app`. A process that accepts no socket only publishes to Redis."""
     public_url = urlsplit(settings.public_url)
-    socket_server = SocketIO(
+    socket_server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         client_manager=ClientManager(app, settings.redis_url),

@@ -21,6 +21,7 @@ class BookingStatus(StrEnum):
 
 
 ONGOING_BOOKING_STATUSES = (BookingStatus.REQUESTED, BookingStatus.APPROVED)
+CONFIRMED_BOOKING_STATUSES = (BookingStatus.APPROVED, BookingStatus.RETURNED)
 
 
 class Booking(Reservation):

@@ -6,6 +6,7 @@ class ActionCountsResponse(ResponseSchema):
 
     orders: int
     offers: int
+    applications: int
     projects: int
     bookings: int
     booking_requests: int

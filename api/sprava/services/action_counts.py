@@ -5,11 +5,13 @@ from dataclasses import dataclass
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
+from sprava.models.application import Application
 from sprava.models.base import Entity
 from sprava.models.booking import Booking
 from sprava.models.order import Order
 from sprava.models.project import Project
 from sprava.models.user import User
+from sprava.services.applications import build_awaiting_decision_filter
 from sprava.services.booking_queries import (
     build_awaiting_answer_filter,
     build_awaiting_return_filter,
@@ -22,6 +24,7 @@ from sprava.services.projects import build_awaiting_confirmation_filter
 class ActionCounts:
     orders: int
     offers: int
+    applications: int
     projects: int
     bookings: int
     booking_requests: int
@@ -35,6 +38,7 @@ def get_action_counts(session: Session, *, user: User) -> ActionCounts:
             session, Order, Order.owner_id == user.id, Order.pending_offer_count > 0
         ),
         offers=_count_rows(session, Order, build_received_order_filter(user)),
+        applications=_count_rows(session, Application, build_awaiting_decision_filter(user)),
         projects=_count_rows(session, Project, build_awaiting_confirmation_filter(user)),
         bookings=request_count + due_return_count,
         booking_requests=request_count,

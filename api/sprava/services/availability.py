@@ -51,7 +51,7 @@ class Availability:
 def get_availability(
     session: Session, equipment: Equipment, *, start_date: date, end_date: date
 ) -> Availability:
-    _validate_date_range(start_date, end_date, max_day_count=MAX_CALENDAR_DAYS)
+    validate_date_range(start_date, end_date, max_day_count=MAX_CALENDAR_DAYS)
     reserved_quantities = _fetch_reserved_quantities(session, equipment, start_date, end_date)
 
     days = []
@@ -65,7 +65,7 @@ def get_availability(
 
 def validate_reservation_dates(reservation: Reservation) -> None:
     reject_past_date(reservation.start_date, field="startDate")
-    _validate_date_range(
+    validate_date_range(
         reservation.start_date, reservation.end_date, max_day_count=MAX_RESERVATION_DAYS
     )
 
@@ -135,7 +135,7 @@ def load_shortages(session: Session, requests: Sequence[Booking]) -> None:
         request.shortage = shortages.get(request.id)
 
 
-def _validate_date_range(start_date: date, end_date: date, *, max_day_count: int) -> None:
+def validate_date_range(start_date: date, end_date: date, *, max_day_count: int) -> None:
     if end_date < start_date:
         raise InvalidFieldError("endDate", "rental.end_before_start")
     if count_days(start_date, end_date) > max_day_count:

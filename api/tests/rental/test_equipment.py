@@ -55,11 +55,16 @@ def test_create_equipment_requires_rental_role():
         ("quantity", 0),
         ("quantity", 1.5),
         ("quantity", 10_001),
-        ("photos", ["http://localhost/media/missing.jpg"]),
     ],
 )
 def test_create_equipment_names_invalid_field(field, value):
     assert list(post_equipment(UserFactory(), **{field: value}).json["fields"]) == [field]
+
+
+def test_create_equipment_rejects_unknown_photo():
+    response = post_equipment(UserFactory(), photos=["http://localhost/media/missing.jpg"])
+
+    assert list(response.json["fields"]) == ["photos.0"]
 
 
 def test_update_equipment_keeps_omitted_fields():

@@ -22,7 +22,8 @@ MAX_INPUT_MEGAPIXELS = 50
 MAX_INPUT_SIDE_PIXELS = 65_535
 MAX_OUTPUT_SIDE_PIXELS = 1600
 JPEG_QUALITY = 85
-THUMBNAIL_QUALITIES = (75, 60, 45, 30)
+# Pairs of scale and WebP quality, tried in order until a thumbnail fits its `target_bytes`.
+THUMBNAIL_ENCODINGS = ((1.0, 75), (1.0, 55), (0.9, 45), (0.75, 35))
 
 register_heif_opener()
 
@@ -34,7 +35,6 @@ _decoder_lock = Lock()
 class ThumbnailFormat:
     suffix: str
     max_side_pixels: int
-    # The quality is lowered along THUMBNAIL_QUALITIES until the file is no larger than this.
     target_bytes: int
 
 
@@ -153,10 +153,10 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 
 def _encode_thumbnail(image: Image.Image, thumbnail_format: ThumbnailFormat) -> bytes:
-    side_pixels = thumbnail_format.max_side_pixels
-    thumbnail = image.copy()
-    thumbnail.thumbnail((side_pixels, side_pixels))
-    for quality in THUMBNAIL_QUALITIES:
+    for scale, quality in THUMBNAIL_ENCODINGS:
+        side_pixels = thumbnail_format.max_side_pixels * scale
+        thumbnail = image.copy()
+        thumbnail.thumbnail((side_pixels, side_pixels))
         content = _encode_image(thumbnail, "WEBP", quality=quality)
         if len(content) <= thumbnail_format.target_bytes:
             break

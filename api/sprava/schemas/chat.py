@@ -7,6 +7,7 @@ from sprava.core.settings import get_settings
 from sprava.models.listing import ListingType
 from sprava.schemas.base import PageQuery, PageResponse, RequestSchema, ResponseSchema
 from sprava.schemas.listings import ListingSummary
+from sprava.schemas.media import FormFile
 from sprava.schemas.response_fields import Instant
 from sprava.schemas.users import UserSummary
 from sprava.services.conversations import SendRestriction
@@ -27,6 +28,11 @@ class ConversationCreateRequest(RequestSchema):
 class MessageListQuery(PageQuery):
     after: MessageSequence | None = None
     before: MessageSequence | None = None
+
+
+class PhotoMessageForm(RequestSchema):
+    file: FormFile
+    client_message_id: ClientMessageId | None = None
 
 
 class MessageResponse(ResponseSchema):

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, with_expression
 from sprava.core.clock import get_current_time
 from sprava.core.database import run_after_commit
 from sprava.core.pagination import Page, PageRequest, fetch_page
+from sprava.integrations.media_storage import MediaDirectory
 from sprava.models.conversation import Conversation, Participant
 from sprava.models.message import Message
 from sprava.models.user import User
@@ -19,6 +20,7 @@ from sprava.services.conversations import (
     require_available_recipient,
 )
 from sprava.services.entities import fetch_entity
+from sprava.services.image_files import delete_images
 from sprava.services.notifications import notify_message_recipient
 from sprava.services.visibility import build_unreported_filter
 
@@ -133,6 +135,8 @@ def mark_messages_read(
 
 def remove_message(session: Session, message: Message) -> None:
     """Erase the content of `message` for both participants."""
+    if message.photo:
+        delete_images(session, MediaDirectory.PRIVATE, [message.photo])
     message.text = ""
     message.photo = message.photo_width = message.photo_height = None
     message.removed_at = get_current_time()

@@ -8,6 +8,7 @@ from tests.factories.orders import OrderFactory
 from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
+from tests.support.chat import get_unread_count
 
 
 def list_conversations(viewer, **query):
@@ -16,10 +17,6 @@ def list_conversations(viewer, **query):
 
 def get_conversation(viewer, conversation):
     return create_client(viewer).get(f"/conversations/{conversation.id}")
-
-
-def get_unread_count(user):
-    return create_client(user).get("/me/unread-message-count").json["unreadCount"]
 
 
 def create_order_conversations(user, count):

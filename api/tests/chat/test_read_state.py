@@ -1,11 +1,7 @@
 from sprava.core.clock import get_current_time
 from tests.factories.chat import MessageFactory
 from tests.factories.users import UserFactory
-from tests.support.api_client import create_client
-
-
-def get_unread_count(user):
-    return create_client(user).get("/me/unread-message-count").json["unreadCount"]
+from tests.support.chat import get_unread_count
 
 
 def test_only_messages_after_read_sequence_are_unread(

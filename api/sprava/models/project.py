@@ -27,6 +27,12 @@ class Project(Entity):
     __table_args__ = (
         CheckConstraint("price > 0", name="price_positive"),
         CheckConstraint("client_id <> performer_id", name="distinct_parties"),
+        Index("ix_projects_active", "date", postgresql_where=text("status = 'active'")),
+        Index(
+            "ix_projects_done_pending",
+            "marked_done_at",
+            postgresql_where=text("status = 'done_pending'"),
+        ),
         Index(
             "uq_projects_not_cancelled",
             "order_id",

@@ -3,7 +3,9 @@
 from dataclasses import dataclass
 
 from sprava.core.i18n import Language, translate_text
+from sprava.models.conversation import Conversation
 from sprava.models.notification import Notification, NotificationKind
+from sprava.models.user import User
 
 _KINDS_WITH_AMOUNT = {
     NotificationKind.OFFER_RECEIVED,
@@ -29,6 +31,16 @@ def render_notification(notification: Notification, language: Language) -> Notif
         title=_render_title(notification, language),
         body=_render_body(notification, language),
         link_path=notification.link_path,
+    )
+
+
+def render_unread_conversation(
+    conversation: Conversation, reader: User, *, message_count: int
+) -> NotificationContent:
+    return NotificationContent(
+        title=conversation.get_other_participant(reader).user.display_name,
+        body=translate_text("digest.message_count", reader.language, count=message_count),
+        link_path=conversation.link_path,
     )
 
 

@@ -51,7 +51,8 @@ def select_visible_notifications(user: User) -> Select[Notification]:
     return (
         select(Notification)
         .outerjoin(Notification.listing)
-        .options(contains_eager(Notification.listing))
+        # The owner's default inner join would drop the notifications without a listing.
+        .options(contains_eager(Notification.listing).lazyload(Listing.owner))
         .where(
             Notification.user_id == user.id,
             or_(Listing.id.is_(None), _build_visibility_filter(user, Notification.kind)),

@@ -26,8 +26,8 @@ class OutboxEntry(Entity):
     channel: Mapped[OutboxChannel]
     # NULL for a one-time code, whose address may have no account.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
-    # The user whose name a chat push holds, so that account deletion can find the entry.
-    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # The users whose names or listing titles are in `payload`, for account deletion.
+    mentioned_user_ids: Mapped[list[str]] = mapped_column(default=list)
     payload: Mapped[dict[str, Any]]
     # The devices that a retry of this push skips.
     delivered_device_ids: Mapped[list[str]] = mapped_column(default=list)

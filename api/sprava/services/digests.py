@@ -66,8 +66,14 @@ def send_digest(session: Session, *, user_id: UUID) -> None:
     conversation_items = _consume_unread_conversations(session, user)
     items = conversation_items + notification_items if preferences.messages else notification_items
     if items and preferences.email:
-        enqueue_mail(session, build_digest_mail(user, items), user_id=user_id)
+        _enqueue_digest(session, user, items)
         preferences.last_digest_at = get_current_time()
+
+
+def _enqueue_digest(session: Session, user: User, items: Sequence[NotificationContent]) -> None:
+    mail = build_digest_mail(user, items)
+    mentioned_user_ids = [user_id for item in items for user_id in item.mentioned_user_ids]
+    enqueue_mail(session, mail, user_id=user.id, mentioned_user_ids=mentioned_user_ids)
 
 
 def _get_postponed_time(session: Session, preferences: NotificationPreferences) -> datetime | None:

@@ -1,6 +1,6 @@
 """The text and link that the list, the socket event, the push and the digest share."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from sprava.core.i18n import Language, translate_text
 from sprava.models.conversation import Conversation
@@ -20,6 +20,8 @@ class NotificationContent:
     title: str
     body: str
     link_path: str
+    # The users whose names or listing titles are in the text.
+    mentioned_user_ids: list[str] = field(default_factory=list)
 
 
 def build_deep_link(link_path: str) -> str:
@@ -27,20 +29,24 @@ def build_deep_link(link_path: str) -> str:
 
 
 def render_notification(notification: Notification, language: Language) -> NotificationContent:
+    listing = notification.listing
     return NotificationContent(
         title=_render_title(notification, language),
         body=_render_body(notification, language),
         link_path=notification.link_path,
+        mentioned_user_ids=[str(listing.owner_id)] if listing else [],
     )
 
 
 def render_unread_conversation(
     conversation: Conversation, reader: User, *, message_count: int
 ) -> NotificationContent:
+    sender = conversation.get_other_participant(reader).user
     return NotificationContent(
-        title=conversation.get_other_participant(reader).user.display_name,
+        title=sender.display_name,
         body=translate_text("digest.message_count", reader.language, count=message_count),
         link_path=conversation.link_path,
+        mentioned_user_ids=[str(sender.id)],
     )
 
 

@@ -26,11 +26,13 @@ def enqueue_mail(
     message: MailMessage,
     *,
     user_id: UUID | None,
+    mentioned_user_ids: Sequence[str] = (),
     lifetime: timedelta = DEFAULT_ENTRY_LIFETIME,
 ) -> None:
     entry = OutboxEntry(
         channel=OutboxChannel.MAIL,
         user_id=user_id,
+        mentioned_user_ids=list(mentioned_user_ids),
         payload=asdict(message),
         expires_at=get_current_time() + lifetime,
     )

@@ -39,10 +39,9 @@ def enqueue_message_push(
         title=sender.display_name,
         body=translate_text("notifications.message_body", recipient.language),
         link_path=link_path,
+        mentioned_user_ids=[str(sender.id)],
     )
-    entry = _build_push_entry(recipient, MESSAGE_PUSH_KIND, content)
-    entry.sender_id = sender.id
-    add_outbox_entries(session, [entry])
+    add_outbox_entries(session, [_build_push_entry(recipient, MESSAGE_PUSH_KIND, content)])
 
 
 def _build_push_entry(recipient: User, kind: str, content: NotificationContent) -> OutboxEntry:
@@ -52,4 +51,9 @@ def _build_push_entry(recipient: User, kind: str, content: NotificationContent) 
         "body": content.body,
         "link": build_deep_link(content.link_path),
     }
-    return OutboxEntry(channel=OutboxChannel.PUSH, user_id=recipient.id, payload=payload)
+    return OutboxEntry(
+        channel=OutboxChannel.PUSH,
+        user_id=recipient.id,
+        mentioned_user_ids=content.mentioned_user_ids,
+        payload=payload,
+    )

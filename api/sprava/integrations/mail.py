@@ -1,3 +1,4 @@
+import email.policy
 import smtplib
 import ssl
 from dataclasses import dataclass, field
@@ -9,6 +10,8 @@ from flask_mail import Connection, Mail, Message
 from sprava.core.settings import Settings, get_settings
 
 SMTP_TIMEOUT_SECONDS = 10
+# The limit of RFC 5322.
+MAX_LINE_LENGTH = 998
 
 
 @dataclass(frozen=True)
@@ -29,7 +32,7 @@ class SmtpMailSender:
     def send_mail(self, message: MailMessage) -> None:
         with _VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(
-                Message(
+                _LongLineMessage(
                     subject=message.subject,
                     recipients=[message.recipient],
                     body=message.text,
@@ -37,6 +40,14 @@ class SmtpMailSender:
                     extra_headers=message.headers,
                 )
             )
+
+
+class _LongLineMessage(Message):
+    """At the default line length a header's long URL becomes encoded words, which breaks it."""
+
+    def as_bytes(self) -> bytes:
+        policy = email.policy.SMTP.clone(max_line_length=MAX_LINE_LENGTH)
+        return self._message().as_bytes(policy=policy)
 
 
 class _VerifiedConnection(Connection):

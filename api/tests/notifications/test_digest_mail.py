@@ -93,3 +93,9 @@ def test_ukrainian_subject_survives_smtp(raw_mails):
 
     headers = email.message_from_bytes(raw_mails[0], policy=email.policy.default)
     assert headers["Subject"] == mail.subject
+
+
+def test_longest_digest_fits_smtp_line_limit(raw_mails):
+    SmtpMailSender().send_mail(build_mail(item_count=11, body="&" * 80))
+
+    assert max(map(len, raw_mails[0].splitlines())) <= 998

@@ -221,7 +221,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "delivered_device_ids", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False
@@ -230,9 +230,6 @@ def upgrade() -> None:
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["sender_id"], ["users.id"], name=op.f("fk_outbox_entries_sender_id")
-        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_entries_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
     )
@@ -241,9 +238,6 @@ def upgrade() -> None:
         "outbox_entries",
         ["channel", "expires_at", "next_attempt_at"],
         unique=False,
-    )
-    op.create_index(
-        op.f("ix_outbox_entries_sender_id"), "outbox_entries", ["sender_id"], unique=False
     )
     op.create_index(op.f("ix_outbox_entries_user_id"), "outbox_entries", ["user_id"], unique=False)
     op.create_table(
@@ -891,7 +885,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
         sa.UniqueConstraint("offer_id", name=op.f("uq_projects_offer_id")),
     )
+    op.create_index(
+        "ix_projects_active",
+        "projects",
+        ["date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_index(op.f("ix_projects_client_id"), "projects", ["client_id"], unique=False)
+    op.create_index(
+        "ix_projects_done_pending",
+        "projects",
+        ["marked_done_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'done_pending'"),
+    )
     op.create_index(op.f("ix_projects_performer_id"), "projects", ["performer_id"], unique=False)
     op.create_index(
         "uq_projects_not_cancelled",
@@ -981,7 +989,15 @@ def downgrade() -> None:
         postgresql_where=sa.text("status <> 'cancelled'"),
     )
     op.drop_index(op.f("ix_projects_performer_id"), table_name="projects")
+    op.drop_index(
+        "ix_projects_done_pending",
+        table_name="projects",
+        postgresql_where=sa.text("status = 'done_pending'"),
+    )
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
+    op.drop_index(
+        "ix_projects_active", table_name="projects", postgresql_where=sa.text("status = 'active'")
+    )
     op.drop_table("projects")
     op.drop_index(op.f("ix_participants_user_id"), table_name="participants")
     op.drop_table("participants")
@@ -1050,7 +1066,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_decided_at_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_outbox_entries_user_id"), table_name="outbox_entries")
-    op.drop_index(op.f("ix_outbox_entries_sender_id"), table_name="outbox_entries")
     op.drop_index(
         op.f("ix_outbox_entries_channel_expires_at_next_attempt_at"), table_name="outbox_entries"
     )

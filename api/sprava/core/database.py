@@ -10,6 +10,10 @@ logger = logging.getLogger(__name__)
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MILLISECONDS = 10_000
+# JIT compilation takes longer than any statement that a request runs.
+_CONNECTION_OPTIONS = (
+    f"-c statement_timeout={STATEMENT_TIMEOUT_MILLISECONDS} -c timezone=UTC -c jit=off"
+)
 _CALLBACKS_KEY = "after_commit_callbacks"
 
 
@@ -53,7 +57,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c statement_timeout={STATEMENT_TIMEOUT_MILLISECONDS} -c timezone=UTC",
+            "options": _CONNECTION_OPTIONS,
         },
     )
 

@@ -44,7 +44,7 @@ def fetch_page(
     """Fetch one page of `statement`. `sort_keys` must be non-null and unique as a tuple."""
     if page_request.cursor:
         row_key = tuple_(*sort_keys)
-        cursor_key = _decode_cursor(page_request.cursor, sort_keys)
+        cursor_key = decode_cursor(page_request.cursor, sort_keys)
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
 
     ordering = [key.desc() if descending else key.asc() for key in sort_keys]
@@ -55,15 +55,15 @@ def fetch_page(
     has_next_page = len(rows) > page_request.limit
     return Page(
         items=[row[0] for row in page_rows],
-        next_cursor=_encode_cursor(page_rows[-1][1:]) if has_next_page else None,
+        next_cursor=encode_cursor(page_rows[-1][1:]) if has_next_page else None,
     )
 
 
-def _encode_cursor(key_values: Sequence[object]) -> str:
+def encode_cursor(key_values: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(key_values)).decode()
 
 
-def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]:
+def decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]:
     key_types: tuple[type, ...] = tuple(key.type.python_type for key in sort_keys)
     adapter = _get_cursor_adapter(key_types)
     try:

@@ -6,9 +6,10 @@ from functools import lru_cache
 import snowballstemmer
 
 _MIN_STEM_LENGTH = 4
+_MAX_SHORT_ROOT_LENGTH = 5
 _CYRILLIC_LETTER = re.compile("[а-яєії]")
 _CASE_ENDING = re.compile(
-    r"(?<=...)(?:[аяиі]ми|ого|ому|[ое]ві|[аяиі]х|[аяоеиі]м|ів|[аеиіоуюяйь]+)$"
+    r"(?<=...)(?:[аяиі]ми|ь?ого|ь?ому|[ое]ві|[аяиі]х|[аяоеиі]м|ів|[аеєиіїоуюяйь]+)$"
 )
 _STEM_CORRECTIONS = [
     # The remainder of an ending: лекці, музеї, двере.
@@ -23,7 +24,7 @@ _STEM_CORRECTIONS = [
     (re.compile(r"(?<=....)ц$"), "к"),
     (re.compile(r"(?<=....)з$"), "г"),
     # Vowel alternation: набір, набору.
-    (re.compile(r"(?<=..)і(?=(?:[лр]|ст)$)"), "о"),
+    (re.compile(r"(?<=..)і(?=(?:р|ст)$)"), "о"),
 ]
 
 
@@ -44,9 +45,10 @@ def stem_word(word: str) -> str:
 
 def _remove_ukrainian_suffixes(word: str) -> str:
     stem = _apply_snowball("ukrainian", word)
-    # Snowball takes the end of some roots for a verb suffix: квіти becomes кві, квітів квіт.
-    if len(stem) < _MIN_STEM_LENGTH and word.startswith(stem):
-        return _CASE_ENDING.sub("", word)
+    # Snowball takes the end of a short root for a suffix: квіти becomes кві, квітів квіт.
+    root = _CASE_ENDING.sub("", word)
+    if len(root) <= _MAX_SHORT_ROOT_LENGTH and root.startswith(stem):
+        return root
     # It also removes one suffix per pass: програм becomes прогр, програма only програм.
     while (shorter_stem := _apply_snowball("ukrainian", stem)) != stem:
         if len(shorter_stem) < _MIN_STEM_LENGTH:

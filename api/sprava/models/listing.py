@@ -4,11 +4,26 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, event, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    Connection,
+    Double,
+    ForeignKey,
+    Index,
+    event,
+    inspect,
+    text,
+)
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.schema import SchemaItem
 
+from sprava.core.cities import build_city_key
 from sprava.core.clock import get_current_time
 from sprava.models.base import Entity
+from sprava.models.search_document import build_search_document
+from sprava.models.search_word import insert_search_words
 from sprava.models.user import User
 
 
@@ -37,6 +52,30 @@ _LINK_PREFIXES = {
     ListingType.EVENT: "events",
     ListingType.EQUIPMENT: "equipment",
 }
+_FILTER_COLUMNS = ("owner_id", "expires_at", "category", "city_key", "price_min", "price_max")
+
+
+def _define_sort_index(name: str, *key_columns: str, condition: str = "true") -> Index:
+    """Define an index from which Discover sorts and filters without reading the table."""
+    return Index(
+        f"ix_listings_{name}",
+        "listing_type",
+        *key_columns,
+        "id",
+        postgresql_include=[column for column in _FILTER_COLUMNS if column not in key_columns],
+        postgresql_where=text(f"visibility = 'public' AND {condition}"),
+    )
+
+
+def _define_text_index(listing_type: ListingType) -> Index:
+    return Index(
+        f"ix_listings_{listing_type}_search_terms",
+        "search_terms",
+        postgresql_using="gin",
+        # Every search would read the whole list of pending entries.
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=text(f"visibility = 'public' AND listing_type = '{listing_type}'"),
+    )
 
 
 class Listing(Entity):
@@ -44,7 +83,7 @@ class Listing(Entity):
 
     __tablename__ = "listings"
     __mapper_args__ = {"polymorphic_on": "listing_type", "polymorphic_abstract": True}
-    __table_args__ = (
+    __table_args__: tuple[SchemaItem, ...] = (
         CheckConstraint("price_min >= 0 AND price_max >= 0", name="price_not_negative"),
         CheckConstraint("price_min <= price_max", name="price_range"),
         Index(None, "owner_id", "listing_type", "created_at", "id"),
@@ -53,13 +92,12 @@ class Listing(Entity):
             "target_user_id",
             postgresql_where=text("target_user_id IS NOT NULL"),
         ),
-        Index(
-            "ix_listings_newest",
-            "listing_type",
-            "created_at",
-            "id",
-            postgresql_where=text("visibility = 'public'"),
-        ),
+        _define_sort_index("newest", "created_at"),
+        _define_sort_index("newest_in_city", "city_key", "created_at"),
+        _define_sort_index("ascending_price", "ascending_price"),
+        _define_sort_index("descending_price", "descending_price"),
+        _define_sort_index("soonest", "scheduled_at", condition="listing_type = 'event'"),
+        *map(_define_text_index, ListingType),
     )
 
     # The text attributes that search covers besides `title`, `category` and `city`.
@@ -82,8 +120,24 @@ class Listing(Entity):
     # Derived on every flush, so that queries need no knowledge of the listing's type.
     visibility: Mapped[Visibility]
     expires_at: Mapped[datetime | None]
+    scheduled_at: Mapped[datetime | None] = mapped_column(deferred=True)
+    city_key: Mapped[str] = mapped_column(deferred=True)
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    # Sort keys that put a negotiable price last in both directions.
+    ascending_price: Mapped[float] = mapped_column(
+        Double,
+        Computed("coalesce(nullif(price_min, 0), nullif(price_max, 0), 1e15)", persisted=True),
+        deferred=True,
+    )
+    descending_price: Mapped[float] = mapped_column(
+        Double, Computed("coalesce(price_max, price_min, 0)", persisted=True), deferred=True
+    )
 
     owner: Mapped[User] = relationship(foreign_keys=owner_id, lazy="joined", innerjoin=True)
+
+    @classmethod
+    def get_listing_type(cls) -> ListingType:
+        return ListingType(str(cls.__mapper__.polymorphic_identity))
 
     @property
     def is_deleted(self) -> bool:
@@ -109,10 +163,37 @@ class Listing(Entity):
         """Return the time by which the sort order "soonest" ranks this listing, if there is one."""
         return None
 
+    def collect_searchable_texts(self) -> list[str]:
+        texts: list[str] = []
+        for name in self.searchable_attributes:
+            value = getattr(self, name) or []
+            texts += value if isinstance(value, list) else [value]
+        return texts
+
 
 @event.listens_for(Listing, "before_insert", propagate=True)
 @event.listens_for(Listing, "before_update", propagate=True)
-def _update_derived_columns(_mapper: object, _connection: object, listing: Listing) -> None:
+def _update_derived_columns(_mapper: object, connection: Connection, listing: Listing) -> None:
     listing.visibility = Visibility.DELETED if listing.is_deleted else listing.compute_visibility()
     listing.expires_at = listing.compute_expiry()
+    listing.scheduled_at = listing.compute_scheduled_time()
     listing.updated_at = get_current_time()
+
+    attributes = inspect(listing).attrs
+    source_names = ("visibility", "title", "category", "city", *listing.searchable_attributes)
+    if any(attributes[name].history.has_changes() for name in source_names):
+        _update_search_index(connection, listing)
+
+
+def _update_search_index(connection: Connection, listing: Listing) -> None:
+    document = build_search_document(
+        title=listing.title,
+        category=listing.category,
+        city=listing.city,
+        other_texts=listing.collect_searchable_texts(),
+    )
+    listing.search_terms = document.format_tsvector()
+    listing.city_key = build_city_key(listing.city)
+    # Whether a query word gets corrected reveals whether it is a known word.
+    if listing.visibility is Visibility.PUBLIC:
+        insert_search_words(connection, document.words)

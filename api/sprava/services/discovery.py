@@ -1,19 +1,123 @@
-from sqlalchemy import select
+from dataclasses import dataclass
+from functools import cache
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Boolean, Executable, Uuid, any_, bindparam, column, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from sprava.core.pagination import Page, PageRequest, fetch_page
+from sprava.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
+from sprava.models.event import Event
 from sprava.models.listing import Listing
+from sprava.models.search_document import TITLE_MARKER
 from sprava.models.user import User
 from sprava.services.listings import ListingT
-from sprava.services.visibility import build_discoverable_listing_filter
+from sprava.services.search_filters import SearchCriteria
+from sprava.services.search_statements import (
+    SortOrder,
+    StatementOptions,
+    build_key_statements,
+    get_sort_keys,
+)
+from sprava.services.text_queries import build_text_query
+
+_IS_TITLE_MATCH_KEY = column("is_title_match", Boolean)
+
+
+class _ResultKey(NamedTuple):
+    """The position of a listing in the results."""
+
+    is_title_match: bool
+    sort_value: object
+    listing_id: UUID
+
+
+@dataclass(frozen=True)
+class _ResultGroup:
+    """Consecutive results. Only BEST_MATCH has a group with `is_title_match`."""
+
+    tsquery: str | None
+    is_title_match: bool = False
 
 
 def search_listings(
-    session: Session, model: type[ListingT], *, viewer: User, page_request: PageRequest
+    session: Session,
+    model: type[ListingT],
+    criteria: SearchCriteria,
+    *,
+    viewer: User,
+    owner_id: UUID | None,
+    sort_order: SortOrder,
+    page_request: PageRequest,
 ) -> Page[ListingT]:
-    statement = select(model).where(
-        Listing.listing_type == model.__mapper__.polymorphic_identity,
-        build_discoverable_listing_filter(viewer),
-    )
-    sort_keys = (Listing.created_at, Listing.id)
-    return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
+    groups = _build_result_groups(session, criteria.query, sort_order)
+    if sort_order is SortOrder.BEST_MATCH:
+        sort_order = SortOrder.SOONEST if model is Event else SortOrder.NEWEST
+    cursor = _decode_result_key(page_request.cursor, sort_order) if page_request.cursor else None
+    if cursor and not cursor.is_title_match:
+        groups = groups[-1:]
+
+    keys: list[_ResultKey] = []
+    for group in groups:
+        parameters = vars(criteria) | {
+            "text_query": group.tsquery,
+            "city_key": criteria.city_key,
+            "owner_id": owner_id,
+            "viewer_id": viewer.id,
+            "limit": page_request.limit + 1 - len(keys),
+        }
+        if cursor and cursor.is_title_match == group.is_title_match:
+            parameters |= {"cursor_value": cursor.sort_value, "cursor_id": cursor.listing_id}
+        rows = _fetch_sort_keys(session, model, sort_order, parameters)
+        keys += [_ResultKey(group.is_title_match, *row) for row in rows]
+        if len(keys) > page_request.limit:
+            page_keys = keys[: page_request.limit]
+            return Page(_load_listings(session, model, page_keys), encode_cursor(page_keys[-1]))
+    return Page(_load_listings(session, model, keys), next_cursor=None)
+
+
+def _build_result_groups(
+    session: Session, query: str | None, sort_order: SortOrder
+) -> list[_ResultGroup]:
+    if not query:
+        return [_ResultGroup(tsquery=None)]
+    text_query = build_text_query(session, query)
+    tsquery = text_query.format_tsquery()
+    if sort_order is not SortOrder.BEST_MATCH or not text_query.terms:
+        return [_ResultGroup(tsquery)]
+    title_tsquery = text_query.format_tsquery(TITLE_MARKER)
+    return [
+        _ResultGroup(title_tsquery, is_title_match=True),
+        _ResultGroup(f"{tsquery} & !({title_tsquery})"),
+    ]
+
+
+def _decode_result_key(cursor: str, sort_order: SortOrder) -> _ResultKey:
+    return _ResultKey(*decode_cursor(cursor, (_IS_TITLE_MATCH_KEY, *get_sort_keys(sort_order))))
+
+
+def _fetch_sort_keys(
+    session: Session, model: type[Listing], sort_order: SortOrder, parameters: dict[str, Any]
+) -> list[Any]:
+    parameter_names = frozenset(name for name, value in parameters.items() if value is not None)
+    rows: list[Any] = []
+    for statement in build_key_statements(StatementOptions(model, sort_order, parameter_names)):
+        rows = list(session.execute(statement, parameters))
+        if len(rows) == parameters["limit"]:
+            break
+    return rows
+
+
+def _load_listings(
+    session: Session, model: type[ListingT], keys: list[_ResultKey]
+) -> list[ListingT]:
+    listing_ids = [key.listing_id for key in keys]
+    listings = session.scalars(_select_listings_by_id(model), {"listing_ids": listing_ids})
+    listings_by_id = {listing.id: listing for listing in listings}
+    return [listings_by_id[listing_id] for listing_id in listing_ids]
+
+
+@cache
+def _select_listings_by_id(model: type[Listing]) -> Executable:
+    return select(model).where(Listing.id == any_(bindparam("listing_ids", type_=ARRAY(Uuid))))

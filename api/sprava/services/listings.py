@@ -9,11 +9,15 @@ from sqlalchemy.orm import Session
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.core.pagination import Page, PageRequest, SortKey, fetch_page
-from sprava.models.listing import Listing, ListingType
+from sprava.core.task_queue import enqueue_task_after_commit
+from sprava.models.listing import Listing, ListingType, Visibility
+from sprava.models.saved_search import MatchingJob
 from sprava.models.user import User
 from sprava.services.entities import fetch_entity, lock_entity
 from sprava.services.uploads import require_own_uploads
 from sprava.services.visibility import build_readable_listing_filter
+
+MATCH_SAVED_SEARCHES_TASK = "saved_searches.match"
 
 ListingT = TypeVar("ListingT", bound=Listing)
 
@@ -31,9 +35,8 @@ def lock_listing(
 ) -> ListingT:
     listing = get_listing(session, model, listing_id=listing_id, viewer=viewer)
     lock_entity(session, listing)
-    if listing.is_deleted:
-        raise ApiError(ErrorCode.NOT_FOUND)
-    return listing
+    # The previous holder of the lock may have deleted the listing or blocked `viewer`.
+    return get_listing(session, model, listing_id=listing_id, viewer=viewer)
 
 
 def lock_own_listing(
@@ -56,7 +59,7 @@ def list_own_listings(
     """List by descending `priority_keys`, then newest first."""
     statement = select(model).where(
         Listing.owner_id == owner.id,
-        Listing.listing_type == model.__mapper__.polymorphic_identity,
+        Listing.listing_type == model.get_listing_type(),
         Listing.deleted_at.is_(None),
     )
     sort_keys = (*priority_keys, Listing.created_at, Listing.id)
@@ -64,14 +67,19 @@ def list_own_listings(
 
 
 def save_listing(session: Session, listing: Listing) -> None:
-    """Check and flush the shared fields of a new or edited listing."""
+    """Check and flush a new or edited listing, and queue it for the saved searches."""
     session.add(listing)
     session.flush()
     require_own_uploads(session, owner=listing.owner, file_names=listing.photos, field="photos")
+    if listing.visibility is Visibility.PUBLIC:
+        session.add(MatchingJob(listing_id=listing.id))
+        enqueue_task_after_commit(session, MATCH_SAVED_SEARCHES_TASK)
 
 
 def mark_listing_deleted(listing: Listing) -> None:
     listing.deleted_at = get_current_time()
+    # Other resources keep showing the listing's summary, which must not keep its cover.
+    listing.photos = []
 
 
 def require_own_event(session: Session, *, event_id: UUID | None, owner: User) -> None:

@@ -41,6 +41,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_image_deletions")),
     )
     op.create_table(
+        "search_words",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("stem", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
+    )
+    op.create_index(op.f("ix_search_words_stem"), "search_words", ["stem"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -167,6 +174,23 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("city_key", sa.Text(), nullable=False),
+        sa.Column("search_terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "ascending_price",
+            sa.Double(),
+            sa.Computed(
+                "coalesce(nullif(price_min, 0), nullif(price_max, 0), 1e15)", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "descending_price",
+            sa.Double(),
+            sa.Computed("coalesce(price_max, price_min, 0)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("price_min <= price_max", name=op.f("ck_listings_price_range")),
         sa.CheckConstraint(
@@ -179,17 +203,114 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
     )
     op.create_index(
+        "ix_listings_ascending_price",
+        "listings",
+        ["listing_type", "ascending_price", "id"],
+        unique=False,
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.create_index(
+        "ix_listings_descending_price",
+        "listings",
+        ["listing_type", "descending_price", "id"],
+        unique=False,
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.create_index(
+        "ix_listings_equipment_search_terms",
+        "listings",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'equipment'"),
+    )
+    op.create_index(
+        "ix_listings_event_search_terms",
+        "listings",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
+    )
+    op.create_index(
         "ix_listings_newest",
         "listings",
         ["listing_type", "created_at", "id"],
         unique=False,
-        postgresql_where=sa.text("visibility = 'public'"),
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.create_index(
+        "ix_listings_newest_in_city",
+        "listings",
+        ["listing_type", "city_key", "created_at", "id"],
+        unique=False,
+        postgresql_include=["owner_id", "expires_at", "category", "price_min", "price_max"],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.create_index(
+        "ix_listings_order_search_terms",
+        "listings",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'order'"),
     )
     op.create_index(
         op.f("ix_listings_owner_id_listing_type_created_at_id"),
         "listings",
         ["owner_id", "listing_type", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_listings_service_search_terms",
+        "listings",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'service'"),
+    )
+    op.create_index(
+        "ix_listings_soonest",
+        "listings",
+        ["listing_type", "scheduled_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
     )
     op.create_index(
         "ix_listings_target_user",
@@ -1076,11 +1197,92 @@ def downgrade() -> None:
         table_name="listings",
         postgresql_where=sa.text("target_user_id IS NOT NULL"),
     )
+    op.drop_index(
+        "ix_listings_soonest",
+        table_name="listings",
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
+    )
+    op.drop_index(
+        "ix_listings_service_search_terms",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'service'"),
+    )
     op.drop_index(op.f("ix_listings_owner_id_listing_type_created_at_id"), table_name="listings")
+    op.drop_index(
+        "ix_listings_order_search_terms",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'order'"),
+    )
+    op.drop_index(
+        "ix_listings_newest_in_city",
+        table_name="listings",
+        postgresql_include=["owner_id", "expires_at", "category", "price_min", "price_max"],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
     op.drop_index(
         "ix_listings_newest",
         table_name="listings",
-        postgresql_where=sa.text("visibility = 'public'"),
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.drop_index(
+        "ix_listings_event_search_terms",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
+    )
+    op.drop_index(
+        "ix_listings_equipment_search_terms",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("visibility = 'public' AND listing_type = 'equipment'"),
+    )
+    op.drop_index(
+        "ix_listings_descending_price",
+        table_name="listings",
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
+    )
+    op.drop_index(
+        "ix_listings_ascending_price",
+        table_name="listings",
+        postgresql_include=[
+            "owner_id",
+            "expires_at",
+            "category",
+            "city_key",
+            "price_min",
+            "price_max",
+        ],
+        postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_table("listings")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
@@ -1096,6 +1298,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.drop_table("users")
+    op.drop_index(op.f("ix_search_words_stem"), table_name="search_words")
+    op.drop_table("search_words")
     op.drop_table("image_deletions")
     op.drop_index(op.f("ix_email_codes_email_hash"), table_name="email_codes")
     op.drop_table("email_codes")

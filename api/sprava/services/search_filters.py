@@ -1,0 +1,98 @@
+"""The filters of Discover.
+
+Each compares a listing with an SQL expression: a bound parameter in a search, and a column of
+`saved_searches` when a listing is matched against the saved searches.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func, or_
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from sprava.core.cities import build_city_key
+from sprava.core.clock import MARKET_TIME_ZONE
+from sprava.core.errors import InvalidFieldError
+from sprava.models.event import Event
+from sprava.models.listing import Listing, ListingType
+from sprava.services.availability import build_available_equipment_filter
+
+ValueGetter = Callable[[str], SQLColumnExpression[Any]]
+
+
+@dataclass(frozen=True)
+class SearchCriteria:
+    """What a user searches for. None means that a filter is not set."""
+
+    query: str | None = None
+    category: str | None = None
+    city: str | None = None
+    price_min: Decimal | None = None
+    price_max: Decimal | None = None
+    start_date: date | None = None
+    end_date: date | None = None
+    is_opportunity: bool | None = None
+
+    def __post_init__(self) -> None:
+        if self.price_min and self.price_max is not None and self.price_min > self.price_max:
+            raise InvalidFieldError("priceMin", "validation.minimum_exceeds_maximum")
+        if self.start_date and self.end_date and self.end_date < self.start_date:
+            raise InvalidFieldError("endDate", "rental.end_before_start")
+
+    @property
+    def city_key(self) -> str | None:
+        return build_city_key(self.city) if self.city else None
+
+
+@dataclass(frozen=True)
+class ViewerExpression:
+    """A viewer whose id is known only to the database."""
+
+    id: SQLColumnExpression[UUID]
+
+
+def build_search_filters(
+    listing_type: ListingType, get_value: ValueGetter
+) -> dict[str, ColumnElement[bool]]:
+    """Return the filters of `listing_type`, each keyed by the name of the value that sets it."""
+    filters: dict[str, ColumnElement[bool]] = {
+        "text_query": Listing.search_terms.bool_op("@@")(cast(get_value("text_query"), TSQUERY)),
+        "city_key": Listing.city_key == get_value("city_key"),
+    }
+    if listing_type is ListingType.EVENT:
+        return filters | _build_event_filters(get_value)
+    filters |= {
+        "category": Listing.category == get_value("category"),
+        "price_min": or_(Listing.price_max.is_(None), Listing.price_max >= get_value("price_min")),
+        "price_max": or_(Listing.price_min.is_(None), Listing.price_min <= get_value("price_max")),
+    }
+    if listing_type is ListingType.EQUIPMENT:
+        filters |= _build_equipment_filters(get_value)
+    return filters
+
+
+def _build_event_filters(get_value: ValueGetter) -> dict[str, ColumnElement[bool]]:
+    local_start = func.timezone(MARKET_TIME_ZONE.key, Listing.scheduled_at)
+    local_end = func.timezone(MARKET_TIME_ZONE.key, Listing.expires_at)
+    return {
+        "start_date": local_end > cast(get_value("start_date"), Date),
+        "end_date": cast(local_start, Date) <= get_value("end_date"),
+        "is_opportunity": Event.is_opportunity == get_value("is_opportunity"),
+    }
+
+
+def _build_equipment_filters(get_value: ValueGetter) -> dict[str, ColumnElement[bool]]:
+    """Match equipment that is free on every day of the range; one date alone is a range too."""
+    start_date, end_date = cast(get_value("start_date"), Date), cast(get_value("end_date"), Date)
+    return {
+        "start_date": build_available_equipment_filter(
+            start_date, func.coalesce(end_date, start_date)
+        ),
+        "end_date": or_(
+            start_date.is_not(None), build_available_equipment_filter(end_date, end_date)
+        ),
+    }

@@ -58,8 +58,15 @@ def build_inbox_entry(session: Session, conversation: Conversation, *, viewer: U
 
 
 def count_unread_messages(session: Session, *, user: User) -> int:
-    statement = select(func.count(Message.id)).where(build_unread_message_filter(user))
-    return session.scalars(statement).one()
+    # A subquery per conversation is an index range scan; for a join, PostgreSQL may scan the table.
+    unread_count = (
+        select(func.count(Message.id))
+        .where(build_unread_message_filter(user))
+        .correlate(Participant)
+        .scalar_subquery()
+    )
+    total = session.scalar(select(func.sum(unread_count)).where(Participant.user_id == user.id))
+    return int(total or 0)
 
 
 def _build_inbox_entries(

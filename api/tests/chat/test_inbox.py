@@ -1,14 +1,13 @@
 import pytest
-from sqlalchemy import event
 
 from sprava.core.clock import get_current_time
-from sprava.core.database import get_engine
 from tests.factories.chat import ConversationFactory, MessageFactory, report_message
 from tests.factories.orders import OrderFactory
 from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.chat import get_unread_count
+from tests.support.statements import count_statements
 
 
 def list_conversations(viewer, **query):
@@ -26,15 +25,8 @@ def create_order_conversations(user, count):
 
 
 def count_list_statements(viewer):
-    client, statements = create_client(viewer), []
-
-    def record_statement(**arguments):
-        statements.append(arguments["statement"])
-
-    event.listen(get_engine(), "before_cursor_execute", record_statement, named=True)
-    client.get("/conversations")
-    event.remove(get_engine(), "before_cursor_execute", record_statement)
-    return len(statements)
+    client = create_client(viewer)
+    return count_statements(lambda: client.get("/conversations"))
 
 
 def test_conversation_without_messages_is_not_listed(conversation, recipient):

@@ -14,9 +14,11 @@ def acquire_shared_account_lock(session: Session, user_id: UUID) -> None:
     session.execute(select(func.pg_advisory_xact_lock_shared(_compute_lock_key(user_id))))
 
 
-def acquire_exclusive_account_lock(session: Session, user_id: UUID) -> None:
+def acquire_deletion_lock(session: Session, user_id: UUID) -> None:
     """Wait for the running writes of the account, and delay those that start later."""
     session.execute(select(func.pg_advisory_xact_lock(_compute_lock_key(user_id))))
+    # Deletions run one at a time: two of them can reach the same rows in different orders.
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("deletion", 0))))
 
 
 def _compute_lock_key(user_id: UUID) -> int:

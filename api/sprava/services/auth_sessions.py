@@ -22,9 +22,13 @@ TOKEN_ALGORITHM = "HS256"
 auth_sessions_revoked = Signal()
 
 
+def find_user_by_email(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).where(User.email == email))
+
+
 def create_auth_session(session: Session, *, email: str, language: Language) -> AuthSession:
     """Sign in the owner of the verified `email`, registering a new user if there is none."""
-    user = session.scalar(select(User).where(User.email == email))
+    user = find_user_by_email(session, email)
     if user is None:
         user = User(email=email, language=language)
     if user.suspended_at is not None:

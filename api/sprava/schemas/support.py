@@ -1,0 +1,5 @@
+from sprava.schemas.base import ResponseSchema
+
+
+class SupportResponse(ResponseSchema):
+    email: str

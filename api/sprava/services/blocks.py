@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, joinedload
+
+from sprava.core.errors import ApiError, ErrorCode
+from sprava.core.pagination import Page, PageRequest, fetch_page
+from sprava.models.block import Block
+from sprava.models.user import User
+from sprava.services.account_locks import acquire_shared_account_lock
+from sprava.services.application_cleanup import end_applications_between, refresh_application_counts
+from sprava.services.entities import fetch_entity
+from sprava.services.listing_locks import lock_involved_listings
+from sprava.services.proposals import end_pending_proposals
+
+
+def list_blocks(session: Session, *, blocker: User, page_request: PageRequest) -> Page[Block]:
+    statement = (
+        select(Block).where(Block.blocker_id == blocker.id).options(joinedload(Block.blocked))
+    )
+    sort_keys = (Block.created_at, Block.id)
+    return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
+
+
+def block_user(session: Session, *, user_id: UUID, blocker: User) -> None:
+    """Block `user_id`, even if a report or that user's own block already hides them."""
+    if user_id == blocker.id:
+        raise ApiError(ErrorCode.OWN_RESOURCE, "moderation.own_block")
+    acquire_shared_account_lock(session, user_id)
+    blocked_user = fetch_entity(
+        session, select(User).where(User.id == user_id, User.deleted_at.is_(None))
+    )
+
+    lock_involved_listings(session, blocker, blocked_user)
+    session.execute(
+        insert(Block).values(blocker_id=blocker.id, blocked_id=user_id).on_conflict_do_nothing()
+    )
+    end_pending_proposals(session, blocker, other_user=blocked_user)
+    end_applications_between(session, blocker=blocker, blocked_user=blocked_user)
+    refresh_application_counts(session, blocker)
+
+
+def unblock_user(session: Session, *, user_id: UUID, blocker: User) -> None:
+    lock_involved_listings(session, blocker)
+    session.execute(
+        delete(Block).where(Block.blocker_id == blocker.id, Block.blocked_id == user_id)
+    )
+    refresh_application_counts(session, blocker)

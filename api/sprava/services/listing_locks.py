@@ -1,0 +1,32 @@
+from sqlalchemy import select, union_all
+from sqlalchemy.orm import Session
+
+from sprava.models.application import Application
+from sprava.models.booking import Booking
+from sprava.models.listing import Listing
+from sprava.models.offer import Offer
+from sprava.models.user import User
+
+
+def lock_involved_listings(session: Session, *users: User) -> None:
+    """Lock every listing that one of `users` owns, received or responded to.
+
+    A transaction that changes several listings calls this first: one ascending lock order rules
+    out deadlocks.
+    """
+    user_ids = [user.id for user in users]
+    listing_ids = union_all(
+        select(Listing.id).where(Listing.owner_id.in_(user_ids)),
+        select(Listing.id).where(Listing.target_user_id.in_(user_ids)),
+        select(Offer.order_id).where(Offer.performer_id.in_(user_ids)),
+        select(Application.event_id).where(Application.applicant_id.in_(user_ids)),
+        select(Booking.equipment_id).where(Booking.renter_id.in_(user_ids)),
+    )
+    session.execute(
+        select(Listing.id)
+        .where(Listing.id.in_(listing_ids))
+        .order_by(Listing.id)
+        .with_for_update(key_share=True)
+    )
+    # Entities loaded before the lock may be stale.
+    session.expire_all()

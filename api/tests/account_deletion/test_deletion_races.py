@@ -1,0 +1,116 @@
+from functools import partial
+
+import pytest
+
+from sprava.models.listing import Listing
+from sprava.models.offer import Offer, OfferStatus
+from sprava.models.project import Project, ProjectStatus
+from tests.factories.orders import OfferFactory, OrderFactory, ProjectFactory
+from tests.factories.users import UserFactory
+from tests.support.api_client import create_client
+from tests.support.concurrency import count_statuses, run_concurrently
+from tests.support.queries import count_rows
+from tests.support.stored_photos import build_photo_form, list_media_files
+
+WRITE_COUNT = 12
+
+
+@pytest.fixture
+def user():
+    return UserFactory()
+
+
+def delete_account_during(calls, user):
+    """Run `calls` and the deletion at once. A deadlock would answer one of them with 503."""
+    deletion_response, *responses = run_concurrently(
+        [partial(create_client(user).delete, "/me"), *calls]
+    )
+    assert deletion_response.status_code == 204
+    assert max(count_statuses(responses)) < 500
+
+
+def test_own_concurrent_orders_do_not_survive(user):
+    body = {"title": "Paint a wall", "category": "repair", "city": "Львів", "status": "open"}
+    post_order = partial(create_client(user).post, "/orders", json={**body, "description": ""})
+    assert post_order().status_code == 201
+
+    delete_account_during([post_order] * WRITE_COUNT, user)
+
+    assert count_rows(Listing, Listing.deleted_at.is_(None)) == 0
+
+
+def test_own_concurrent_profile_edits_do_not_restore_name(user):
+    calls = [
+        partial(create_client(user).patch, "/me", json={"displayName": f"Maria {index}"})
+        for index in range(WRITE_COUNT)
+    ]
+
+    delete_account_during(calls, user)
+
+    assert user.display_name == ""
+
+
+def test_own_concurrent_uploads_leave_no_file(user):
+    initial_files = list_media_files()
+    calls = [
+        partial(create_client(user).post, "/media", data=build_photo_form())
+        for _ in range(WRITE_COUNT)
+    ]
+
+    delete_account_during(calls, user)
+
+    assert list_media_files() == initial_files
+
+
+def test_repeated_concurrent_deletions_do_not_deadlock(user):
+    delete_call = partial(create_client(user).delete, "/me")
+
+    responses = run_concurrently([delete_call] * WRITE_COUNT)
+
+    assert set(count_statuses(responses)) <= {204, 401}
+    assert user.is_deleted
+
+
+def test_concurrent_offers_of_others_do_not_stay_pending(user):
+    calls = [
+        partial(create_client(UserFactory()).post, f"/orders/{order.id}/offers", json={"price": 1})
+        for order in OrderFactory.create_batch(WRITE_COUNT, owner=user)
+    ]
+
+    delete_account_during(calls, user)
+
+    assert count_rows(Offer, Offer.status == OfferStatus.PENDING) == 0
+
+
+def test_concurrently_accepted_offers_leave_no_active_project(user):
+    body = {"expectedPrice": 1000}
+    calls = [
+        partial(create_client(offer.client).post, f"/offers/{offer.id}/accept", json=body)
+        for offer in OfferFactory.create_batch(WRITE_COUNT, performer=user)
+    ]
+
+    delete_account_during(calls, user)
+
+    assert count_rows(Project, Project.status == ProjectStatus.ACTIVE) == 0
+
+
+def test_concurrent_confirmations_leave_no_ongoing_project(user):
+    status = ProjectStatus.DONE_PENDING
+    calls = [
+        partial(create_client(project.client).post, f"/projects/{project.id}/confirm")
+        for project in ProjectFactory.create_batch(WRITE_COUNT, performer=user, status=status)
+    ]
+
+    delete_account_during(calls, user)
+
+    assert count_rows(Project, Project.status == status) == 0
+
+
+def test_both_parties_delete_accounts_at_once(user):
+    other_user = UserFactory()
+    ProjectFactory.create_batch(4, client=user, performer=other_user)
+    ProjectFactory.create_batch(4, client=other_user, performer=user)
+
+    delete_account_during([partial(create_client(other_user).delete, "/me")], user)
+
+    assert other_user.is_deleted

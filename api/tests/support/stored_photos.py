@@ -1,0 +1,34 @@
+"""Photos that are stored through the API, with their files."""
+
+from io import BytesIO
+
+from PIL import Image
+
+from sprava.core.database import get_session
+from sprava.core.settings import get_settings
+from sprava.models.message import Message
+from tests.support.api_client import create_client
+
+
+def build_photo_form():
+    content = BytesIO()
+    Image.new("RGB", (8, 8)).save(content, "JPEG")
+    content.seek(0)
+    return {"file": (content, "photo.jpg")}
+
+
+def upload_photo(owner):
+    """Return the `Upload.file_name` of a new photo of `owner`."""
+    response = create_client(owner).post("/media", data=build_photo_form())
+    return response.json["url"].rpartition("/")[2]
+
+
+def send_photo_message(conversation, sender):
+    response = create_client(sender).post(
+        f"/conversations/{conversation.id}/photos", data=build_photo_form()
+    )
+    return get_session().get_one(Message, response.json["id"])
+
+
+def list_media_files():
+    return {path for path in get_settings().media_directory.rglob("*") if path.is_file()}

@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, immediateload, selectinload
 
 from sprava.core.pagination import Page, PageRequest, fetch_page
-from sprava.models.conversation import Conversation
+from sprava.models.conversation import Conversation, Participant
 from sprava.models.listing import Listing, ListingType
 from sprava.models.message import Message
 from sprava.models.user import User

@@ -1,6 +1,5 @@
 """Converts an uploaded image to an upright sRGB JPEG without metadata, and to thumbnails."""
 
-import math
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
@@ -74,7 +73,7 @@ def _convert_image(
     with suppress(Exception):
         ImageOps.exif_transpose(image, in_place=True)
     image = _convert_to_opaque_8_bit(image)
-    image.thumbnail((MAX_OUTPUT_SIDE_PIXELS, MAX_OUTPUT_SIDE_PIXELS), Image.Resampling.LANCZOS)
+    image = _downscale_image(image, MAX_OUTPUT_SIDE_PIXELS)
     image = _convert_to_srgb(image, icc_profile)
     image.info.clear()
 
@@ -93,7 +92,8 @@ def _decode_image(content: bytes) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=INPUT_FORMATS)
         _check_dimensions(image)
-        _reduce_decoding_scale(image)
+        # Lets the JPEG decoder skip the resolution that the output does not need.
+        image.draft(None, _compute_downscaled_size(image, MAX_OUTPUT_SIDE_PIXELS))
         image.load()
     except UnidentifiedImageError as error:
         raise ApiError(ErrorCode.INVALID_IMAGE, "media.unsupported_format") from error
@@ -113,10 +113,15 @@ def _check_dimensions(image: Image.Image) -> None:
         raise Image.DecompressionBombError(f"size={image.size} exceeds the input limits")
 
 
-def _reduce_decoding_scale(image: Image.Image) -> None:
-    """Let a decoder that can do so skip the resolution that the output does not need."""
-    scale = MAX_OUTPUT_SIDE_PIXELS / max(image.size)
-    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+def _compute_downscaled_size(image: Image.Image, max_side_pixels: float) -> tuple[int, int]:
+    """Unlike `Image.thumbnail`, never round the short side of a narrow image to 0."""
+    scale = min(1, max_side_pixels / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def _downscale_image(image: Image.Image, max_side_pixels: float) -> Image.Image:
+    size = _compute_downscaled_size(image, max_side_pixels)
+    return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
@@ -154,9 +159,7 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 def _encode_thumbnail(image: Image.Image, thumbnail_format: ThumbnailFormat) -> bytes:
     for scale, quality in THUMBNAIL_ENCODINGS:
-        side_pixels = thumbnail_format.max_side_pixels * scale
-        thumbnail = image.copy()
-        thumbnail.thumbnail((side_pixels, side_pixels))
+        thumbnail = _downscale_image(image, thumbnail_format.max_side_pixels * scale)
         content = _encode_image(thumbnail, "WEBP", quality=quality)
         if len(content) <= thumbnail_format.target_bytes:
             break

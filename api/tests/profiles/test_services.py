@@ -11,6 +11,7 @@ from tests.factories.uploads import UploadFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.queries import count_rows
+from tests.support.statements import count_statements
 
 SERVICE_BODY = {
     "title": "Wedding photography",
@@ -128,6 +129,20 @@ def test_only_owner_can_change_service(method):
     assert get_error(response) == (403, "forbidden")
 
 
+def test_paused_service_leaves_discover():
+    update_service(ServiceFactory(), active=False)
+
+    assert get_item_ids(create_client(UserFactory()).get("/services")) == []
+
+
+def test_resumed_service_returns_to_discover():
+    service = ServiceFactory(active=False)
+
+    update_service(service, active=True)
+
+    assert get_item_ids(create_client(UserFactory()).get("/services")) == [str(service.id)]
+
+
 def test_paused_service_stays_readable():
     service = ServiceFactory()
 
@@ -177,3 +192,13 @@ def test_own_services_exclude_deleted_service():
     client.delete(f"/services/{service.id}")
 
     assert get_item_ids(client.get("/me/services")) == []
+
+
+def test_statement_count_does_not_depend_on_page_size():
+    owner = UserFactory()
+    ServiceFactory.create_batch(5, owner=owner)
+    client = create_client(owner)
+
+    single_item_count = count_statements(lambda: client.get("/me/services?limit=1"))
+
+    assert count_statements(lambda: client.get("/me/services")) == single_item_count

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Callable
 from functools import wraps
 from http import HTTPStatus
@@ -14,7 +15,10 @@ from sprava.routes.framework.idempotency import find_previous_response
 from sprava.routes.framework.rate_limits import limiter
 from sprava.routes.framework.request_context import Access, authorize_request, get_request_language
 from sprava.routes.framework.responses import build_error_response, build_json_response
+from sprava.routes.framework.transactions import release_database_connection
 from sprava.schemas.errors import describe_validation_error
+
+logger = logging.getLogger(__name__)
 
 View = Callable[..., BaseModel | Response | None]
 
@@ -106,4 +110,10 @@ def _read_multipart_form() -> dict[str, object]:
     if request.mimetype != "multipart/form-data":
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA_TYPE)
     request.max_content_length = MAX_MULTIPART_BODY_BYTES
-    return {**request.form.to_dict(), **request.files.to_dict()}
+    # A phone on a slow network can take minutes to send the body.
+    with release_database_connection():
+        try:
+            return {**request.form.to_dict(), **request.files.to_dict()}
+        except OSError as error:
+            logger.exception("Spooling the request body to a temporary file failed")
+            raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "media.storage_unavailable") from error

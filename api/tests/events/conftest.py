@@ -1,0 +1,8 @@
+import pytest
+
+from tests.factories.events import EventFactory
+
+
+@pytest.fixture
+def event():
+    return EventFactory()

@@ -6,7 +6,9 @@ from sprava.core.clock import get_current_time
 from sprava.models.application import Application, ApplicationStatus
 from sprava.models.event import Event, EventStatus
 from tests.factories.base import ModelFactory
+from tests.factories.equipment import BookingFactory
 from tests.factories.listings import ListingFactory
+from tests.factories.orders import ProjectFactory
 from tests.factories.users import UserFactory
 
 
@@ -40,3 +42,11 @@ class ApplicationFactory(ModelFactory):
     def update_event_counts(self, _create, _extracted):
         self.event.application_count += self.status is not ApplicationStatus.WITHDRAWN
         self.event.pending_application_count += self.status is ApplicationStatus.PENDING
+
+
+def create_planned_project(event, **fields):
+    return ProjectFactory(client=event.owner, order__event_id=event.id, **fields)
+
+
+def create_planned_booking(event, **fields):
+    return BookingFactory(renter=event.owner, event_id=event.id, **fields)

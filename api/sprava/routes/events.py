@@ -10,7 +10,9 @@ from sprava.routes.framework.idempotency import commit_created_resource
 from sprava.routes.framework.request_context import get_current_user
 from sprava.schemas.base import PageQuery
 from sprava.schemas.cancellation import CancelRequest
+from sprava.schemas.event_plans import EventPlanResponse
 from sprava.schemas.events import EventCreateRequest, EventPage, EventResponse, EventUpdateRequest
+from sprava.services import event_plans as plan_service
 from sprava.services import events as event_service
 from sprava.services import listings as listing_service
 
@@ -71,3 +73,11 @@ def cancel_event(event_id: UUID, body: CancelRequest) -> EventResponse:
     )
     session.commit()
     return EventResponse.build_for_viewer(event, user)
+
+
+@blueprint.get("/events/<uuid:event_id>/plan")
+@define_endpoint(error_statuses=(404,))
+def get_event_plan(event_id: UUID) -> EventPlanResponse:
+    user = get_current_user()
+    plan = plan_service.get_event_plan(get_session(), event_id=event_id, organizer=user)
+    return EventPlanResponse.build_for_viewer(plan, user)

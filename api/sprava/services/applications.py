@@ -1,9 +1,8 @@
 """Applications. Every change to an application holds the lock of its event."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, literal, or_, select, update
 from sqlalchemy.orm import Session
 
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
@@ -14,8 +13,13 @@ from sprava.models.notification import NotificationKind
 from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services.entities import fetch_entity, lock_entity
-from sprava.services.notifications import notify_user
-from sprava.services.visibility import build_content_filter
+from sprava.services.notifications import notify_user, notify_users
+from sprava.services.search_filters import ViewerExpression
+from sprava.services.visibility import (
+    build_content_filter,
+    build_unblocked_filter,
+    build_unreported_filter,
+)
 
 
 def list_event_applications(
@@ -101,7 +105,7 @@ def accept_application(session: Session, *, application_id: UUID, organizer: Use
     application = _lock_pending_application(session, application_id, organizer)
     require_scheduled_event(application.event)
     _set_status(session, application, ApplicationStatus.ACCEPTED)
-    notify_applicant(session, application, NotificationKind.APPLICATION_ACCEPTED)
+    _notify_applicant(session, application, NotificationKind.APPLICATION_ACCEPTED)
     return application
 
 
@@ -137,7 +141,7 @@ def lock_application(session: Session, application: Application) -> None:
 def mark_application_rejected(session: Session, application: Application) -> None:
     """Reject the active `application` of a locked event."""
     _set_status(session, application, ApplicationStatus.REJECTED)
-    notify_applicant(session, application, NotificationKind.APPLICATION_REJECTED)
+    _notify_applicant(session, application, NotificationKind.APPLICATION_REJECTED)
 
 
 def mark_application_withdrawn(session: Session, application: Application) -> None:
@@ -146,12 +150,14 @@ def mark_application_withdrawn(session: Session, application: Application) -> No
     _notify_organizer(session, application.event, NotificationKind.APPLICATION_WITHDRAWN)
 
 
-def list_active_applications(session: Session, event: Event) -> Sequence[Application]:
-    return session.scalars(
-        select(Application).where(
-            Application.event_id == event.id, Application.status.in_(ACTIVE_APPLICATION_STATUSES)
-        )
-    ).all()
+def reject_pending_applications(session: Session, event: Event) -> None:
+    """Send no APPLICATION_REJECTED: the locked `event` is cancelled or over."""
+    session.execute(
+        update(Application)
+        .where(Application.event_id == event.id, Application.status == ApplicationStatus.PENDING)
+        .values(status=ApplicationStatus.REJECTED)
+    )
+    event.pending_application_count = 0
 
 
 def update_application_counts(session: Session, event: Event) -> None:
@@ -164,7 +170,24 @@ def update_application_counts(session: Session, event: Event) -> None:
     ).one()
 
 
-def notify_applicant(session: Session, application: Application, kind: NotificationKind) -> None:
+def notify_active_applicants(session: Session, event: Event, kind: NotificationKind) -> None:
+    """Notify the pending and accepted applicants, except those who reported or blocked."""
+    applicant = ViewerExpression(User.id)
+    applicants = session.scalars(
+        select(User)
+        .join(Application)
+        .where(
+            Application.event_id == event.id,
+            Application.status.in_(ACTIVE_APPLICATION_STATUSES),
+            build_unreported_filter(applicant, literal(event.id)),
+            build_unreported_filter(applicant, literal(event.owner_id)),
+            build_unblocked_filter(applicant, literal(event.owner_id)),
+        )
+    ).all()
+    notify_users(session, applicants, kind, link_path=event.link_path, listing=event)
+
+
+def _notify_applicant(session: Session, application: Application, kind: NotificationKind) -> None:
     event = application.event
     notify_user(session, application.applicant, kind, link_path=event.link_path, listing=event)
 

@@ -7,14 +7,14 @@ from sqlalchemy.orm import Session
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.core.pagination import Page, PageRequest
-from sprava.models.application import ApplicationStatus
 from sprava.models.event import Event, EventStatus
 from sprava.models.notification import NotificationKind
 from sprava.models.user import Role, User
 from sprava.services import applications as application_service
 from sprava.services import listings as listing_service
 from sprava.services.entities import FieldValues, apply_changes
-from sprava.services.uploads import require_own_uploads
+from sprava.services.event_plans import notify_suppliers
+from sprava.services.uploads import require_own_upload
 from sprava.services.users import require_role
 
 MAX_EVENT_DURATION = timedelta(days=365)
@@ -54,7 +54,13 @@ def update_event(
     _validate_event(session, event, changed_names=changed_names)
     listing_service.save_listing(session, event)
     if event.is_scheduled and changed_names & _TIME_AND_LOCATION_NAMES:
-        _notify_applicants(session, event, NotificationKind.EVENT_MOVED)
+        application_service.notify_active_applicants(session, event, NotificationKind.EVENT_MOVED)
+        notify_suppliers(
+            session,
+            event,
+            project_kind=NotificationKind.PROJECT_EVENT_MOVED,
+            booking_kind=NotificationKind.BOOKING_EVENT_MOVED,
+        )
     return event
 
 
@@ -63,7 +69,7 @@ def cancel_event(session: Session, *, event_id: UUID, organizer: User, reason: s
     application_service.require_scheduled_event(event)
     event.cancel_reason = reason
     _mark_event_cancelled(session, event)
-    _reject_pending_applications(session, event)
+    application_service.reject_pending_applications(session, event)
     return event
 
 
@@ -76,7 +82,7 @@ def remove_event(session: Session, event: Event) -> None:
     """Soft-delete the locked `event` without checking permissions, cancelling it if scheduled."""
     if event.is_scheduled:
         _mark_event_cancelled(session, event)
-    _reject_pending_applications(session, event)
+    application_service.reject_pending_applications(session, event)
     listing_service.mark_listing_deleted(event)
 
 
@@ -90,7 +96,7 @@ def _validate_event(session: Session, event: Event, *, changed_names: set[str]) 
     if event.ends_at - event.starts_at > MAX_EVENT_DURATION:
         raise InvalidFieldError("endsAt", "events.duration_too_long")
     if "cover" in changed_names:
-        require_own_uploads(session, owner=event.owner, file_names=event.photos, field="coverUrl")
+        require_own_upload(session, owner=event.owner, file_name=event.cover, field="coverUrl")
 
 
 def _reject_past_time(instant: datetime, *, field: str) -> None:
@@ -101,17 +107,10 @@ def _reject_past_time(instant: datetime, *, field: str) -> None:
 
 def _mark_event_cancelled(session: Session, event: Event) -> None:
     event.status = EventStatus.CANCELLED
-    _notify_applicants(session, event, NotificationKind.EVENT_CANCELLED)
-
-
-def _reject_pending_applications(session: Session, event: Event) -> None:
-    """Reject without APPLICATION_REJECTED: the cause is the event, not the application."""
-    for application in application_service.list_active_applications(session, event):
-        if application.status is ApplicationStatus.PENDING:
-            application.status = ApplicationStatus.REJECTED
-    application_service.update_application_counts(session, event)
-
-
-def _notify_applicants(session: Session, event: Event, kind: NotificationKind) -> None:
-    for application in application_service.list_active_applications(session, event):
-        application_service.notify_applicant(session, application, kind)
+    application_service.notify_active_applicants(session, event, NotificationKind.EVENT_CANCELLED)
+    notify_suppliers(
+        session,
+        event,
+        project_kind=NotificationKind.PROJECT_EVENT_CANCELLED,
+        booking_kind=NotificationKind.BOOKING_EVENT_CANCELLED,
+    )

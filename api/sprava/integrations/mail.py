@@ -10,8 +10,8 @@ from flask_mail import Connection, Mail, Message
 from sprava.core.settings import Settings, get_settings
 
 SMTP_TIMEOUT_SECONDS = 10
-# The limit of RFC 5322.
-MAX_LINE_LENGTH = 998
+# 998 is the line length limit of RFC 5322.
+_LONG_LINE_POLICY = email.policy.SMTP.clone(max_line_length=998)
 
 
 @dataclass(frozen=True)
@@ -31,23 +31,25 @@ class MailSender(Protocol):
 class SmtpMailSender:
     def send_mail(self, message: MailMessage) -> None:
         with _VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(
-                _LongLineMessage(
-                    subject=message.subject,
-                    recipients=[message.recipient],
-                    body=message.text,
-                    html=message.html,
-                    extra_headers=message.headers,
-                )
-            )
+            connection.send(_LongHeaderMessage(message))
 
 
-class _LongLineMessage(Message):
-    """At the default line length a header's long URL becomes encoded words, which breaks it."""
+class _LongHeaderMessage(Message):
+    """Keeps `MailMessage.headers` unfolded: Flask-Mail splits a long URL into encoded words."""
+
+    def __init__(self, message: MailMessage) -> None:
+        super().__init__(
+            subject=message.subject,
+            recipients=[message.recipient],
+            body=message.text,
+            html=message.html,
+        )
+        self._header_lines = [
+            _LONG_LINE_POLICY.fold_binary(name, value) for name, value in message.headers.items()
+        ]
 
     def as_bytes(self) -> bytes:
-        policy = email.policy.SMTP.clone(max_line_length=MAX_LINE_LENGTH)
-        return self._message().as_bytes(policy=policy)
+        return b"".join(self._header_lines) + super().as_bytes()
 
 
 class _VerifiedConnection(Connection):

@@ -1,4 +1,5 @@
 import email.policy
+import re
 import socket
 from types import SimpleNamespace
 
@@ -99,3 +100,9 @@ def test_longest_digest_fits_smtp_line_limit(raw_mails):
     SmtpMailSender().send_mail(build_mail(item_count=11, body="&" * 80))
 
     assert max(map(len, raw_mails[0].splitlines())) <= 998
+
+
+def test_encoded_words_of_subject_fit_rfc_2047_limit(raw_mails):
+    SmtpMailSender().send_mail(build_mail(user=UserFactory(language=Language.UK)))
+
+    assert max(map(len, re.findall(rb"=\?utf-8\?\S+", raw_mails[0]))) <= 75

@@ -10,6 +10,7 @@ from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.notifications import send_notification
 from tests.support.queries import count_rows
+from tests.support.statements import count_statements
 
 KIND = NotificationKind.SAVED_SEARCH_MATCHED
 
@@ -93,3 +94,16 @@ def test_batch_enqueues_one_delivery_task(session, redis):
     session.commit()
 
     assert redis.llen("celery") == 1
+
+
+def test_statement_count_is_independent_of_recipient_count(session):
+    def count_batch_statements(recipient_count):
+        users, order = UserFactory.create_batch(recipient_count), OrderFactory()
+
+        def notify_and_commit():
+            notify_users(session, users, KIND, link_path=order.link_path, listing=order)
+            session.commit()
+
+        return count_statements(notify_and_commit)
+
+    assert count_batch_statements(5) == count_batch_statements(1)

@@ -2,13 +2,15 @@ import os
 import socket
 import subprocess
 import sys
+from collections.abc import Iterator
 from contextlib import contextmanager
 
+from sprava.core.settings import Settings
 from tests.support.environment import API_DIRECTORY
 
 
 @contextmanager
-def run_server_process(settings):
+def run_server_process(settings: Settings) -> Iterator[int]:
     """Run the production entry point in one gunicorn worker, and yield its port."""
     values = settings.model_dump(mode="json", exclude_none=True)
     environment = {
@@ -32,7 +34,7 @@ def run_server_process(settings):
 
 
 @contextmanager
-def reserve_closed_port():
+def reserve_closed_port() -> Iterator[int]:
     """Yield a loopback port that refuses connections."""
     with socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))

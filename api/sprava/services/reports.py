@@ -29,6 +29,7 @@ def create_report(
     if snapshot.author.id == reporter.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "moderation.own_report")
 
+    photo_copies = _copy_photos(snapshot)
     lock_involved_listings(session, reporter)
     session.execute(
         insert(Report)
@@ -39,7 +40,7 @@ def create_report(
             snapshot_author_name=snapshot.author.display_name,
             snapshot_title=snapshot.title,
             snapshot_text=snapshot.text,
-            snapshot_photos=_copy_photos(snapshot),
+            snapshot_photos=photo_copies,
         )
         .on_conflict_do_nothing()
     )

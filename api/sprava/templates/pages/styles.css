@@ -155,8 +155,13 @@ input::placeholder {
   color: var(--text-muted);
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input[aria-invalid='true'] {
-  border: 2px solid var(--danger-text);
+  border-color: var(--danger-text);
+  outline-color: var(--danger-text);
 }
 
 .code-input {

@@ -21,6 +21,7 @@ RULES = [
     Rule("DELETE /me", unrelated=204),
     Rule("GET /me/deletion-summary", unrelated=200),
     Rule("GET /me/action-counts", unrelated=200),
+    Rule("GET /me/agenda", query=B.DATE_RANGE, unrelated=200),
     Rule("POST /media", body=PHOTO_FORM, unrelated=201),
 
     # Notifications
@@ -95,6 +96,7 @@ RULES = [
     Rule("GET /me/projects", unrelated=200),
     Rule("GET /projects/{projectId}", scenarios.create_project,
          client=200, performer=200, unrelated=404),
+    Rule("GET /projects/{projectId}/calendar-file", S.create_project, client=200, performer=200, unrelated=404),
     Rule("POST /projects/{projectId}/mark-done", scenarios.create_project,
          client=403, performer=200, unrelated=404),
     Rule("POST /projects/{projectId}/confirm", scenarios.create_done_project,
@@ -108,6 +110,8 @@ RULES = [
     Rule("GET /me/events", unrelated=200),
     Rule("POST /events", body=bodies.EVENT, unrelated=201),
     Rule("GET /events/{eventId}", scenarios.create_event, organizer=200, unrelated=200),
+    Rule("GET /events/{eventId}/calendar-file", S.create_event, organizer=200, unrelated=200),
+    Rule("GET /events/{eventId}/plan", S.create_application, organizer=200, applicant=403, unrelated=403),
     Rule("PATCH /events/{eventId}", scenarios.create_event, {}, organizer=200, unrelated=403),
     Rule("DELETE /events/{eventId}", scenarios.create_event, organizer=204, unrelated=403),
     Rule("POST /events/{eventId}/cancel", scenarios.create_application, bodies.REASON,
@@ -144,6 +148,7 @@ RULES = [
     Rule("GET /me/bookings", unrelated=200),
     Rule("GET /bookings/{bookingId}", scenarios.create_booking,
          owner=200, renter=200, unrelated=404),
+    Rule("GET /bookings/{bookingId}/calendar-file", S.create_approved_booking, owner=200, renter=200, unrelated=404),
     Rule("POST /bookings/{bookingId}/approve", scenarios.create_booking,
          owner=200, renter=403, unrelated=404),
     Rule("POST /bookings/{bookingId}/decline", scenarios.create_booking,

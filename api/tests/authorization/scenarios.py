@@ -58,7 +58,7 @@ def create_offer():
 
 
 def create_project(**fields):
-    project = ProjectFactory(**fields)
+    project = ProjectFactory(date=get_current_date(), **fields)
     return {"projectId": project.id, "client": project.client, "performer": project.performer}
 
 

@@ -24,7 +24,16 @@ MAX_UNREAD_NOTIFICATION_AGE_DAYS = 0.9
 
 def seed_marketplace(session: Session) -> None:
     """Seed in one transaction, so that an interrupted run leaves the database empty."""
-    context = SeedContext(session)
+    # A plain Session runs no after-commit callbacks, which would enqueue a task per notification.
+    with Session(session.connection()) as seed_session:
+        context = SeedContext(seed_session)
+        _seed_records(context)
+        _mark_old_notifications_read(context)
+        _discard_pending_deliveries(seed_session)
+    session.commit()
+
+
+def _seed_records(context: SeedContext) -> None:
     seed_users(context)
     seed_services(context)
     seed_equipment(context)
@@ -33,14 +42,11 @@ def seed_marketplace(session: Session) -> None:
     seed_projects(context)
     seed_bookings(context)
     seed_downtimes(context)
-    publish_due_reviews(session)
+    publish_due_reviews(context.session)
     seed_conversations(context)
     seed_favorites(context)
     seed_saved_searches(context)
     seed_reports(context)
-    _mark_old_notifications_read(context)
-    _discard_pending_deliveries(session)
-    session.commit()
 
 
 def _mark_old_notifications_read(context: SeedContext) -> None:

@@ -3,11 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime, timedelta
+from decimal import Decimal
 from functools import cache
 from types import GenericAlias
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import AfterValidator, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
@@ -16,6 +18,21 @@ from sprava.core.errors import InvalidFieldError
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+
+
+def _require_utc(instant: datetime) -> datetime:
+    if instant.utcoffset() != timedelta(0):
+        raise ValueError("instant is not in UTC")
+    return instant
+
+
+# Limits cursor values to those that the PostgreSQL type of their sort key can hold.
+_STORABLE_TYPES: dict[type, object] = {
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    str: Annotated[str, Field(pattern=r"^[^\x00]*$")],
+    Decimal: Annotated[Decimal, Field(max_digits=40)],
+    datetime: Annotated[datetime, AfterValidator(_require_utc)],
+}
 
 ItemT = TypeVar("ItemT")
 SortKey = ColumnElement[Any] | QueryableAttribute[Any]
@@ -74,5 +91,6 @@ def decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]:
 
 @cache
 def _get_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    cursor_type: Any = GenericAlias(tuple, key_types)
+    value_types = tuple(_STORABLE_TYPES.get(key_type, key_type) for key_type in key_types)
+    cursor_type: Any = GenericAlias(tuple, value_types)
     return TypeAdapter(cursor_type)

@@ -10,9 +10,13 @@ logger = logging.getLogger(__name__)
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MILLISECONDS = 10_000
-# JIT compilation takes longer than any statement that a request runs.
-_CONNECTION_OPTIONS = (
-    f"-c statement_timeout={STATEMENT_TIMEOUT_MILLISECONDS} -c timezone=UTC -c jit=off"
+_CONNECTION_SETTINGS = (
+    f"statement_timeout={STATEMENT_TIMEOUT_MILLISECONDS}",
+    "timezone=UTC",
+    # JIT compilation takes longer than any statement that a request runs.
+    "jit=off",
+    # The default of 4 models a rotating disk and makes the planner avoid indexes.
+    "random_page_cost=1.1",
 )
 _CALLBACKS_KEY = "after_commit_callbacks"
 
@@ -57,7 +61,7 @@ def create_database_engine(database_url: str, *, pool_size: int) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": _CONNECTION_OPTIONS,
+            "options": " ".join(f"-c {setting}" for setting in _CONNECTION_SETTINGS),
         },
     )
 

@@ -62,7 +62,7 @@ def _define_sort_index(name: str, *key_columns: str, condition: str = "true") ->
         "listing_type",
         *key_columns,
         "id",
-        postgresql_include=[column for column in _FILTER_COLUMNS if column not in key_columns],
+        *(column for column in _FILTER_COLUMNS if column not in key_columns),
         postgresql_where=text(f"visibility = 'public' AND {condition}"),
     )
 

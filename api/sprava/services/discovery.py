@@ -1,10 +1,8 @@
 from dataclasses import dataclass
-from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Boolean, Executable, Uuid, any_, bindparam, column, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Boolean, column
 from sqlalchemy.orm import Session
 
 from sprava.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
@@ -12,7 +10,7 @@ from sprava.models.event import Event
 from sprava.models.listing import Listing
 from sprava.models.search_document import TITLE_MARKER
 from sprava.models.user import User
-from sprava.services.listings import ListingT
+from sprava.services.listings import ListingT, load_listings
 from sprava.services.search_filters import SearchCriteria
 from sprava.services.search_statements import (
     SortOrder,
@@ -72,9 +70,13 @@ def search_listings(
         rows = _fetch_sort_keys(session, model, sort_order, parameters)
         keys += [_ResultKey(group.is_title_match, *row) for row in rows]
         if len(keys) > page_request.limit:
-            page_keys = keys[: page_request.limit]
-            return Page(_load_listings(session, model, page_keys), encode_cursor(page_keys[-1]))
-    return Page(_load_listings(session, model, keys), next_cursor=None)
+            break
+
+    page_keys = keys[: page_request.limit]
+    return Page(
+        items=load_listings(session, model, [key.listing_id for key in page_keys]),
+        next_cursor=encode_cursor(page_keys[-1]) if len(keys) > page_request.limit else None,
+    )
 
 
 def _build_result_groups(
@@ -107,17 +109,3 @@ def _fetch_sort_keys(
         if len(rows) == parameters["limit"]:
             break
     return rows
-
-
-def _load_listings(
-    session: Session, model: type[ListingT], keys: list[_ResultKey]
-) -> list[ListingT]:
-    listing_ids = [key.listing_id for key in keys]
-    listings = session.scalars(_select_listings_by_id(model), {"listing_ids": listing_ids})
-    listings_by_id = {listing.id: listing for listing in listings}
-    return [listings_by_id[listing_id] for listing_id in listing_ids]
-
-
-@cache
-def _select_listings_by_id(model: type[Listing]) -> Executable:
-    return select(model).where(Listing.id == any_(bindparam("listing_ids", type_=ARRAY(Uuid))))

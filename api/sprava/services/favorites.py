@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
-from sqlalchemy.orm import Session, with_polymorphic
+from sqlalchemy import Select, delete, select
+from sqlalchemy.orm import Session
 
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.pagination import Page, PageRequest, fetch_page
@@ -9,31 +9,22 @@ from sprava.models.favorite import Favorite
 from sprava.models.listing import Listing
 from sprava.models.user import User
 from sprava.services.entities import lock_entity
-from sprava.services.listings import get_listing
+from sprava.services.listings import get_listing, load_listings
 from sprava.services.visibility import build_readable_listing_filter
 
 MAX_FAVORITE_COUNT = 1000
 
 
 def list_favorite_ids(session: Session, *, user: User) -> list[UUID]:
-    """Return the ids of the favorite listings that `user` may open, last added first."""
-    statement = (
-        select(Favorite.listing_id)
-        .join(Listing)
-        .where(Favorite.user_id == user.id, build_readable_listing_filter(user))
-        .order_by(Favorite.created_at.desc(), Favorite.id.desc())
-    )
-    return list(session.scalars(statement))
+    return list(session.scalars(_select_readable_ids(user)))
 
 
 def list_favorites(session: Session, *, user: User, page_request: PageRequest) -> Page[Listing]:
-    statement = (
-        select(with_polymorphic(Listing, "*"))
-        .join(Favorite, Favorite.listing_id == Listing.id)
-        .where(Favorite.user_id == user.id, build_readable_listing_filter(user))
-    )
     sort_keys = (Favorite.created_at, Favorite.id)
-    return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
+    id_page = fetch_page(
+        session, _select_readable_ids(user), page_request, sort_keys=sort_keys, descending=True
+    )
+    return Page(load_listings(session, Listing, id_page.items), id_page.next_cursor)
 
 
 def add_favorite(session: Session, *, listing_id: UUID, user: User) -> None:
@@ -53,4 +44,12 @@ def add_favorite(session: Session, *, listing_id: UUID, user: User) -> None:
 def remove_favorite(session: Session, *, listing_id: UUID, user: User) -> None:
     session.execute(
         delete(Favorite).where(Favorite.user_id == user.id, Favorite.listing_id == listing_id)
+    )
+
+
+def _select_readable_ids(user: User) -> Select[UUID]:
+    return (
+        select(Favorite.listing_id)
+        .join(Listing)
+        .where(Favorite.user_id == user.id, build_readable_listing_filter(user))
     )

@@ -1,10 +1,11 @@
 """The life cycle that all listing types share."""
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
+from sqlalchemy.orm import Session, with_polymorphic
 
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
@@ -66,6 +67,15 @@ def list_own_listings(
     return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
 
 
+def load_listings(
+    session: Session, model: type[ListingT], listing_ids: list[UUID]
+) -> list[ListingT]:
+    """Load `listing_ids` in their order, with one statement and without a visibility check."""
+    listings = session.scalars(_select_listings_by_id(model), {"listing_ids": listing_ids})
+    listings_by_id = {listing.id: listing for listing in listings}
+    return [listings_by_id[listing_id] for listing_id in listing_ids]
+
+
 def save_listing(session: Session, listing: Listing) -> None:
     """Check and flush a new or edited listing, and queue it for the saved searches."""
     session.add(listing)
@@ -94,3 +104,9 @@ def require_own_event(session: Session, *, event_id: UUID | None, owner: User) -
     )
     if session.scalar(statement) is None:
         raise InvalidFieldError("eventId", "validation.event_not_own")
+
+
+@cache
+def _select_listings_by_id(model: type[Listing]) -> Executable:
+    listing_ids = bindparam("listing_ids", type_=ARRAY(Uuid))
+    return select(with_polymorphic(model, "*")).where(Listing.id == any_(listing_ids))

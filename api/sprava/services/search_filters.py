@@ -6,12 +6,12 @@ Each compares a listing with an SQL expression: a bound parameter in a search, a
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func, or_
+from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, cast, func, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from sprava.core.cities import build_city_key
@@ -76,18 +76,17 @@ def build_search_filters(
 
 
 def _build_event_filters(get_value: ValueGetter) -> dict[str, ColumnElement[bool]]:
-    local_start = func.timezone(MARKET_TIME_ZONE.key, Listing.scheduled_at)
-    local_end = func.timezone(MARKET_TIME_ZONE.key, Listing.expires_at)
+    start_date, end_date = _get_date_range(get_value)
     return {
-        "start_date": local_end > cast(get_value("start_date"), Date),
-        "end_date": cast(local_start, Date) <= get_value("end_date"),
+        "start_date": Listing.expires_at > _build_day_start(start_date),
+        "end_date": Listing.scheduled_at < _build_day_start(end_date + 1),
         "is_opportunity": Event.is_opportunity == get_value("is_opportunity"),
     }
 
 
 def _build_equipment_filters(get_value: ValueGetter) -> dict[str, ColumnElement[bool]]:
     """Match equipment that is free on every day of the range; one date alone is a range too."""
-    start_date, end_date = cast(get_value("start_date"), Date), cast(get_value("end_date"), Date)
+    start_date, end_date = _get_date_range(get_value)
     return {
         "start_date": build_available_equipment_filter(
             start_date, func.coalesce(end_date, start_date)
@@ -96,3 +95,11 @@ def _build_equipment_filters(get_value: ValueGetter) -> dict[str, ColumnElement[
             start_date.is_not(None), build_available_equipment_filter(end_date, end_date)
         ),
     }
+
+
+def _get_date_range(get_value: ValueGetter) -> tuple[ColumnElement[date], ColumnElement[date]]:
+    return cast(get_value("start_date"), Date), cast(get_value("end_date"), Date)
+
+
+def _build_day_start(day: ColumnElement[date]) -> ColumnElement[datetime]:
+    return func.timezone(MARKET_TIME_ZONE.key, cast(day, DateTime))

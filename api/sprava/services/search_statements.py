@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Executable, Integer, Select, bindparam, select, tuple_
 
+from sprava.core.clock import get_current_time
 from sprava.core.pagination import SortKey
 from sprava.models.listing import Listing, ListingType, Visibility
 from sprava.services.search_filters import ViewerExpression, build_search_filters
@@ -14,6 +15,7 @@ from sprava.services.visibility import build_discoverable_listing_filter
 
 # The number of listings that a text search reads in sort order before it uses the GIN index.
 WINDOW_SIZE = 1000
+_INDEXED_FILTER_NAMES = {"city_key", "owner_id"}
 _SUBTYPE_FILTER_NAMES = {"start_date", "end_date", "is_opportunity"}
 
 
@@ -64,7 +66,9 @@ def build_key_statements(options: StatementOptions) -> tuple[Executable, ...]:
     So one statement reads a bounded window of the sort index, and the next sorts all matches.
     """
     sort_keys = get_sort_keys(options.sort_order)
-    matches = _select_matches(options)
+    matches = _select_sort_keys(options, options.parameter_names).where(
+        build_discoverable_listing_filter(ViewerExpression(bindparam("viewer_id")))
+    )
     limit = bindparam("limit", type_=Integer)
     if "text_query" not in options.parameter_names:
         return (_apply_order(matches, options).limit(limit),)
@@ -80,40 +84,47 @@ def build_key_statements(options: StatementOptions) -> tuple[Executable, ...]:
     )
 
 
-def _select_matches(options: StatementOptions) -> Select[Any, Any]:
+def _select_sort_keys(options: StatementOptions, filter_names: frozenset[str]) -> Select[Any, Any]:
+    """Select the listings that follow the cursor and pass the filters `filter_names`."""
     filters = build_search_filters(options.listing_type, bindparam)
     filters["owner_id"] = Listing.owner_id == bindparam("owner_id")
     statement = select(*get_sort_keys(options.sort_order)).where(
-        *_build_range_filters(options),
-        *(condition for name, condition in filters.items() if name in options.parameter_names),
-        build_discoverable_listing_filter(ViewerExpression(bindparam("viewer_id"))),
+        Listing.listing_type == options.listing_type,
+        *(condition for name, condition in filters.items() if name in filter_names),
     )
-    needs_subtype_table = options.parameter_names & _SUBTYPE_FILTER_NAMES
-    return statement.select_from(options.model) if needs_subtype_table else statement
+    if options.listing_type is ListingType.EVENT:
+        # Unlike the visibility filter, which allows NULL, this skips past events inside the index.
+        statement = statement.where(
+            Listing.expires_at > bindparam("now", callable_=get_current_time)
+        )
+    if "cursor_id" in options.parameter_names:
+        statement = statement.where(_build_cursor_filter(options))
+    if filter_names & _SUBTYPE_FILTER_NAMES:
+        statement = statement.select_from(options.model)
+    return statement
 
 
 def _select_window_end(options: StatementOptions) -> Select[Any]:
     """Select the sort value of the window's last listing; no row if fewer listings remain."""
-    sort_keys = get_sort_keys(options.sort_order)
-    statement = select(*sort_keys).where(
-        Listing.visibility == Visibility.PUBLIC, *_build_range_filters(options)
+    sort_keys = _select_sort_keys(options, options.parameter_names & _INDEXED_FILTER_NAMES)
+    return (
+        _apply_order(sort_keys, options)
+        .with_only_columns(_SORT_COLUMNS[options.sort_order])
+        .where(Listing.visibility == Visibility.PUBLIC)
+        .offset(WINDOW_SIZE - 1)
+        .limit(1)
+        .correlate(None)
     )
-    statement = _apply_order(statement, options).offset(WINDOW_SIZE - 1).limit(1)
-    return statement.with_only_columns(sort_keys[0]).correlate(None)
 
 
-def _build_range_filters(options: StatementOptions) -> list[ColumnElement[bool]]:
-    """Match the listings of the searched type that follow the cursor."""
-    filters = [Listing.listing_type == options.listing_type]
-    if "cursor_id" in options.parameter_names:
-        sort_column, id_column = get_sort_keys(options.sort_order)
-        row_key = tuple_(sort_column, id_column)
-        cursor_key = tuple_(
-            bindparam("cursor_value", type_=sort_column.type),
-            bindparam("cursor_id", type_=id_column.type),
-        )
-        filters.append(row_key < cursor_key if options.is_descending else row_key > cursor_key)
-    return filters
+def _build_cursor_filter(options: StatementOptions) -> ColumnElement[bool]:
+    sort_column, id_column = get_sort_keys(options.sort_order)
+    row_key = tuple_(sort_column, id_column)
+    cursor_key = tuple_(
+        bindparam("cursor_value", type_=sort_column.type),
+        bindparam("cursor_id", type_=id_column.type),
+    )
+    return row_key < cursor_key if options.is_descending else row_key > cursor_key
 
 
 def _apply_order(statement: Select[Any, Any], options: StatementOptions) -> Select[Any, Any]:

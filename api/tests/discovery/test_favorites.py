@@ -18,6 +18,7 @@ from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.concurrency import count_statuses, run_concurrently
 from tests.support.queries import count_rows
 from tests.support.search import get_ids
+from tests.support.statements import count_statements
 
 
 @pytest.fixture
@@ -121,3 +122,13 @@ def test_deleted_listing_does_not_count_toward_the_limit(client, user, monkeypat
     FavoriteFactory(user=user, listing=ServiceFactory(deleted_at=get_current_time()))
 
     assert client.put(f"/me/favorites/{ServiceFactory().id}").status_code == 204
+
+
+@pytest.mark.parametrize("factory", [ServiceFactory, OrderFactory, EventFactory, EquipmentFactory])
+def test_statement_count_does_not_depend_on_the_favorites(client, user, factory):
+    list_favorites = partial(client.get, "/me/favorites")
+    expected_count = count_statements(list_favorites)
+
+    FavoriteFactory(user=user, listing=factory())
+
+    assert count_statements(list_favorites) == expected_count

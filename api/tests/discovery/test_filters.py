@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime, timedelta
+from functools import partial
 
 import pytest
 
@@ -15,6 +16,7 @@ from tests.factories.services import ServiceFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
 from tests.support.search import get_ids, search_ids
+from tests.support.statements import count_statements
 
 for_each_listing_type = pytest.mark.parametrize(
     ("path", "factory"),
@@ -220,3 +222,15 @@ def test_invalid_filter_names_its_field(url, field):
     response = create_client(UserFactory()).get(url)
 
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
+
+
+@for_each_listing_type
+@pytest.mark.parametrize("query", ["", "фотограф"])
+def test_statement_count_does_not_depend_on_the_result_count(path, factory, query):
+    search = partial(create_client(UserFactory()).get, path, query_string={"query": query})
+    factory(title="Фотограф")
+    expected_count = count_statements(search)
+
+    factory.create_batch(5, title="Фотограф")
+
+    assert count_statements(search) == expected_count

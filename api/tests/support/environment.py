@@ -14,26 +14,26 @@ API_DIRECTORY = Path(__file__).parents[2]
 REDIS_DATABASE_INDEX = 14
 
 
-def get_test_database_url():
+def get_test_database_url(suffix: str = "test") -> str:
     url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql:///sprava"))
-    return url.set(database=f"{url.database}_test").render_as_string(hide_password=False)
+    return url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
 
 
-def get_test_redis_url():
+def get_test_redis_url(database_index: int = REDIS_DATABASE_INDEX) -> str:
     url = urlsplit(os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"))
-    return url._replace(path=f"/{REDIS_DATABASE_INDEX}").geturl()
+    return url._replace(path=f"/{database_index}").geturl()
 
 
-def create_alembic_config(database_url):
+def create_alembic_config(database_url: str) -> Config:
     return Config(API_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def recreate_database(database_url):
+def recreate_database(database_url: str) -> None:
     url = parse_database_url(database_url)
     engine = create_engine(
         url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
     )
-    name = engine.dialect.identifier_preparer.quote(url.database)
+    name = engine.dialect.identifier_preparer.quote(str(url.database))
     with engine.connect() as connection:
         connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
         # The C locale has no case mapping for Cyrillic, so no test can come to depend on one.

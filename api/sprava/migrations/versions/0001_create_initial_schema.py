@@ -205,9 +205,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_listings_ascending_price",
         "listings",
-        ["listing_type", "ascending_price", "id"],
-        unique=False,
-        postgresql_include=[
+        [
+            "listing_type",
+            "ascending_price",
+            "id",
             "owner_id",
             "expires_at",
             "category",
@@ -215,14 +216,16 @@ def upgrade() -> None:
             "price_min",
             "price_max",
         ],
+        unique=False,
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.create_index(
         "ix_listings_descending_price",
         "listings",
-        ["listing_type", "descending_price", "id"],
-        unique=False,
-        postgresql_include=[
+        [
+            "listing_type",
+            "descending_price",
+            "id",
             "owner_id",
             "expires_at",
             "category",
@@ -230,6 +233,7 @@ def upgrade() -> None:
             "price_min",
             "price_max",
         ],
+        unique=False,
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.create_index(
@@ -253,9 +257,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_listings_newest",
         "listings",
-        ["listing_type", "created_at", "id"],
-        unique=False,
-        postgresql_include=[
+        [
+            "listing_type",
+            "created_at",
+            "id",
             "owner_id",
             "expires_at",
             "category",
@@ -263,14 +268,24 @@ def upgrade() -> None:
             "price_min",
             "price_max",
         ],
+        unique=False,
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.create_index(
         "ix_listings_newest_in_city",
         "listings",
-        ["listing_type", "city_key", "created_at", "id"],
+        [
+            "listing_type",
+            "city_key",
+            "created_at",
+            "id",
+            "owner_id",
+            "expires_at",
+            "category",
+            "price_min",
+            "price_max",
+        ],
         unique=False,
-        postgresql_include=["owner_id", "expires_at", "category", "price_min", "price_max"],
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.create_index(
@@ -300,9 +315,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_listings_soonest",
         "listings",
-        ["listing_type", "scheduled_at", "id"],
-        unique=False,
-        postgresql_include=[
+        [
+            "listing_type",
+            "scheduled_at",
+            "id",
             "owner_id",
             "expires_at",
             "category",
@@ -310,6 +326,7 @@ def upgrade() -> None:
             "price_min",
             "price_max",
         ],
+        unique=False,
         postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
     )
     op.create_index(
@@ -1200,14 +1217,6 @@ def downgrade() -> None:
     op.drop_index(
         "ix_listings_soonest",
         table_name="listings",
-        postgresql_include=[
-            "owner_id",
-            "expires_at",
-            "category",
-            "city_key",
-            "price_min",
-            "price_max",
-        ],
         postgresql_where=sa.text("visibility = 'public' AND listing_type = 'event'"),
     )
     op.drop_index(
@@ -1228,20 +1237,11 @@ def downgrade() -> None:
     op.drop_index(
         "ix_listings_newest_in_city",
         table_name="listings",
-        postgresql_include=["owner_id", "expires_at", "category", "price_min", "price_max"],
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_index(
         "ix_listings_newest",
         table_name="listings",
-        postgresql_include=[
-            "owner_id",
-            "expires_at",
-            "category",
-            "city_key",
-            "price_min",
-            "price_max",
-        ],
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_index(
@@ -1261,27 +1261,11 @@ def downgrade() -> None:
     op.drop_index(
         "ix_listings_descending_price",
         table_name="listings",
-        postgresql_include=[
-            "owner_id",
-            "expires_at",
-            "category",
-            "city_key",
-            "price_min",
-            "price_max",
-        ],
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_index(
         "ix_listings_ascending_price",
         table_name="listings",
-        postgresql_include=[
-            "owner_id",
-            "expires_at",
-            "category",
-            "city_key",
-            "price_min",
-            "price_max",
-        ],
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_table("listings")

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from functools import cache
 from types import GenericAlias
@@ -21,7 +21,7 @@ MAX_PAGE_SIZE = 100
 
 
 def _require_utc(instant: datetime) -> datetime:
-    if instant.utcoffset() != timedelta(0):
+    if instant.utcoffset():
         raise ValueError("instant is not in UTC")
     return instant
 

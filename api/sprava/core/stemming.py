@@ -49,12 +49,11 @@ def _remove_ukrainian_suffixes(word: str) -> str:
     root = _CASE_ENDING.sub("", word)
     if len(root) <= _MAX_SHORT_ROOT_LENGTH and root.startswith(stem):
         return root
+    if stem == word:
+        return stem
     # It also removes one suffix per pass: програм becomes прогр, програма only програм.
-    while (shorter_stem := _apply_snowball("ukrainian", stem)) != stem:
-        if len(shorter_stem) < _MIN_STEM_LENGTH:
-            break
-        stem = shorter_stem
-    return stem
+    shorter_stem = _remove_ukrainian_suffixes(stem)
+    return shorter_stem if len(shorter_stem) >= _MIN_STEM_LENGTH else stem
 
 
 def _apply_snowball(language: str, word: str) -> str:

@@ -60,9 +60,7 @@ class TextQuery:
 
 def build_text_query(session: Session, text: str) -> TextQuery:
     """Stem the words of `text`, complete the last one and correct those that no listing has."""
-    all_words = split_words(text)
-    # A lone stop word may be the start of another word: "на", then "намет".
-    words = [word for word in all_words if word not in STOP_WORDS] or all_words[-1:]
+    words = _split_query(text)
     if not words:
         return TextQuery([])
 
@@ -85,6 +83,16 @@ def build_text_query(session: Session, text: str) -> TextQuery:
     # The prefix operator misses a stem that is shorter than the prefix: "weddi" and "wed".
     prefix_stems.update(stem for stem in completion_stems if not stem.startswith(prefix))
     return TextQuery([*terms, QueryTerm(prefix_stems, prefix)])
+
+
+def _split_query(text: str) -> list[str]:
+    all_words = split_words(text)
+    words = [word for word in all_words if word not in STOP_WORDS]
+    # A one-letter prefix excludes almost nothing, and reads a large part of the GIN index.
+    if words and len(words[-1]) == 1 and words[-1].isalpha():
+        words.pop()
+    # A lone stop word or letter is the start of another word: "на", then "намет".
+    return words or all_words[-1:]
 
 
 def _expand_word(session: Session, word: str, *, is_known: bool) -> set[str]:

@@ -1,6 +1,7 @@
 import pytest
 
-from sprava.core.cities import find_city, load_cities, normalize_city_name
+from sprava.core.cities import find_city, load_cities, localize_city, normalize_city_name
+from sprava.core.i18n import Language
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
 
@@ -27,6 +28,14 @@ def test_spelling_of_a_known_city_becomes_its_uk_name(name, expected_name):
 @pytest.mark.parametrize("name", ["с. Криворівня", "Warszawa", "Київська область", "??"])
 def test_unknown_city_is_kept_as_typed(name):
     assert normalize_city_name(name) == name
+
+
+@pytest.mark.parametrize(
+    ("name", "language", "expected_name"),
+    [("Київ", Language.EN, "Kyiv"), ("Київ", Language.UK, "Київ"), ("Яси", Language.EN, "Яси")],
+)
+def test_known_city_is_shown_in_the_language(name, language, expected_name):
+    assert localize_city(name, language) == expected_name
 
 
 def test_no_spelling_belongs_to_two_cities():

@@ -25,6 +25,7 @@ from sprava.core.stemming import stem_word
         "набір набору набори",
         "стіл столи столів",
         "будинок будинку будинків",
+        "львів львова львові",
         "camera cameras",
         "battery batteries",
     ],

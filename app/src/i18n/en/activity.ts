@@ -1,0 +1,12 @@
+export const activity = {
+  agenda: 'Agenda',
+  orders: 'My orders',
+  offers: 'Offers',
+  projects: 'Projects',
+  bookings: 'Bookings',
+  sentOffers: 'Sent',
+  receivedOrders: 'Requests',
+  applications: 'Event applications',
+  incomingBookings: 'Incoming',
+  outgoingBookings: 'Outgoing',
+};

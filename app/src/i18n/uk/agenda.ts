@@ -1,0 +1,4 @@
+import type { Translation } from '../catalog';
+import type { agenda as source } from '../en/agenda';
+
+export const agenda: Translation<typeof source> = {};

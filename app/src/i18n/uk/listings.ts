@@ -1,0 +1,47 @@
+import type { Translation } from '../catalog';
+import type { listings as source } from '../en/listings';
+
+export const listings: Translation<typeof source> = {
+  category: 'Категорія',
+  deletedType: '%{type} · видалено',
+  negotiableBudget: 'Бюджет договірний',
+  negotiablePrice: 'Ціна договірна',
+  priceFrom: 'від %{price}',
+  priceUpTo: 'до %{price}',
+  types: {
+    service: 'Послуга',
+    order: 'Замовлення',
+    event: 'Подія',
+    equipment: 'Обладнання',
+  },
+  segments: {
+    service: 'Послуги',
+    order: 'Замовлення',
+    event: 'Події',
+    equipment: 'Обладнання',
+  },
+  categories: {
+    photo_video: 'Фото й відео',
+    music: 'Музика',
+    hosting: 'Ведучі',
+    catering: 'Кейтеринг',
+    decor: 'Декор',
+    beauty: 'Краса',
+    repair: 'Ремонт',
+    cleaning: 'Прибирання',
+    moving: 'Переїзди',
+    tutoring: 'Навчання',
+    digital: 'ІТ і дизайн',
+    camera: 'Камери',
+    sound: 'Звук',
+    lighting: 'Світло',
+    projection: 'Проєктори',
+    instruments: 'Музичні інструменти',
+    tools: 'Інструменти',
+    power: 'Живлення',
+    furniture: 'Меблі',
+    outdoor: 'Туризм',
+    transport: 'Транспорт',
+    other: 'Інше',
+  },
+};

@@ -1,0 +1,17 @@
+import type { Translation } from '../catalog';
+import type { safety as source } from '../en/safety';
+
+export const safety: Translation<typeof source> = {
+  report: {
+    action: 'Поскаржитися',
+    title: 'Що не так?',
+    message: 'Модератор розгляне скаргу, а ви більше цього не бачитимете.',
+    sent: 'Скаргу надіслано',
+  },
+  block: {
+    action: 'Заблокувати',
+    title: 'Заблокувати «%{name}»?',
+    message:
+      'Ви не бачитимете оголошень одне одного й не зможете листуватися. Розблокувати можна в налаштуваннях.',
+  },
+};

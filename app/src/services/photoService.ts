@@ -1,0 +1,48 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoService {
+  /** Returns the local URIs of the chosen photos; none if the user cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<string[] | 'permissionDenied'>;
+  /** Returns the URI of a JPEG copy whose longest side is at most MAX_PHOTO_SIDE. */
+  compressPhoto(uri: string): Promise<string>;
+  /** Returns the value under which FormData uploads the JPEG file at `uri`. */
+  createUploadPart(uri: string): Promise<Blob>;
+}
+
+const MAX_PHOTO_SIDE = 1600;
+const JPEG_QUALITY = 0.85;
+
+export const devicePhotoService: PhotoService = {
+  async pickPhotos(source, maxCount) {
+    // The system's library picker needs no permission.
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return 'permissionDenied';
+    }
+    const { assets } =
+      source === 'camera'
+        ? await ImagePicker.launchCameraAsync()
+        : await ImagePicker.launchImageLibraryAsync({
+            allowsMultipleSelection: maxCount > 1,
+            selectionLimit: maxCount,
+            orderedSelection: true,
+          });
+    return (assets ?? []).map((asset) => asset.uri);
+  },
+
+  async compressPhoto(uri) {
+    const context = ImageManipulator.manipulate(uri);
+    let image = await context.renderAsync();
+    if (Math.max(image.width, image.height) > MAX_PHOTO_SIDE) {
+      const longestSide = image.width >= image.height ? 'width' : 'height';
+      image = await context.resize({ [longestSide]: MAX_PHOTO_SIDE }).renderAsync();
+    }
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  },
+
+  // React Native's FormData streams a file from this descriptor, which the DOM types don't know.
+  createUploadPart: async (uri) =>
+    ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
+};

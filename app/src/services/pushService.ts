@@ -1,0 +1,26 @@
+import * as Notifications from 'expo-notifications';
+
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushNotification {
+  title: string;
+  body: string;
+  link: string;
+}
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Returns the device token, or null if no push vendor issues one. */
+  register(): Promise<string | null>;
+  /** Returns the unsubscribe function. */
+  onReceive(listener: (notification: PushNotification) => void): () => void;
+}
+
+/** Handles the system permission. No push vendor is wired, so there is no token and no delivery. */
+export const devicePushService: PushService = {
+  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+  register: async () => null,
+  onReceive: () => () => {},
+};

@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { draftSaved } from './drafts';
+import { signOut, startSession } from './session';
+import { loadStore } from './store';
+import { buildUser, VIEWER } from '../../test-support/factories';
+import { buildErrorReply, NETWORK_FAILURE } from '../../test-support/fakeServer';
+import { createTestDevice, flushStorage } from '../../test-support/testDevice';
+import { accountApi } from '../api/account';
+
+const DRAFT = { values: { title: 'Unsent title' } };
+
+async function readStorage() {
+  await flushStorage();
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+async function expireSessionWithDraft() {
+  const device = await createTestDevice({
+    routes: { 'GET /me': buildErrorReply(401, { code: 'unauthenticated' }) },
+  });
+  device.store.dispatch(draftSaved({ key: 'order', ...DRAFT }));
+  await device.store.dispatch(accountApi.endpoints.getAccount.initiate());
+  return device;
+}
+
+test('a restart restores the session', async () => {
+  const { services } = await createTestDevice();
+  await flushStorage();
+
+  const restartedStore = await loadStore(services);
+
+  expect(restartedStore.getState().auth).toMatchObject({ token: 'token', account: VIEWER });
+});
+
+test('the token is not written to AsyncStorage', async () => {
+  await createTestDevice();
+
+  expect(await readStorage()).not.toContain('token');
+});
+
+test('a token that outlived a reinstall does not sign in', async () => {
+  const { services } = await createTestDevice({ account: null });
+  await services.tokenStorage.saveToken('token-of-previous-installation');
+
+  const store = await loadStore(services);
+
+  expect(store.getState().auth.token).toBeNull();
+});
+
+test('a 401 deletes the stored token', async () => {
+  const { services } = await expireSessionWithDraft();
+
+  expect(await services.tokenStorage.loadToken()).toBeNull();
+});
+
+test('a draft survives a 401 for the same user', async () => {
+  const { store } = await expireSessionWithDraft();
+
+  await store.dispatch(startSession({ token: 'new-token', user: VIEWER }));
+
+  expect(store.getState().drafts.byKey).toEqual({ order: DRAFT });
+});
+
+test('a draft is erased when another user signs in after a 401', async () => {
+  const { store } = await expireSessionWithDraft();
+
+  await store.dispatch(startSession({ token: 'new-token', user: buildUser() }));
+
+  expect(await readStorage()).not.toContain(DRAFT.values.title);
+});
+
+test('signing out without a network erases the account and its drafts', async () => {
+  const { store } = await createTestDevice({ routes: { 'DELETE /auth/session': NETWORK_FAILURE } });
+  store.dispatch(draftSaved({ key: 'order', ...DRAFT }));
+  await store.dispatch(accountApi.endpoints.getAccount.initiate());
+  await flushStorage();
+
+  await store.dispatch(signOut());
+
+  expect(await readStorage()).not.toMatch(/Unsent title|maria@example\.com/);
+});
+
+test('a slow response for the previous user is discarded', async () => {
+  const slowResponse = Promise.withResolvers();
+  const { store } = await createTestDevice({ routes: { 'PATCH /me': () => slowResponse.promise } });
+  store.dispatch(accountApi.endpoints.updateAccount.initiate({ accountUpdateRequest: {} }));
+  await store.dispatch(signOut());
+  await store.dispatch(startSession({ token: 'other-token', user: buildUser() }));
+
+  slowResponse.resolve(VIEWER);
+
+  expect(await readStorage()).not.toContain(VIEWER.email);
+});

@@ -1,0 +1,43 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+
+import { createRootReducer, type RootState } from './rootReducer';
+import { discardSession, restoreSession } from './session';
+import { baseApi } from '../api/baseApi';
+import { sessionExpired } from '../api/client';
+import type { AppServices } from '../services/AppServices';
+
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppStore = ReturnType<typeof createStore>;
+
+function createStore(services: AppServices) {
+  const listener = createListenerMiddleware<RootState, AppDispatch>();
+  listener.startListening({
+    actionCreator: sessionExpired,
+    effect: (_action, { dispatch }) => dispatch(discardSession()),
+  });
+
+  return configureStore({
+    reducer: createRootReducer(),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These development checks walk the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listener.middleware, baseApi.middleware),
+  });
+}
+
+/** Creates the store, and resolves once the stored state and the token are loaded. */
+export async function loadStore(services: AppServices): Promise<AppStore> {
+  const store = createStore(services);
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  await store.dispatch(restoreSession());
+  return store;
+}

@@ -1,0 +1,74 @@
+import { ScrollView } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import { radius, size, spacing } from '../../theme/tokens';
+import { CountBadge } from '../primitives/CountBadge';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+const TRACK_PADDING = 3;
+
+interface SegmentedControlProps<Value> {
+  segments: readonly { value: Value; label: string; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.trackContent}
+    >
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={TRACK_PADDING}
+            onPress={() => onChange(segment.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="smallStrong" color={isSelected ? 'textInverse' : 'textSecondary'}>
+              {segment.label}
+            </Text>
+            <CountBadge count={segment.badgeCount ?? 0} />
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  trackContent: { flexGrow: 1, padding: TRACK_PADDING },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: size.touchTarget - 2 * TRACK_PADDING,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.field - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { type ActionProps, useAction } from './useAction';
+import type { ColorName } from '../../theme/colors';
+import { opacity, size } from '../../theme/tokens';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export interface TextButtonProps extends ActionProps {
+  label: string;
+  color?: ColorName;
+}
+
+export function TextButton({ label, color = 'accentText', ...actionProps }: TextButtonProps) {
+  const { runAction, isRunning, isUnavailable } = useAction(actionProps);
+  return (
+    <Touchable
+      aria-busy={isRunning}
+      onPress={runAction}
+      style={[styles.button, (isRunning || isUnavailable) && styles.dimmed]}
+    >
+      <Text variant="smallStrong" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dimmed: { opacity: opacity.disabled },
+});

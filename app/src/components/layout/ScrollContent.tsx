@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from './usePullToRefresh';
+import { SCREEN_PADDING, spacing } from '../../theme/tokens';
+
+/** The padded, scrolling body of a screen. */
+export function ScrollContent({
+  onRefresh,
+  children,
+}: PropsWithChildren<{ onRefresh?: () => unknown }>) {
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xs },
+});

@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { marketplaceRoutes } from './routes';
+import { LINK_PREFIX } from '../api/links';
+import type { RootParams } from '../screens/routes';
+
+const pathsByRouteName = Object.fromEntries(
+  Object.entries(marketplaceRoutes).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
+);
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: [LINK_PREFIX],
+  config: {
+    // A linked screen opens above Home, so that its back button has a destination.
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Discover: 'discover',
+          Activity: 'activity',
+          Messages: 'messages',
+          Profile: 'profile',
+        },
+      },
+      ...pathsByRouteName,
+    },
+  },
+};

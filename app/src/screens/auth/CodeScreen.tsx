@@ -1,0 +1,88 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { useState } from 'react';
+
+import { useSendSignInCodeMutation, useVerifySignInCodeMutation } from '../../api/account';
+import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
+import { showToast } from '../../components/feedback/toast';
+import { useErrorToast } from '../../components/feedback/useErrorToast';
+import { FieldError } from '../../components/forms/FieldFrame';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Column, Row } from '../../components/primitives/Flex';
+import { IconTile } from '../../components/primitives/IconTile';
+import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppDispatch } from '../../store/hooks';
+import { startSession } from '../../store/session';
+import type { RootScreenProps } from '../routes';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { getInlineError } from './inlineError';
+import { formatCountdown, useCountdown } from './useCountdown';
+
+export function CodeScreen({ route, navigation }: RootScreenProps<'Code'>) {
+  const { email, resendAfterSeconds } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showErrorToast = useErrorToast();
+  const [code, setCode] = useState('');
+  const { remainingSeconds, restartCountdown } = useCountdown(resendAfterSeconds);
+  const [sendSignInCode] = useSendSignInCodeMutation();
+  const [verifySignInCode, { error, isLoading, reset: clearError }] = useVerifySignInCodeMutation();
+  const inlineError = getInlineError(error);
+
+  async function submitCode(completeCode: string) {
+    const result = await verifySignInCode({ signInRequest: { email, code: completeCode } });
+    if (result.data) await dispatch(startSession(result.data));
+    else if (!getInlineError(result.error)) showErrorToast(result.error);
+  }
+
+  function changeCode(nextCode: string) {
+    if (isLoading || nextCode === code) return;
+    setCode(nextCode);
+    clearError();
+    if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
+  }
+
+  async function resendCode() {
+    const response = await sendSignInCode({ codeRequest: { email } }).unwrap();
+    restartCountdown(response.resendAfterSeconds);
+    changeCode('');
+    showToast('success', t('auth.code.resent'));
+  }
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <IconTile icon={MailOpen} size={64} />
+        <Text role="heading" variant="title">
+          {t('auth.code.title')}
+        </Text>
+        <Column>
+          <Text color="textSecondary">{t('auth.code.instruction')}</Text>
+          <Text variant="bodyStrong">{email}</Text>
+        </Column>
+        <CodeInput code={code} isInvalid={inlineError !== undefined} onChange={changeCode} />
+        <FieldError message={inlineError} />
+        <Row wrap gap="sm" justify="space-between">
+          {remainingSeconds > 0 ? (
+            <Text variant="small" color="textSecondary">
+              {t('auth.code.resendIn', { time: formatCountdown(remainingSeconds) })}
+            </Text>
+          ) : (
+            <TextButton label={t('auth.code.resend')} requiresConnection onPress={resendCode} />
+          )}
+          <TextButton label={t('auth.code.changeEmail')} onPress={navigation.goBack} />
+        </Row>
+        {code.length === CODE_LENGTH && !inlineError && (
+          <Button
+            label={t('auth.code.signIn')}
+            requiresConnection
+            isLoading={isLoading}
+            onPress={() => submitCode(code)}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export type AuthParams = {
+  Welcome: undefined;
+  Code: { email: string; resendAfterSeconds: number };
+  Onboarding: undefined;
+};

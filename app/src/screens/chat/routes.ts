@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routes';
+
+export type ChatParams = {
+  Conversation: { conversationId: string };
+};
+
+export const chatRoutes: Partial<RouteTable<ChatParams>> = {};

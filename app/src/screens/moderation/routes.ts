@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routes';
+
+export type ModerationParams = {
+  ModerationQueue: undefined;
+};
+
+export const moderationRoutes: Partial<RouteTable<ModerationParams>> = {};

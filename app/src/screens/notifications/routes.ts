@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routes';
+
+export type NotificationParams = {
+  Notifications: undefined;
+};
+
+export const notificationRoutes: Partial<RouteTable<NotificationParams>> = {};

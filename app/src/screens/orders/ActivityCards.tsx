@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import TagIcon from 'lucide-react-native/icons/tag';
+
+import { OfferStatusTag, OrderStatusTag, ProjectStatusTag } from './StatusTags';
+import type { OfferResponse, OrderResponse, ProjectResponse } from '../../api/generated';
+import { useCityName } from '../../components/cities/cityNames';
+import { ActivityCard } from '../../components/listings/ActivityCard';
+import { useBudgetText } from '../../components/listings/useBudgetText';
+import { Tag } from '../../components/primitives/Tag';
+import { useUserName } from '../../components/users/useUserName';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAccount } from '../../store/hooks';
+
+export function OrderActivityCard({ order }: { order: OrderResponse }) {
+  const { formatDate } = useTranslation();
+  const navigation = useNavigation();
+  const getBudgetText = useBudgetText();
+  const getCityName = useCityName();
+  const getUserName = useUserName();
+  const isOwner = useAccount().id === order.ownerId;
+  const otherParty = isOwner ? order.targetPerformer : order.owner;
+
+  return (
+    <ActivityCard
+      listing={{ ...order, coverUrl: order.photos[0] ?? null }}
+      subtitle={joinDetails(
+        otherParty && getUserName(otherParty),
+        getCityName(order.city),
+        order.neededDate && formatDate(order.neededDate),
+      )}
+      status={<OrderActivityTag order={order} isOwner={isOwner} />}
+      price={getBudgetText(order)}
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
+}
+
+function OrderActivityTag({ order, isOwner }: { order: OrderResponse; isOwner: boolean }) {
+  const { t } = useTranslation();
+  if (!isOwner)
+    return <Tag icon={Clock} tone="accent" label={t('projects.status.awaiting_viewer')} />;
+  if (!order.pendingOfferCount) return <OrderStatusTag status={order.status} />;
+  return (
+    <Tag
+      icon={TagIcon}
+      tone="accent"
+      label={t('orders.offerCount', { count: order.pendingOfferCount })}
+    />
+  );
+}
+
+export function OfferActivityCard({ offer }: { offer: OfferResponse }) {
+  const { formatDate, formatPrice } = useTranslation();
+  const navigation = useNavigation();
+  const getUserName = useUserName();
+
+  return (
+    <ActivityCard
+      listing={offer.order}
+      subtitle={joinDetails(
+        getUserName(offer.client),
+        offer.proposedDate && formatDate(offer.proposedDate),
+      )}
+      status={<OfferStatusTag offer={offer} />}
+      price={formatPrice(offer.price)}
+      onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+    />
+  );
+}
+
+export function ProjectActivityCard({ project }: { project: ProjectResponse }) {
+  const { formatDate, formatPrice } = useTranslation();
+  const navigation = useNavigation();
+  const getUserName = useUserName();
+  const otherParty = useAccount().id === project.clientId ? project.performer : project.client;
+
+  return (
+    <ActivityCard
+      listing={project.order}
+      subtitle={joinDetails(getUserName(otherParty), project.date && formatDate(project.date))}
+      status={<ProjectStatusTag project={project} />}
+      price={formatPrice(project.price)}
+      onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import type { OfferResponse, OfferSort } from '../../../api/generated';
+import { Card, CardActions } from '../../../components/primitives/Card';
+import { Column, Row } from '../../../components/primitives/Flex';
+import { Tag } from '../../../components/primitives/Tag';
+import { Text } from '../../../components/primitives/Text';
+import { Touchable } from '../../../components/primitives/Touchable';
+import { Avatar } from '../../../components/users/Avatar';
+import { Reputation } from '../../../components/users/UserRow';
+import { useUserName } from '../../../components/users/useUserName';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { spacing } from '../../../theme/tokens';
+import { OfferStatusTag } from '../StatusTags';
+import { hasOfferActions, OfferActions } from './OfferActions';
+
+const HIGHLIGHT_TONES = { price: 'success', rating: 'accent' } as const;
+
+export function OfferCard({ offer, highlight }: { offer: OfferResponse; highlight?: OfferSort }) {
+  const { t, formatDate, formatPrice } = useTranslation();
+  const navigation = useNavigation();
+  const getUserName = useUserName();
+
+  return (
+    <Card>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+      >
+        <Row gap="md" align="flex-start">
+          <Avatar user={offer.performer} />
+          <Column fill gap="xxs">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {getUserName(offer.performer)}
+            </Text>
+            {!offer.performer.isDeleted && <Reputation user={offer.performer} />}
+          </Column>
+          <Column align="flex-end">
+            <Text variant="section">{formatPrice(offer.price)}</Text>
+            {offer.proposedDate && (
+              <Text variant="caption" color="textMuted">
+                {formatDate(offer.proposedDate)}
+              </Text>
+            )}
+          </Column>
+        </Row>
+        {offer.message !== '' && (
+          <Text variant="small" color="textSecondary" numberOfLines={3}>
+            {offer.message}
+          </Text>
+        )}
+      </Touchable>
+      <Row wrap gap="sm">
+        {highlight && (
+          <Tag label={t(`offers.highlight.${highlight}`)} tone={HIGHLIGHT_TONES[highlight]} />
+        )}
+        {offer.status !== 'pending' && <OfferStatusTag offer={offer} />}
+        {hasOfferActions(offer) && (
+          <CardActions>
+            <OfferActions offer={offer} isCompact />
+          </CardActions>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });

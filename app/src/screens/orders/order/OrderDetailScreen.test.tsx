@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage, buildUser, VIEWER } from '../../../../test-support/factories';
+import { buildErrorReply } from '../../../../test-support/fakeServer';
+import { buildOffer, buildOrder } from '../../../../test-support/orderFactories';
+import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
+
+function renderOrder(order, { offers = [], routes = {}, account = VIEWER } = {}) {
+  return renderApp({
+    screenName: 'OrderDetail',
+    params: { orderId: order.id },
+    account,
+    routes: {
+      [`GET /orders/${order.id}`]: order,
+      [`GET /orders/${order.id}/offers`]: buildPage(offers),
+      ...routes,
+    },
+  });
+}
+
+describe('states', () => {
+  test('a removed order reads as no longer available', async () => {
+    await renderApp({ screenName: 'OrderDetail', params: { orderId: 'removed' } });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+
+  test('Retry loads the order after a server error', async () => {
+    const order = buildOrder();
+    const route = `GET /orders/${order.id}`;
+    const { server } = await renderOrder(order, { routes: { [route]: buildErrorReply(502) } });
+    server.routes[route] = order;
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(order.title)).toBeOnTheScreen();
+  });
+
+  test('the Offline strip names the time of the cached data', async () => {
+    const { setOnline } = await renderOrder(buildOrder());
+
+    await setOnline(false);
+
+    expect(await screen.findByText(/saved at 11:00/)).toBeOnTheScreen();
+  });
+
+  test('the order is refetched on reconnect', async () => {
+    const order = buildOrder();
+    const { server, setOnline } = await renderOrder(order);
+    await setOnline(false);
+    server.routes[`GET /orders/${order.id}`] = { ...order, title: 'Updated title' };
+
+    await setOnline(true);
+
+    expect(await screen.findByText('Updated title')).toBeOnTheScreen();
+  });
+});
+
+describe('owner', () => {
+  const order = buildOrder({ owner: VIEWER, offerCount: 2 });
+  const offer = buildOffer({ client: VIEWER, price: 9500 });
+  const acceptRoute = `POST /offers/${offer.id}/accept`;
+
+  test.each(['Lowest price', 'Top rated'])('sees which offer is "%s"', async (highlight) => {
+    const ratedOffer = buildOffer({ client: VIEWER, performer: buildUser({ rating: 4.9 }) });
+    await renderOrder({ ...order, offerCount: 1 }, { offers: [offer, ratedOffer] });
+
+    expect(await screen.findByText(highlight)).toBeOnTheScreen();
+  });
+
+  test('accepts an offer at the price on screen', async () => {
+    const { server } = await renderOrder(order, {
+      offers: [offer],
+      routes: { [acceptRoute]: offer },
+    });
+
+    await pressButton('Accept');
+    await pressButton('Accept offer');
+
+    expect(server.getRequests(acceptRoute)[0].body).toEqual({ expectedPrice: 9500 });
+  });
+
+  test('sees the message of a refused acceptance', async () => {
+    const refusal = buildErrorReply(409, {
+      code: 'price_changed',
+      message: 'The price has changed.',
+    });
+    await renderOrder(order, { offers: [offer], routes: { [acceptRoute]: refusal } });
+
+    await pressButton('Accept');
+    await pressButton('Accept offer');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The price has changed.');
+  });
+
+  test('is told to cancel the project before deleting its order', async () => {
+    await renderOrder({ ...order, status: 'in_progress' });
+
+    await pressButton('More actions');
+    await pressButton('Delete');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Cancel the project first/);
+  });
+});
+
+describe('performer', () => {
+  const order = buildOrder({ neededDate: '2027-06-12' });
+
+  test('sends an offer for the date of the order', async () => {
+    const route = `POST /orders/${order.id}/offers`;
+    const { server } = await renderOrder(order, { routes: { [route]: buildOffer() } });
+
+    await pressButton('Send offer');
+    await fillField('Your price', '1,500');
+    await pressButton('Send offer');
+
+    expect(server.getRequests(route)[0].body).toEqual({
+      price: 1500,
+      message: '',
+      proposedDate: '2027-06-12',
+    });
+  });
+
+  test('turns on the missing role on the way to the offer form', async () => {
+    await renderOrder(order, { account: { ...VIEWER, roles: ['client'] } });
+
+    await pressButton('Send offer');
+    await pressButton('Turn on and continue');
+
+    expect(await screen.findByLabelText('Your price')).toBeOnTheScreen();
+  });
+
+  test('cannot send a second offer while one is pending', async () => {
+    await renderOrder(order, { offers: [buildOffer({ performer: VIEWER })] });
+
+    await screen.findByText('Your offer');
+
+    expect(screen.queryByRole('button', { name: 'Send offer' })).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
+
+import { OrderSummary } from './OrderSummary';
+import type { OfferSort, OrderResponse } from '../../../api/generated';
+import { useOrderOffersInfiniteQuery } from '../../../api/offers';
+import { usePublishOrderMutation } from '../../../api/orders';
+import { getPageItems } from '../../../api/pagination';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { CardListSkeleton } from '../../../components/feedback/Skeleton';
+import { showToast } from '../../../components/feedback/toast';
+import { ActionBar } from '../../../components/layout/ActionBar';
+import { PagedList } from '../../../components/layout/PagedList';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { Section } from '../../../components/layout/Section';
+import { Card } from '../../../components/primitives/Card';
+import { Column } from '../../../components/primitives/Flex';
+import { OptionsSheet } from '../../../components/sheets/OptionsSheet';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { OfferCard } from '../offer/OfferCard';
+import { findOfferHighlight } from '../offer/offerHighlight';
+
+const OFFER_SORTS: OfferSort[] = ['price', 'rating'];
+
+export function OwnerOrderView({ order }: { order: OrderResponse }) {
+  return order.status === 'draft' ? <DraftView order={order} /> : <OfferComparison order={order} />;
+}
+
+function DraftView({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [publishOrder] = usePublishOrderMutation();
+
+  async function publishDraft() {
+    await publishOrder({ orderId: order.id }).unwrap();
+    showToast('success', t('orders.published'));
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <OrderSummary order={order} />
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={t('common.edit')}
+          variant="secondary"
+          requiresConnection
+          onPress={() => navigation.navigate('EditOrder', { orderId: order.id })}
+        />
+        <Button
+          label={t(order.targetPerformerId ? 'orders.sendRequest' : 'common.publish')}
+          requiresConnection
+          onPress={publishDraft}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+function OfferComparison({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const [sort, setSort] = useState<OfferSort>('price');
+  const offersQuery = useOrderOffersInfiniteQuery({ orderId: order.id, sort });
+  const offers = getPageItems(offersQuery.currentData);
+
+  function openSortOptions() {
+    const options = OFFER_SORTS.map((value) => ({ value, label: t(`offers.sort.${value}`) }));
+    openSheet(
+      <OptionsSheet title={t('common.sortBy')} options={options} value={sort} onSelect={setSort} />,
+    );
+  }
+
+  return (
+    <PagedList
+      query={offersQuery}
+      header={
+        <Column gap="md">
+          <OrderSummary order={order} />
+          <Section
+            title={
+              order.offerCount > 0
+                ? t('orders.offerCount', { count: order.offerCount })
+                : t('activity.offers')
+            }
+            action={
+              order.offerCount > 1 && (
+                <Chip
+                  icon={ArrowDownUp}
+                  label={t(`offers.sort.${sort}`)}
+                  onPress={openSortOptions}
+                />
+              )
+            }
+          />
+        </Column>
+      }
+      renderItem={(offer) => (
+        <OfferCard offer={offer} highlight={findOfferHighlight(offer, offers)} />
+      )}
+      skeleton={<CardListSkeleton cardCount={2} />}
+      emptyState={
+        <Card>
+          <EmptyState
+            isCompact
+            icon={Hourglass}
+            title={t('orders.noOffers.title')}
+            message={t(order.status === 'open' ? 'orders.noOffers.open' : 'orders.noOffers.closed')}
+          />
+        </Card>
+      }
+    />
+  );
+}

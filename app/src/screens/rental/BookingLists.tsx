@@ -1,0 +1,6 @@
+export function IncomingBookingList() {
+  return null;
+}
+export function OutgoingBookingList() {
+  return null;
+}

@@ -1,0 +1,10 @@
+import type { RouteTable } from '../routes';
+
+export type RentalParams = {
+  NewEquipment: undefined;
+  EditEquipment: { equipmentId: string };
+  EquipmentDetail: { equipmentId: string; startDate?: string; endDate?: string; eventId?: string };
+  BookingDetail: { bookingId: string };
+};
+
+export const rentalRoutes: Partial<RouteTable<RentalParams>> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routes';
+
+export type SettingsParams = {
+  Settings: undefined;
+};
+
+export const settingsRoutes: Partial<RouteTable<SettingsParams>> = {};

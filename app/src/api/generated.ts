@@ -34,6 +34,12 @@ const injectedRtkApi = api.injectEndpoints({
     approveBooking: build.mutation<ApproveBookingApiResponse, ApproveBookingApiArg>({
       query: (queryArg) => ({ url: `/bookings/${queryArg.bookingId}/approve`, method: 'POST' }),
     }),
+    getBookingCalendarFile: build.query<
+      GetBookingCalendarFileApiResponse,
+      GetBookingCalendarFileApiArg
+    >({
+      query: (queryArg) => ({ url: `/bookings/${queryArg.bookingId}/calendar-file` }),
+    }),
     cancelBooking: build.mutation<CancelBookingApiResponse, CancelBookingApiArg>({
       query: (queryArg) => ({
         url: `/bookings/${queryArg.bookingId}/cancel`,
@@ -267,12 +273,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getEventCalendarFile: build.query<GetEventCalendarFileApiResponse, GetEventCalendarFileApiArg>({
+      query: (queryArg) => ({ url: `/events/${queryArg.eventId}/calendar-file` }),
+    }),
     cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
       query: (queryArg) => ({
         url: `/events/${queryArg.eventId}/cancel`,
         method: 'POST',
         body: queryArg.cancelRequest,
       }),
+    }),
+    getEventPlan: build.query<GetEventPlanApiResponse, GetEventPlanApiArg>({
+      query: (queryArg) => ({ url: `/events/${queryArg.eventId}/plan` }),
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -291,6 +303,16 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getActionCounts: build.query<GetActionCountsApiResponse, GetActionCountsApiArg>({
       query: () => ({ url: `/me/action-counts` }),
+    }),
+    getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
+      query: (queryArg) => ({
+        url: `/me/agenda`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          timeZone: queryArg.timeZone,
+        },
+      }),
     }),
     listOwnApplications: build.query<ListOwnApplicationsApiResponse, ListOwnApplicationsApiArg>({
       query: (queryArg) => ({
@@ -660,6 +682,12 @@ const injectedRtkApi = api.injectEndpoints({
     getProject: build.query<GetProjectApiResponse, GetProjectApiArg>({
       query: (queryArg) => ({ url: `/projects/${queryArg.projectId}` }),
     }),
+    getProjectCalendarFile: build.query<
+      GetProjectCalendarFileApiResponse,
+      GetProjectCalendarFileApiArg
+    >({
+      query: (queryArg) => ({ url: `/projects/${queryArg.projectId}/calendar-file` }),
+    }),
     cancelProject: build.mutation<CancelProjectApiResponse, CancelProjectApiArg>({
       query: (queryArg) => ({
         url: `/projects/${queryArg.projectId}/cancel`,
@@ -788,6 +816,10 @@ export type GetBookingApiArg = {
 };
 export type ApproveBookingApiResponse = /** status 200 OK */ BookingResponse;
 export type ApproveBookingApiArg = {
+  bookingId: string;
+};
+export type GetBookingCalendarFileApiResponse = /** status 200 OK */ CalendarFileResponse;
+export type GetBookingCalendarFileApiArg = {
   bookingId: string;
 };
 export type CancelBookingApiResponse = /** status 200 OK */ BookingResponse;
@@ -953,10 +985,18 @@ export type CreateApplicationApiArg = {
   'Idempotency-Key'?: string;
   applicationCreateRequest: ApplicationCreateRequest;
 };
+export type GetEventCalendarFileApiResponse = /** status 200 OK */ CalendarFileResponse;
+export type GetEventCalendarFileApiArg = {
+  eventId: string;
+};
 export type CancelEventApiResponse = /** status 200 OK */ EventResponse;
 export type CancelEventApiArg = {
   eventId: string;
   cancelRequest: CancelRequest;
+};
+export type GetEventPlanApiResponse = /** status 200 OK */ EventPlanResponse;
+export type GetEventPlanApiArg = {
+  eventId: string;
 };
 export type CheckHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type CheckHealthApiArg = void;
@@ -972,6 +1012,12 @@ export type UpdateAccountApiArg = {
 };
 export type GetActionCountsApiResponse = /** status 200 OK */ ActionCountsResponse;
 export type GetActionCountsApiArg = void;
+export type GetAgendaApiResponse = /** status 200 OK */ AgendaResponse;
+export type GetAgendaApiArg = {
+  startDate: string;
+  endDate: string;
+  timeZone?: string;
+};
 export type ListOwnApplicationsApiResponse = /** status 200 OK */ ApplicationPage;
 export type ListOwnApplicationsApiArg = {
   cursor?: string | null;
@@ -1219,6 +1265,10 @@ export type PublishOrderApiArg = {
 };
 export type GetProjectApiResponse = /** status 200 OK */ ProjectResponse;
 export type GetProjectApiArg = {
+  projectId: string;
+};
+export type GetProjectCalendarFileApiResponse = /** status 200 OK */ CalendarFileResponse;
+export type GetProjectCalendarFileApiArg = {
   projectId: string;
 };
 export type CancelProjectApiResponse = /** status 200 OK */ ProjectResponse;
@@ -1473,6 +1523,10 @@ export type BookingResponse = {
   total: number;
   updatedAt: number;
 };
+export type CalendarFileResponse = {
+  content: string;
+  fileName: string;
+};
 export type BookingCancelRequest = {
   reason?: string | null;
 };
@@ -1695,6 +1749,63 @@ export type ApplicationCreateRequest = {
 export type CancelRequest = {
   reason: string;
 };
+export type OrderStatus = 'draft' | 'open' | 'in_progress' | 'closed';
+export type OrderResponse = {
+  budgetMax: number | null;
+  budgetMin: number | null;
+  category: WorkCategory;
+  city: string;
+  createdAt: number;
+  description: string;
+  eventId: string | null;
+  id: string;
+  listingType: 'order';
+  neededDate: string | null;
+  offerCount: number;
+  owner: UserSummary;
+  ownerId: string;
+  pendingOfferCount: number | null;
+  photos: string[];
+  status: OrderStatus;
+  targetPerformer: UserSummary | null;
+  targetPerformerId: string | null;
+  title: string;
+  updatedAt: number;
+};
+export type ProjectStatus = 'active' | 'done_pending' | 'completed' | 'cancelled';
+export type ProjectResponse = {
+  cancelReason: string | null;
+  cancelledById: string | null;
+  client: UserSummary;
+  clientId: string;
+  completedAt: number | null;
+  createdAt: number;
+  date: string | null;
+  id: string;
+  markedDoneAt: number | null;
+  offerId: string;
+  order: ListingSummary;
+  orderId: string;
+  performer: UserSummary;
+  performerId: string;
+  price: number;
+  status: ProjectStatus;
+  updatedAt: number;
+};
+export type PlannedOrderResponse = {
+  order: OrderResponse;
+  project: ProjectResponse | null;
+};
+export type EventPlanResponse = {
+  agreedCost: number;
+  applications: ApplicationResponse[];
+  bookings: BookingResponse[];
+  confirmedCount: number;
+  event: EventResponse;
+  orders: PlannedOrderResponse[];
+  pendingCost: number;
+  totalCount: number;
+};
 export type HealthResponse = {
   status: 'ok';
 };
@@ -1715,6 +1826,38 @@ export type ActionCountsResponse = {
   offers: number;
   orders: number;
   projects: number;
+};
+export type AgendaProjectEntry = {
+  endDate: string;
+  isJob: boolean;
+  kind: 'project';
+  linkPath: string;
+  project: ProjectResponse;
+  startDate: string;
+  title: string;
+};
+export type AgendaBookingEntry = {
+  booking: BookingResponse;
+  endDate: string;
+  isJob: boolean;
+  kind: 'pick_up' | 'return';
+  linkPath: string;
+  startDate: string;
+  title: string;
+};
+export type AgendaEventEntry = {
+  endDate: string;
+  event: EventResponse;
+  isJob: boolean;
+  kind: 'own_event' | 'application';
+  linkPath: string;
+  role: string | null;
+  startDate: string;
+  title: string;
+};
+export type AgendaResponse = {
+  conflictDates: string[];
+  items: (AgendaProjectEntry | AgendaBookingEntry | AgendaEventEntry)[];
 };
 export type BlockResponse = {
   createdAt: number;
@@ -1759,29 +1902,6 @@ export type ServiceResponse = {
   priceUnit: PriceUnit;
   title: string;
 };
-export type OrderStatus = 'draft' | 'open' | 'in_progress' | 'closed';
-export type OrderResponse = {
-  budgetMax: number | null;
-  budgetMin: number | null;
-  category: WorkCategory;
-  city: string;
-  createdAt: number;
-  description: string;
-  eventId: string | null;
-  id: string;
-  listingType: 'order';
-  neededDate: string | null;
-  offerCount: number;
-  owner: UserSummary;
-  ownerId: string;
-  pendingOfferCount: number | null;
-  photos: string[];
-  status: OrderStatus;
-  targetPerformer: UserSummary | null;
-  targetPerformerId: string | null;
-  title: string;
-  updatedAt: number;
-};
 export type FavoritePage = {
   items: (ServiceResponse | OrderResponse | EventResponse | EquipmentResponse)[];
   nextCursor: string | null;
@@ -1801,7 +1921,6 @@ export type NotificationPreferencesUpdateRequest = {
   messages?: boolean;
   offers?: boolean;
 };
-export type ProjectStatus = 'active' | 'done_pending' | 'completed' | 'cancelled';
 export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'withdrawn';
 export type OfferResponse = {
   client: UserSummary;
@@ -1838,25 +1957,6 @@ export type PendingReviewResponse = {
 export type PendingReviewPage = {
   items: PendingReviewResponse[];
   nextCursor: string | null;
-};
-export type ProjectResponse = {
-  cancelReason: string | null;
-  cancelledById: string | null;
-  client: UserSummary;
-  clientId: string;
-  completedAt: number | null;
-  createdAt: number;
-  date: string | null;
-  id: string;
-  markedDoneAt: number | null;
-  offerId: string;
-  order: ListingSummary;
-  orderId: string;
-  performer: UserSummary;
-  performerId: string;
-  price: number;
-  status: ProjectStatus;
-  updatedAt: number;
 };
 export type ProjectPage = {
   items: ProjectResponse[];
@@ -2146,6 +2246,7 @@ export const {
   useVerifySignInCodeMutation,
   useGetBookingQuery,
   useApproveBookingMutation,
+  useGetBookingCalendarFileQuery,
   useCancelBookingMutation,
   useDeclineBookingMutation,
   useReturnBookingMutation,
@@ -2175,13 +2276,16 @@ export const {
   useUpdateEventMutation,
   useListEventApplicationsQuery,
   useCreateApplicationMutation,
+  useGetEventCalendarFileQuery,
   useCancelEventMutation,
+  useGetEventPlanQuery,
   useCheckHealthQuery,
   useCheckLivenessQuery,
   useDeleteAccountMutation,
   useGetAccountQuery,
   useUpdateAccountMutation,
   useGetActionCountsQuery,
+  useGetAgendaQuery,
   useListOwnApplicationsQuery,
   useListBlocksQuery,
   useUnblockUserMutation,
@@ -2236,6 +2340,7 @@ export const {
   useCreateOfferMutation,
   usePublishOrderMutation,
   useGetProjectQuery,
+  useGetProjectCalendarFileQuery,
   useCancelProjectMutation,
   useConfirmProjectMutation,
   useMarkProjectDoneMutation,

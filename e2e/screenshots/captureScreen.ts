@@ -1,0 +1,85 @@
+import { en } from '../../app/src/i18n/en';
+import { uk } from '../../app/src/i18n/uk';
+import { API_URL, ROOT_DIRECTORY } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+// Longer than the image fade-in and the interval between writes of the cache.
+const SETTLE_MILLISECONDS = 600;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+async function waitForContent(page) {
+  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
+  await page.waitForTimeout(SETTLE_MILLISECONDS);
+}
+
+function saveScreenshot(page, name) {
+  return page.screenshot({
+    path: `${ROOT_DIRECTORY}screenshots/${name}.${test.info().project.name}.png`,
+  });
+}
+
+/** Returns a `t` for labels without placeholders. */
+function createTranslator(locale) {
+  return (key) => key.split('.').reduce((entry, name) => entry[name], locale === 'uk-UA' ? uk : en);
+}
+
+function defineCapture(name, details, openScreen, capturePage) {
+  test(name, details, async ({ openApp, locale }) => {
+    const page = await openScreen({ openApp, t: createTranslator(locale) });
+    await waitForContent(page);
+    await capturePage(page, name);
+  });
+}
+
+async function reloadWithoutCache(page, handleApiRequest) {
+  await page.route(`${API_URL}/**`, handleApiRequest);
+  await page.addInitScript(() => localStorage.removeItem('persist:cache'));
+  await page.reload();
+}
+
+async function saveThemesAndSizes(page, name) {
+  await saveScreenshot(page, name);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(SETTLE_MILLISECONDS);
+  await saveScreenshot(page, `${name}.dark`);
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.waitForTimeout(SETTLE_MILLISECONDS);
+  await saveScreenshot(page, `${name}.small`);
+}
+
+async function saveQueryStates(page, name) {
+  await page.context().setOffline(true);
+  await waitForContent(page);
+  await saveScreenshot(page, `${name}-offline`);
+  await page.context().setOffline(false);
+
+  await reloadWithoutCache(page, (route) =>
+    route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await waitForContent(page);
+  await saveScreenshot(page, `${name}-error`);
+
+  await reloadWithoutCache(page, () => {});
+  await expect(page.getByTestId('skeleton').filter({ visible: true }).first()).toBeVisible();
+  await saveScreenshot(page, `${name}-loading`);
+}
+
+/** Captures the page that `openScreen` returns in each language, theme and size. */
+export function captureScreen(name, openScreen) {
+  defineCapture(name, {}, openScreen, saveThemesAndSizes);
+}
+
+/** Captures a screen that loads data, and also its offline, error and loading states. */
+export function captureQueryScreen(name, openScreen) {
+  captureScreen(name, openScreen);
+  defineCapture(`${name}-state`, { tag: '@state' }, openScreen, saveQueryStates);
+}
+
+/** Captures a further state of a screen, in English only. */
+export function captureState(name, openScreen) {
+  defineCapture(name, { tag: '@state' }, openScreen, saveScreenshot);
+}

@@ -1,0 +1,129 @@
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
+import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
+import { createOffer, createOrder, createProject } from '../support/orders';
+import { findButton, findField, pressButton, selectSegment } from '../support/screen';
+
+const ORDER_FIELDS = {
+  description: 'Ceremony in Podil, then dinner by the river. About 60 guests.',
+  budgetMin: 9000,
+  budgetMax: 14000,
+  neededDate: getFutureDate(30),
+  city: 'Uzhhorod',
+};
+
+async function createOrderWithOffers() {
+  const client = await createUser({ displayName: 'Maria H.' });
+  const performer = await createUser({ displayName: 'Danylo S.' });
+  const order = await createOrder(client, ORDER_FIELDS);
+  const proposedDate = order.neededDate;
+  const offer = await createOffer(performer, order, {
+    price: 9500,
+    proposedDate,
+    message: 'Six hours, 300 edited photos. I know the venue well.',
+  });
+  await createOffer(await signInByApi('performer@example.com'), order, {
+    proposedDate,
+    message: 'Eight hours with a second camera and a printed album.',
+  });
+  return { client, performer, order, offer };
+}
+
+async function openOwnOrder({ openApp }) {
+  const { client, order } = await createOrderWithOffers();
+  return openApp({ user: client, path: `orders/${order.id}` });
+}
+
+async function openOtherOrder({ openApp }) {
+  const { order } = await createOrderWithOffers();
+  return openApp({ user: await createUser(), path: `orders/${order.id}` });
+}
+
+async function openEditor({ openApp, t }) {
+  const page = await openApp({ user: await createUser(), path: 'activity' });
+  await pressButton(page, t('orders.editor.newTitle'));
+  return page;
+}
+
+async function openProject(
+  { openApp },
+  performerRoute = (project) => `POST /projects/${project.id}/mark-done`,
+) {
+  const client = await createUser({ displayName: 'Maria H.' });
+  const performer = await createUser({ displayName: 'Olena K.' });
+  const project = await createProject(client, performer, ORDER_FIELDS);
+  await callApi(performer, performerRoute(project));
+  return openApp({ user: client, path: `projects/${project.id}` });
+}
+
+async function openActivity({ openApp, t }, user, segment) {
+  const page = await openApp({ user, path: 'activity' });
+  await selectSegment(page, t(`activity.${segment}`));
+  return page;
+}
+
+captureQueryScreen('activity-orders', async (context) =>
+  openActivity(context, await signInByApi('client@example.com'), 'orders'),
+);
+
+for (const segment of ['offers', 'projects']) {
+  captureScreen(`activity-${segment}`, async (context) =>
+    openActivity(context, await signInByApi('performer@example.com'), segment),
+  );
+}
+
+for (const segment of ['orders', 'offers', 'projects']) {
+  captureState(`activity-${segment}-empty`, async (context) =>
+    openActivity(context, await createUser(), segment),
+  );
+}
+
+captureScreen('order-editor', openEditor);
+
+captureState('order-editor-invalid', async (context) => {
+  const page = await openEditor(context);
+  await findField(page, 'Budget: From').fill('500');
+  await findField(page, 'Budget: To').fill('300');
+  await pressButton(page, 'Publish');
+  return page;
+});
+
+captureQueryScreen('order-owner', openOwnOrder);
+captureScreen('order-performer', openOtherOrder);
+
+captureScreen('order-longest-text', async ({ openApp }) => {
+  const client = await createUser({ city: 'Ш'.repeat(80) });
+  const order = await createOrder(client, {
+    title: 'Щ'.repeat(80),
+    description: 'Довгий опис. '.repeat(230),
+    budgetMin: 9999999.99,
+    budgetMax: 10000000,
+  });
+  return openApp({ user: client, path: `orders/${order.id}` });
+});
+
+captureScreen('offer-accept-sheet', async (context) => {
+  const page = await openOwnOrder(context);
+  await findButton(page, context.t('common.accept')).first().click();
+  return page;
+});
+
+captureScreen('offer-editor', async (context) => {
+  const page = await openOtherOrder(context);
+  await pressButton(page, context.t('offers.send'));
+  return page;
+});
+
+captureQueryScreen('offer', async ({ openApp }) => {
+  const { performer, offer } = await createOrderWithOffers();
+  return openApp({ user: performer, path: `offers/${offer.id}` });
+});
+
+captureQueryScreen('project', openProject);
+captureState('project-deleted-user', (context) => openProject(context, () => 'DELETE /me'));
+
+captureScreen('project-cancel-sheet', async (context) => {
+  const page = await openProject(context);
+  await pressButton(page, context.t('common.moreActions'));
+  await pressButton(page, context.t('projects.cancel.action'));
+  return page;
+});

@@ -1,1 +1,3 @@
-export const agenda = {};
+export const agenda = {
+  addToCalendar: 'Add to calendar',
+};

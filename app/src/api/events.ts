@@ -1,0 +1,36 @@
+import { type EventResponse, generatedApi } from './generated';
+import { definePagedQuery } from './pagination';
+import { invalidateTags } from './tags';
+
+const eventsApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getEvent: { providesTags: ['Event', 'Application'] },
+      getEventPlan: {
+        providesTags: ['Event', 'Application', 'Order', 'Offer', 'Project', 'Booking'],
+      },
+      createEvent: invalidateTags('Event'),
+      updateEvent: invalidateTags('Event', 'Conversation'),
+      cancelEvent: invalidateTags('Event', 'Application'),
+      deleteEvent: invalidateTags('Event', 'Application', 'Conversation'),
+    },
+  })
+  .injectEndpoints({
+    endpoints: (builder) => ({
+      ownEvents: definePagedQuery<EventResponse>(builder, {
+        buildRequest: () => ({ url: '/me/events' }),
+        providesTags: ['Event', 'Application'],
+      }),
+    }),
+  });
+
+export const {
+  useOwnEventsInfiniteQuery,
+  useGetEventQuery,
+  useGetEventPlanQuery,
+  useLazyGetEventPlanQuery,
+  useCreateEventMutation,
+  useUpdateEventMutation,
+  useCancelEventMutation,
+  useDeleteEventMutation,
+} = eventsApi;

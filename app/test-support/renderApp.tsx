@@ -18,6 +18,10 @@ export async function renderApp({ screenName, params, ...deviceOptions } = {}) {
   await flushUpdates();
   return {
     ...device,
+    async receiveSocketEvent(eventName, payload) {
+      await act(() => device.services.socket.receiveEvent(eventName, payload));
+      await flushUpdates();
+    },
     setOnline: (isOnline) => act(() => device.services.connectivityMonitor.setOnline(isOnline)),
   };
 }

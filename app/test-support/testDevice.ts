@@ -1,5 +1,6 @@
 import { buildPage, VIEWER } from './factories';
 import { createFakeServer } from './fakeServer';
+import { createFakeSocket } from './fakeSocket';
 import { startSession } from '../src/store/session';
 import { loadStore } from '../src/store/store';
 
@@ -48,6 +49,7 @@ export async function createTestDevice({
   const services = {
     apiUrl: 'http://api.test',
     httpClient: server.httpClient,
+    socket: createFakeSocket(),
     tokenStorage: createTokenStorage(),
     connectivityMonitor: createConnectivityMonitor(),
     dateTimePicker: { presentation: 'inline', Picker: () => null },

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { createContext, use } from 'react';
+import type { Socket } from 'socket.io-client';
 
 import type { ConnectivityMonitor } from './connectivityMonitor';
 import type { DateTimePickerService } from './dateTimePicker';
@@ -12,6 +13,8 @@ import type { TokenStorage } from './tokenStorage';
 export interface AppServices {
   apiUrl: string;
   httpClient: AxiosInstance;
+  /** Disconnected until a session connects it with its token. */
+  socket: Socket;
   tokenStorage: TokenStorage;
   connectivityMonitor: ConnectivityMonitor;
   pushService: PushService;

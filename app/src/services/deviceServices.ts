@@ -7,6 +7,7 @@ import { deviceDateTimePicker } from './dateTimePicker';
 import { deviceFileSharer } from './fileSharer';
 import { devicePhotoService } from './photoService';
 import { devicePushService } from './pushService';
+import { createSocket } from './socket';
 import { deviceTokenStorage } from './tokenStorage';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
@@ -21,6 +22,7 @@ export function createDeviceServices(serverUrl: string): AppServices {
       adapter: 'xhr',
       timeout: REQUEST_TIMEOUT_MILLISECONDS,
     }),
+    socket: createSocket(apiUrl),
     tokenStorage: deviceTokenStorage,
     connectivityMonitor: createConnectivityMonitor(apiUrl),
     pushService: devicePushService,

@@ -1,4 +1,25 @@
 import type { Translation } from '../catalog';
 import type { cards as source } from '../en/cards';
 
-export const cards: Translation<typeof source> = {};
+export const cards: Translation<typeof source> = {
+  addFavorite: 'Додати в обране',
+  removeFavorite: 'Прибрати з обраного',
+  noOffers: 'Будьте першими',
+  wanted: 'Шукають',
+  unitCount: {
+    one: '%{count} шт.',
+    few: '%{count} шт.',
+    many: '%{count} шт.',
+  },
+  units: {
+    hour: '/ год',
+    day: '/ день',
+    project: '/ проєкт',
+  },
+  inactive: {
+    paused: 'На паузі',
+    closed: 'Пропозиції не приймаються',
+    cancelled: 'Скасовано',
+    ended: 'Завершено',
+  },
+};

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FavoriteButton } from './FavoriteButton';
+import { radius, spacing } from '../../theme/tokens';
+import type { Category } from '../listings/categories';
+import { ListingCover } from '../listings/ListingCover';
+import type { PhotoSize } from '../photos/Photo';
+import { Column } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+export const COVER_FORMATS = {
+  service: { aspectRatio: 5 / 3, photoSize: 'medium' },
+  event: { aspectRatio: 35 / 18, photoSize: 'medium' },
+  equipment: { aspectRatio: 9 / 8, photoSize: 'small' },
+} as const satisfies Record<string, { aspectRatio: number; photoSize: PhotoSize }>;
+
+type PhotoCardProps = PropsWithChildren<{
+  listing: { id: string; listingType: keyof typeof COVER_FORMATS; category?: Category };
+  coverUrl: string | null | undefined;
+  /** Shown on the cover, opposite the favorite button. */
+  badge?: ReactNode;
+  onPress: () => void;
+}>;
+
+/** A borderless card: a cover with a favorite button, and `children` as its lines of text. */
+export function PhotoCard({ listing, coverUrl, badge, onPress, children }: PhotoCardProps) {
+  const { aspectRatio, photoSize } = COVER_FORMATS[listing.listingType];
+
+  return (
+    <View>
+      <Touchable onPress={onPress} style={styles.content}>
+        <ListingCover
+          url={coverUrl}
+          category={listing.category ?? null}
+          photoSize={photoSize}
+          style={{ width: '100%', aspectRatio, borderRadius: radius.photo }}
+        />
+        <Column gap="xxs">{children}</Column>
+        {badge && (
+          <View aria-hidden style={styles.badge}>
+            {badge}
+          </View>
+        )}
+      </Touchable>
+      {/* A sibling of the card's button, because VoiceOver cannot reach a nested one. */}
+      <View style={styles.favoriteButton}>
+        <FavoriteButton listingId={listing.id} variant="onCard" />
+      </View>
+    </View>
+  );
+}
+
+export function UnitPrice({ price, unit }: { price: string; unit: string }) {
+  return (
+    <Text variant="small" color="textSecondary">
+      <Text variant="price">{price}</Text> {unit}
+    </Text>
+  );
+}
+
+const OVERLAY_INSET = 10;
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  badge: { position: 'absolute', top: OVERLAY_INSET, left: OVERLAY_INSET },
+  favoriteButton: { position: 'absolute', top: OVERLAY_INSET, right: OVERLAY_INSET },
+});

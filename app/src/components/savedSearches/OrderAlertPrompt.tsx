@@ -1,0 +1,73 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
+
+import type { ServiceResponse } from '../../api/generated';
+import { getPageItems } from '../../api/pagination';
+import {
+  useCreateSavedSearchMutation,
+  useSavedSearchesInfiniteQuery,
+} from '../../api/savedSearches';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useCityName } from '../cities/cityNames';
+import { Button } from '../controls/Button';
+import { showToast } from '../feedback/toast';
+import { Card, CardActions } from '../primitives/Card';
+import { Column, Row } from '../primitives/Flex';
+import { IconTile } from '../primitives/IconTile';
+import { Text } from '../primitives/Text';
+
+/**
+ * Offers the owner of `service` a saved search for orders in its category and city. It renders
+ * nothing for a user who already has a saved search for orders.
+ */
+export function OrderAlertPrompt({ service: { category, city } }: { service: ServiceResponse }) {
+  const { t } = useTranslation();
+  const getCityName = useCityName();
+  const { currentData: savedSearchPages } = useSavedSearchesInfiniteQuery();
+  const [createSavedSearch, { isSuccess: isCreated }] = useCreateSavedSearchMutation();
+  const [isDismissed, setIsDismissed] = useState(false);
+
+  const hasOrderSearch = getPageItems(savedSearchPages).some(
+    ({ listingType }) => listingType === 'order',
+  );
+  if (!savedSearchPages || hasOrderSearch || isCreated || isDismissed) return null;
+
+  async function saveOrderSearch() {
+    await createSavedSearch({
+      savedSearchCreateRequest: { listingType: 'order', category, city },
+    }).unwrap();
+    showToast('success', t('discover.savedSearches.saved'));
+  }
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <IconTile icon={BellRing} />
+        <Column fill gap="xxs">
+          <Text variant="bodyStrong">{t('discover.orderAlert.title')}</Text>
+          <Text variant="small" color="textSecondary">
+            {t('discover.orderAlert.message', {
+              category: t(`listings.categories.${category}`),
+              city: getCityName(city),
+            })}
+          </Text>
+        </Column>
+      </Row>
+      <CardActions>
+        <Button
+          label={t('discover.orderAlert.dismiss')}
+          variant="secondary"
+          isCompact
+          onPress={() => setIsDismissed(true)}
+        />
+        <Button
+          label={t('discover.notifyMe')}
+          variant="solid"
+          isCompact
+          requiresConnection
+          onPress={saveOrderSearch}
+        />
+      </CardActions>
+    </Card>
+  );
+}

@@ -1,1 +1,40 @@
-export const equipment = {};
+export const equipment = {
+  perDay: 'per day',
+  dailyPrice: 'Per day',
+  deposit: 'Deposit per unit',
+  noDeposit: 'None',
+  units: 'Units',
+  availability: 'Availability',
+  paused: 'This equipment is paused and takes no new requests.',
+  published: 'Equipment published',
+  editor: {
+    newTitle: 'New equipment',
+    editTitle: 'Edit equipment',
+    name: 'What do you rent out?',
+    namePlaceholder: 'For example, a three-person tent',
+    description: 'Description',
+    descriptionPlaceholder: 'Condition, what is included, where to pick it up',
+    dailyPrice: 'Price per day',
+    quantityHint: 'How many units you have',
+    photos: 'Photos',
+  },
+  delete: {
+    title: 'Delete this equipment?',
+    message: 'Pending requests will be declined. Past bookings and reviews stay.',
+    done: 'Equipment deleted',
+    refusedTitle: 'Pause it instead?',
+    refusedMessage:
+      'It cannot be deleted until its approved bookings are returned. Paused equipment is hidden from search and takes no new requests.',
+  },
+  downtime: {
+    title: 'Out of service',
+    hint: 'Block dates for maintenance or a rental made elsewhere.',
+    add: 'Take out of service',
+    added: 'Taken out of service',
+    note: 'Note to yourself',
+    notePlaceholder: 'For example, maintenance',
+    remove: 'Return to service',
+    removeTitle: 'Return to service?',
+    removeMessage: 'These units can then be booked for %{dates}.',
+  },
+};

@@ -1,4 +1,109 @@
 import type { Translation } from '../catalog';
 import type { bookings as source } from '../en/bookings';
 
-export const bookings: Translation<typeof source> = {};
+export const bookings: Translation<typeof source> = {
+  title: 'Бронювання',
+  request: 'Забронювати',
+  requestTitle: 'Запит на бронювання',
+  requestSent: 'Запит надіслано власнику',
+  owner: 'Власник',
+  renter: 'Орендар',
+  total: 'Разом',
+  deposit: 'Застава, яку буде повернуто',
+  unitCount: {
+    one: '%{count} одиниця',
+    few: '%{count} одиниці',
+    many: '%{count} одиниць',
+  },
+  dayCount: {
+    one: '%{count} день',
+    few: '%{count} дні',
+    many: '%{count} днів',
+  },
+  calendar: {
+    previousMonth: 'Попередній місяць',
+    nextMonth: 'Наступний місяць',
+    unitsLeftCaption: 'ще %{quantity}',
+    unavailable: 'недоступно',
+    hint: 'Торкніться першого дня, а потім останнього.',
+    required: 'Оберіть дати в календарі.',
+  },
+  quantity: {
+    label: 'Кількість',
+    decrease: 'Зменшити кількість',
+    increase: 'Збільшити кількість',
+    invalid: 'Введіть ціле число від 1 до %{maximum}.',
+    inStock: 'Усього: %{quantity}',
+    available: 'Вільно на ці дати: %{quantity}',
+  },
+  shortage: {
+    noUnitsLeft: 'На %{date} недоступно: вільних одиниць немає.',
+    unitsLeft: {
+      one: 'На %{date} залишилася лише %{count} одиниця.',
+      few: 'На %{date} залишилося лише %{count} одиниці.',
+      many: 'На %{date} залишилося лише %{count} одиниць.',
+    },
+  },
+  status: {
+    requested: 'Очікує відповіді',
+    expired: 'Без відповіді',
+    approved: 'Підтверджено',
+    started: 'В оренді',
+    due_today: 'Повернення сьогодні',
+    overdue: 'Прострочено',
+    returned: 'Повернуто',
+    declined: 'Відхилено',
+    cancelled: 'Скасовано',
+  },
+  timeline: {
+    requested: 'Запит надіслано',
+    approval: {
+      owner: 'Підтвердьте або відхиліть',
+      renter: 'Очікуємо відповіді власника',
+    },
+    approvalHint: 'Після %{date} запит буде відхилено автоматично',
+    approved: 'Бронювання підтверджено',
+    pickUp: 'Отримання',
+    return: 'Повернення',
+    returned: 'Обладнання повернуто',
+    declined: 'Відхилено власником',
+    expired: 'Відповідь не надійшла вчасно',
+    cancelledBy: {
+      owner: 'Скасовано власником',
+      renter: 'Скасовано орендарем',
+    },
+  },
+  approve: {
+    action: 'Підтвердити',
+  },
+  decline: {
+    title: 'Відхилити цей запит?',
+    message: '%{name} отримає сповіщення. Цю дію не можна скасувати.',
+    done: 'Запит відхилено',
+  },
+  return: {
+    action: 'Прийняти повернення',
+    title: 'Обладнання повернули?',
+    message: 'Оренда завершиться, решта днів звільниться, і ви зможете обмінятися відгуками.',
+  },
+  cancelRequest: {
+    action: 'Скасувати запит',
+    title: 'Скасувати цей запит?',
+    message: 'Власник отримає сповіщення. Згодом можна надіслати новий запит.',
+  },
+  cancel: {
+    action: 'Скасувати бронювання',
+    title: 'Скасувати це бронювання?',
+    message: 'Інша сторона побачить причину, а дати знову стануть вільними.',
+  },
+  noIncoming: {
+    title: 'Запитів ще немає',
+    message: 'Додайте своє обладнання, і запити на бронювання з’являться тут.',
+    action: 'Додати обладнання',
+  },
+  noOutgoing: {
+    title: 'Бронювань ще немає',
+    message: 'Орендуйте камеру, колонки чи інструменти лише на потрібні дні.',
+    action: 'Знайти обладнання',
+  },
+};

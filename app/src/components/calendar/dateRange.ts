@@ -1,0 +1,31 @@
+import { addDays, type CalendarDate } from '../../i18n/calendarDates';
+
+const LONGEST_MONTH_DAY_COUNT = 31;
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/** Returns the range after a tap on `date`: it extends a single earlier day, or starts anew. */
+export function selectDate(range: DateRange | null, date: CalendarDate): DateRange {
+  const extendsRange = range && range.startDate === range.endDate && range.startDate < date;
+  return { startDate: extendsRange ? range.startDate : date, endDate: date };
+}
+
+export function includesDate({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
+  return startDate <= date && date <= endDate;
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function getPreviousMonthStart(monthStart: CalendarDate): CalendarDate {
+  return getMonthStart(addDays(monthStart, -1));
+}
+
+export function getNextMonthStart(monthStart: CalendarDate): CalendarDate {
+  return getMonthStart(addDays(monthStart, LONGEST_MONTH_DAY_COUNT));
+}

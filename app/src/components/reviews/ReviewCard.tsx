@@ -1,0 +1,61 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Stars } from './Stars';
+import type { ReviewResponse } from '../../api/generated';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAccount } from '../../store/hooks';
+import { size, spacing } from '../../theme/tokens';
+import { Card } from '../primitives/Card';
+import { Column, Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { useReportMenuItem } from '../safety/useSafetyMenuItems';
+import { MenuButton } from '../sheets/MenuSheet';
+import { Avatar } from '../users/Avatar';
+import { useUserName } from '../users/useUserName';
+
+export function ReviewCard({ review, children }: PropsWithChildren<{ review: ReviewResponse }>) {
+  const { t, formatDate } = useTranslation();
+  const getUserName = useUserName();
+  const isAuthor = useAccount().id === review.author.id;
+  const reportItem = useReportMenuItem('review', review.id);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar user={review.author} size={size.chip} />
+        <Column fill>
+          <Row wrap justify="space-between" style={styles.titleRow}>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {isAuthor ? t('common.user.you') : getUserName(review.author)}
+            </Text>
+            <Stars rating={review.rating} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              t(`reviews.authorRoleBySubjectRole.${review.subjectRole}`),
+              formatDate(review.createdAt),
+            )}
+          </Text>
+        </Column>
+        {!isAuthor && (
+          <View style={styles.menu}>
+            <MenuButton items={[reportItem]} />
+          </View>
+        )}
+      </Row>
+      {review.text !== '' && (
+        <Text variant="small" color="textSecondary">
+          {review.text}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { columnGap: spacing.sm },
+  menu: { margin: -spacing.sm },
+});

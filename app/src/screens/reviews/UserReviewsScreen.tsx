@@ -1,0 +1,27 @@
+import type { ReviewResponse } from '../../api/generated';
+import { useUserReviewsInfiniteQuery } from '../../api/reviews';
+import { CardListSkeleton } from '../../components/feedback/Skeleton';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { NoReviews } from '../../components/reviews/NoReviews';
+import { ReviewCard } from '../../components/reviews/ReviewCard';
+import { useTranslation } from '../../i18n/useTranslation';
+import type { RootScreenProps } from '../routes';
+
+const renderReview = (review: ReviewResponse) => <ReviewCard review={review} />;
+
+export function UserReviewsScreen({ route }: RootScreenProps<'UserReviews'>) {
+  const { t } = useTranslation();
+  const reviewsQuery = useUserReviewsInfiniteQuery({ userId: route.params.userId });
+
+  return (
+    <Screen title={t('reviews.title')}>
+      <PagedList
+        query={reviewsQuery}
+        renderItem={renderReview}
+        skeleton={<CardListSkeleton />}
+        emptyState={<NoReviews />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { NewReviewScreen } from './NewReviewScreen';
+import { UserReviewsScreen } from './UserReviewsScreen';
+import type { Engagement } from '../../api/reviews';
+import type { RouteTable } from '../routes';
+
+export type ReviewParams = {
+  NewReview: Engagement;
+  UserReviews: { userId: string };
+};
+
+export const reviewRoutes: RouteTable<ReviewParams> = {
+  NewReview: { component: NewReviewScreen, isModal: true },
+  UserReviews: { component: UserReviewsScreen, path: 'users/:userId/reviews' },
+};

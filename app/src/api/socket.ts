@@ -1,17 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Socket } from 'socket.io-client';
 
+import type { MessageResponse, NotificationResponse } from './generated';
 import type {
   ErrorAcknowledgement,
   MessageAcknowledgement,
   MessageReadEvent,
   MessageReadRequest,
-  MessageResponse,
   MessageSendRequest,
-  NotificationResponse,
   TypingEvent,
   TypingRequest,
-} from './generated';
+} from './generatedSocketPayloads';
 import { useServices } from '../services/AppServices';
 
 interface ServerEvents {

@@ -43,8 +43,11 @@ class UnreadNotificationCountResponse(ResponseSchema):
 
 
 class MarkNotificationsReadRequest(RequestSchema):
-    ids: Annotated[list[UUID], Field(max_length=MAX_PAGE_SIZE)] | None = Field(
-        default=None, description="Omit it to mark all notifications as read."
+    """Each field narrows the selection; without any, all notifications are marked as read."""
+
+    ids: Annotated[list[UUID], Field(max_length=MAX_PAGE_SIZE)] | None = None
+    link_path: Annotated[str, Field(max_length=200)] | None = Field(
+        default=None, description="The path of the screen that the user has opened."
     )
 
 

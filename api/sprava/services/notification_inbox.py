@@ -36,6 +36,12 @@ _ALWAYS_VISIBLE_KINDS = (
 )
 # These only invite the user to open a listing, so they disappear with it.
 _INVITATION_KINDS = (NotificationKind.ORDER_REQUESTED, NotificationKind.SAVED_SEARCH_MATCHED)
+# These link to an offer, which the order's owner also reads on the order's screen.
+_RECEIVED_OFFER_KINDS = (
+    NotificationKind.OFFER_RECEIVED,
+    NotificationKind.OFFER_UPDATED,
+    NotificationKind.OFFER_WITHDRAWN,
+)
 
 
 def is_notification_visible(
@@ -78,15 +84,32 @@ def count_unread_notifications(session: Session, *, user: User) -> int:
 
 
 def mark_notifications_read(
-    session: Session, *, user: User, notification_ids: Sequence[UUID] | None
+    session: Session,
+    *,
+    user: User,
+    notification_ids: Sequence[UUID] | None = None,
+    link_path: str | None = None,
 ) -> None:
-    """Mark `notification_ids` as read, or every notification of `user` if it is None."""
+    """Mark the notifications of `user` as read. Each filter that is not None narrows them."""
     statement = update(Notification).where(
         Notification.user_id == user.id, Notification.read_at.is_(None)
     )
     if notification_ids is not None:
         statement = statement.where(Notification.id.in_(notification_ids))
+    if link_path is not None:
+        statement = statement.where(_build_subject_filter(link_path))
     session.execute(statement.values(read_at=get_current_time()))
+
+
+def _build_subject_filter(link_path: str) -> ColumnElement[bool]:
+    """Match the notifications whose subject the screen at `link_path` shows."""
+    return or_(
+        Notification.link_path == link_path,
+        and_(
+            Notification.kind.in_(_RECEIVED_OFFER_KINDS),
+            func.concat("orders/", Notification.listing_id) == link_path,
+        ),
+    )
 
 
 def _build_visibility_filter(user: User, kind: SQLColumnExpression[str]) -> ColumnElement[bool]:

@@ -2137,8 +2137,9 @@ export type UnreadNotificationCountResponse = {
   unreadCount: number;
 };
 export type MarkNotificationsReadRequest = {
-  /** Omit it to mark all notifications as read. */
   ids?: string[] | null;
+  /** The path of the screen that the user has opened. */
+  linkPath?: string | null;
 };
 export type OfferUpdateRequest = {
   message?: string;

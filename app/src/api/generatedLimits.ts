@@ -288,6 +288,9 @@ export const API_LIMITS = {
   "MarkNotificationsReadRequest": {
     "ids": {
       "maxItems": 100
+    },
+    "linkPath": {
+      "maxLength": 200
     }
   },
   "MessageListQuery": {

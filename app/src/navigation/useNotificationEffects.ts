@@ -1,0 +1,77 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+import { useCurrentLinkPath } from './useCurrentLinkPath';
+import { baseApi } from '../api/baseApi';
+import { LINK_PREFIX } from '../api/links';
+import {
+  getChangedTags,
+  useGetUnreadNotificationCountQuery,
+  useMarkNotificationsReadMutation,
+} from '../api/notifications';
+import { useGetPushPermissionQuery, useRegisterDeviceMutation } from '../api/push';
+import { useSocketEvent } from '../api/socket';
+import { showToast } from '../components/feedback/toast';
+import { useOpenLink } from '../components/notifications/useOpenLink';
+import { joinDetails } from '../i18n/joinDetails';
+import { useServices } from '../services/AppServices';
+import type { PushNotification } from '../services/pushService';
+import { useAppDispatch, useAppSelector, useIsOnline } from '../store/hooks';
+
+/** Handles the notifications and pushes of a user who has completed onboarding. */
+export function useNotificationEffects(): void {
+  const dispatch = useAppDispatch();
+  const currentLinkPath = useCurrentLinkPath();
+
+  useSocketEvent('notification:new', ({ kind }) => {
+    dispatch(baseApi.util.invalidateTags(getChangedTags(kind)));
+  });
+  useMarkSubjectRead(currentLinkPath);
+  useDeviceRegistration();
+  usePushToasts(currentLinkPath);
+}
+
+/** Marks the notifications about the visible screen as read, so that they are not emailed. */
+function useMarkSubjectRead(linkPath: string | undefined): void {
+  const isOnline = useIsOnline();
+  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const unreadCount = useGetUnreadNotificationCountQuery().data?.unreadCount ?? 0;
+  const [markRead] = useMarkNotificationsReadMutation();
+
+  useEffect(() => {
+    if (linkPath && unreadCount > 0 && isOnline && isInForeground)
+      void markRead({ markNotificationsReadRequest: { linkPath } });
+  }, [isInForeground, isOnline, linkPath, markRead, unreadCount]);
+}
+
+/** Registers after every permission check, which retries a failure and sends a changed token. */
+function useDeviceRegistration(): void {
+  const { pushService } = useServices();
+  const { data: permission, fulfilledTimeStamp: checkedAt } = useGetPushPermissionQuery();
+  const [registerDevice] = useRegisterDeviceMutation();
+
+  useEffect(() => {
+    async function sendDeviceToken() {
+      const token = await pushService.register();
+      if (token === null) return;
+      await registerDevice({
+        'Idempotency-Key': randomUUID(),
+        deviceRequest: { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' },
+      });
+    }
+    if (permission === 'granted') void sendDeviceToken();
+  }, [checkedAt, permission, pushService, registerDevice]);
+}
+
+function usePushToasts(currentLinkPath: string | undefined): void {
+  const { pushService } = useServices();
+  const openLink = useOpenLink();
+
+  const showPush = useEffectEvent(({ title, body, link }: PushNotification) => {
+    if (link.replace(LINK_PREFIX, '') === currentLinkPath) return;
+    showToast('notification', joinDetails(title, body), () => openLink(link));
+  });
+
+  useEffect(() => pushService.onReceive((push) => showPush(push)), [pushService]);
+}

@@ -5,6 +5,33 @@ export const listings = {
   negotiablePrice: 'Negotiable',
   priceFrom: 'from %{price}',
   priceUpTo: 'up to %{price}',
+  pause: {
+    action: 'Pause',
+    done: 'Paused and hidden from search',
+    insteadTitle: 'Pause it instead?',
+  },
+  resume: { action: 'Resume', done: 'Visible in search again' },
+  delete: {
+    service: {
+      title: 'Delete this service?',
+      message:
+        'It disappears from search and your profile for good. Your projects, conversations and reviews stay.',
+      done: 'Service deleted',
+    },
+    equipment: {
+      title: 'Delete this equipment?',
+      message:
+        'It disappears from search and your profile for good, and pending requests are declined. Past bookings and reviews stay.',
+      done: 'Equipment deleted',
+    },
+    event: {
+      title: 'Delete this event?',
+      message:
+        'It disappears from search and your profile for good. Anyone who applied is told that it is cancelled.',
+      done: 'Event deleted',
+    },
+  },
+  tags: { add: 'Add', remove: 'Remove %{tag}', tooMany: 'Keep at most %{maxItems}.' },
   types: {
     service: 'Service',
     order: 'Order',

@@ -10,6 +10,7 @@ import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
 import { useCategoryOptions, WORK_CATEGORIES } from '../../../components/listings/categories';
+import { PhotoField } from '../../../components/photos/PhotoField';
 import type { CalendarDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
@@ -24,6 +25,7 @@ interface OrderValues {
   budgetMax: string;
   city: string;
   neededDate: CalendarDate | null;
+  photos: string[];
 }
 
 export function useOrderForm(draftKey: string, order: Partial<OrderResponse>) {
@@ -39,6 +41,7 @@ export function useOrderForm(draftKey: string, order: Partial<OrderResponse>) {
       budgetMax: formatPriceInput(order.budgetMax),
       city: order.city ?? account.city,
       neededDate: order.neededDate ?? null,
+      photos: order.photos ?? [],
     },
   });
 
@@ -99,6 +102,12 @@ export function OrderFields({ control }: { control: Control<OrderValues> }) {
           placeholder={t('orders.anyDate')}
         />
       </FieldRow>
+      <PhotoField
+        control={control}
+        name="photos"
+        label={t('photos.label')}
+        maxCount={LIMITS.photos.maxItems}
+      />
     </>
   );
 }

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, se
 from sqlalchemy.orm import Session
 
 from sprava.models.booking import Booking, BookingStatus
-from sprava.models.listing import Visibility
+from sprava.models.listing import Listing, Visibility
 from sprava.models.notification import NotificationKind
 from sprava.models.offer import Offer, OfferStatus
 from sprava.models.order import Order, OrderStatus
@@ -53,6 +53,9 @@ def _end_private_orders(session: Session, user: User, parties: list[User]) -> No
         Order.status == OrderStatus.OPEN,
         _build_party_filter(parties, Order.owner_id, Order.target_user_id),
     )
+    # Only an order sent after `lock_involved_listings` can be locked by another transaction.
+    # Waiting for it would break the lock order.
+    statement = statement.with_for_update(of=Listing, key_share=True, skip_locked=True)
     for order in session.scalars(statement).all():
         order.status = OrderStatus.CLOSED
         if order.target_user_id == user.id:

@@ -1,10 +1,14 @@
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
+from sprava.core.database import get_engine
 from sprava.models.listing import Listing
 from sprava.models.offer import Offer, OfferStatus
+from sprava.models.order import OrderStatus
 from sprava.models.project import Project, ProjectStatus
+from sprava.services.proposals import end_pending_proposals
 from tests.factories.orders import OfferFactory, OrderFactory, ProjectFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
@@ -114,3 +118,13 @@ def test_both_parties_delete_accounts_at_once(user):
     delete_account_during([partial(create_client(other_user).delete, "/me")], user)
 
     assert other_user.is_deleted
+
+
+def test_private_order_locked_by_other_transaction_is_skipped(session, user):
+    order = OrderFactory(target_performer=user)
+
+    with get_engine().begin() as other_connection:
+        other_connection.execute(select(Listing.id).with_for_update())
+        end_pending_proposals(session, user)
+
+    assert order.status is OrderStatus.OPEN

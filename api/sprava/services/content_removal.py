@@ -46,8 +46,8 @@ def remove_report_target(session: Session, report: Report) -> None:
             remove_review(session, session.get_one(Review, report.target_id))
         case _:
             listing = session.get_one(Listing, report.target_id)
-            remove_listing(session, listing)
             _remove_photos(session, listing.owner, listing.photos)
+            remove_listing(session, listing)
 
 
 def remove_listing(session: Session, listing: Listing) -> None:

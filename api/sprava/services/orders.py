@@ -12,6 +12,7 @@ from sprava.models.order import Order, OrderStatus
 from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services import offers as offer_service
+from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.dates import reject_past_date
 from sprava.services.entities import FieldValues, apply_changes
 from sprava.services.notifications import notify_user
@@ -47,6 +48,8 @@ def list_received_orders(
 
 
 def create_order(session: Session, *, owner: User, values: FieldValues) -> Order:
+    if target_id := values.get("target_performer_id"):
+        acquire_shared_account_lock(session, target_id)
     order = Order(owner=owner, **values)
     _validate_budget(order)
     reject_past_date(order.needed_date, field="neededDate")

@@ -22,9 +22,10 @@ from tests.factories.saved_searches import SavedSearchFactory
 from tests.factories.services import ServiceFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
+from tests.support.media import list_stored_files
 from tests.support.queries import count_rows
 from tests.support.reports import create_report
-from tests.support.stored_photos import list_media_files, send_photo_message, upload_photo
+from tests.support.stored_photos import send_photo_message, upload_photo
 
 EMAIL = "mailbox@private.example.com"
 FIRST_NAME, LAST_NAME = "Остап", "Zhuravchuk"
@@ -93,7 +94,7 @@ def create_settings(user):
 
 @pytest.fixture
 def initial_media_files():
-    return list_media_files()
+    return list_stored_files()
 
 
 @pytest.fixture
@@ -137,7 +138,7 @@ def test_no_table_references_photos(user):
 def test_no_media_file_remains(user, initial_media_files):
     create_client(user).delete("/me")
 
-    assert list_media_files() == initial_media_files
+    assert list_stored_files() == initial_media_files
 
 
 def test_user_id_remains_only_in_records_shared_with_others(user):

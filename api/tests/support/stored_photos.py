@@ -2,19 +2,14 @@
 
 from io import BytesIO
 
-from PIL import Image
-
 from sprava.core.database import get_session
-from sprava.core.settings import get_settings
 from sprava.models.message import Message
 from tests.support.api_client import create_client
+from tests.support.media import generate_image_file
 
 
 def build_photo_form():
-    content = BytesIO()
-    Image.new("RGB", (8, 8)).save(content, "JPEG")
-    content.seek(0)
-    return {"file": (content, "photo.jpg")}
+    return {"file": (BytesIO(generate_image_file()), "photo.jpg")}
 
 
 def upload_photo(owner):
@@ -28,7 +23,3 @@ def send_photo_message(conversation, sender):
         f"/conversations/{conversation.id}/photos", data=build_photo_form()
     )
     return get_session().get_one(Message, response.json["id"])
-
-
-def list_media_files():
-    return {path for path in get_settings().media_directory.rglob("*") if path.is_file()}

@@ -17,3 +17,7 @@ export function getBookingStage({
   if (today < endDate) return 'started';
   return today === endDate ? 'due_today' : 'overdue';
 }
+
+export function isRentalInProgress({ status, startDate }: BookingResponse): boolean {
+  return status === 'approved' && startDate <= getKyivDate();
+}

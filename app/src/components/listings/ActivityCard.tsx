@@ -10,8 +10,12 @@ import { Touchable } from '../primitives/Touchable';
 
 interface ActivityCardProps {
   listing: Pick<ListingSummary, 'title' | 'category' | 'coverUrl'>;
+  /** Set it to false for a title whose end matters, such as one with a quantity. */
+  isTitleTruncated?: boolean;
   subtitle: string;
   status: ReactNode;
+  /** A Banner above the actions. */
+  notice?: ReactNode;
   price?: string;
   /** Compact buttons. */
   actions?: ReactNode;
@@ -21,8 +25,10 @@ interface ActivityCardProps {
 /** The card of an order, offer, project, booking or application in the Orders tab. */
 export function ActivityCard({
   listing,
+  isTitleTruncated = true,
   subtitle,
   status,
+  notice,
   price,
   actions,
   onPress,
@@ -37,7 +43,7 @@ export function ActivityCard({
         <Row gap="md" align="flex-start">
           <ListingThumbnail url={listing.coverUrl} category={listing.category} />
           <Column fill gap="xs">
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={isTitleTruncated ? 2 : undefined}>
               {listing.title}
             </Text>
             <Text variant="caption" color="textMuted">
@@ -50,6 +56,7 @@ export function ActivityCard({
           </Column>
         </Row>
       </Touchable>
+      {notice}
       {actions && (
         <Row wrap gap="sm">
           {priceText}

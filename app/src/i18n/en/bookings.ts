@@ -3,8 +3,6 @@ export const bookings = {
   request: 'Request booking',
   requestTitle: 'Request booking',
   requestSent: 'Request sent to the owner',
-  owner: 'Owner',
-  renter: 'Renter',
   total: 'Total',
   deposit: 'Deposit, returned afterwards',
   unitCount: {
@@ -20,8 +18,13 @@ export const bookings = {
     nextMonth: 'Next month',
     unitsLeftCaption: '%{quantity} left',
     unavailable: 'unavailable',
-    hint: 'Tap the first day, then the last.',
     required: 'Choose the dates in the calendar.',
+    label: 'Dates',
+    hint: 'Tap the first and the last day',
+    tooLong: {
+      one: 'Choose at most %{count} day.',
+      other: 'Choose at most %{count} days.',
+    },
   },
   quantity: {
     label: 'Quantity',
@@ -101,4 +104,5 @@ export const bookings = {
     message: 'Rent a camera, speakers or tools for just the days you need.',
     action: 'Browse equipment',
   },
+  openEventPlan: 'Open event plan',
 };

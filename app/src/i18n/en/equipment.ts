@@ -16,15 +16,6 @@ export const equipment = {
     descriptionPlaceholder: 'Condition, what is included, where to pick it up',
     dailyPrice: 'Price per day',
     quantityHint: 'How many units you have',
-    photos: 'Photos',
-  },
-  delete: {
-    title: 'Delete this equipment?',
-    message: 'Pending requests will be declined. Past bookings and reviews stay.',
-    done: 'Equipment deleted',
-    refusedTitle: 'Pause it instead?',
-    refusedMessage:
-      'It cannot be deleted until its approved bookings are returned. Paused equipment is hidden from search and takes no new requests.',
   },
   downtime: {
     title: 'Out of service',

@@ -6,8 +6,6 @@ export const bookings: Translation<typeof source> = {
   request: 'Забронювати',
   requestTitle: 'Запит на бронювання',
   requestSent: 'Запит надіслано власнику',
-  owner: 'Власник',
-  renter: 'Орендар',
   total: 'Разом',
   deposit: 'Застава, яку буде повернуто',
   unitCount: {
@@ -25,8 +23,14 @@ export const bookings: Translation<typeof source> = {
     nextMonth: 'Наступний місяць',
     unitsLeftCaption: 'ще %{quantity}',
     unavailable: 'недоступно',
-    hint: 'Торкніться першого дня, а потім останнього.',
     required: 'Оберіть дати в календарі.',
+    label: 'Дати',
+    hint: 'Оберіть перший і останній день',
+    tooLong: {
+      one: 'Оберіть щонайбільше %{count} день.',
+      few: 'Оберіть щонайбільше %{count} дні.',
+      many: 'Оберіть щонайбільше %{count} днів.',
+    },
   },
   quantity: {
     label: 'Кількість',
@@ -106,4 +110,5 @@ export const bookings: Translation<typeof source> = {
     message: 'Орендуйте камеру, колонки чи інструменти лише на потрібні дні.',
     action: 'Знайти обладнання',
   },
+  openEventPlan: 'Відкрити план події',
 };

@@ -5,9 +5,11 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import { OfferStatusTag, OrderStatusTag, ProjectStatusTag } from './StatusTags';
 import type { OfferResponse, OrderResponse, ProjectResponse } from '../../api/generated';
 import { useCityName } from '../../components/cities/cityNames';
+import { TextButton } from '../../components/controls/TextButton';
 import { ActivityCard } from '../../components/listings/ActivityCard';
 import { useBudgetText } from '../../components/listings/useBudgetText';
 import { Tag } from '../../components/primitives/Tag';
+import { usePendingReviewAction } from '../../components/reviews/pendingReviews';
 import { useUserName } from '../../components/users/useUserName';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -75,6 +77,10 @@ export function ProjectActivityCard({ project }: { project: ProjectResponse }) {
   const navigation = useNavigation();
   const getUserName = useUserName();
   const otherParty = useAccount().id === project.clientId ? project.performer : project.client;
+  const reviewAction = usePendingReviewAction({
+    engagementType: 'project',
+    engagementId: project.id,
+  });
 
   return (
     <ActivityCard
@@ -82,6 +88,7 @@ export function ProjectActivityCard({ project }: { project: ProjectResponse }) {
       subtitle={joinDetails(getUserName(otherParty), project.date && formatDate(project.date))}
       status={<ProjectStatusTag project={project} />}
       price={formatPrice(project.price)}
+      actions={reviewAction && <TextButton {...reviewAction} />}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     />
   );

@@ -7,6 +7,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { CardList } from '../../../components/primitives/Card';
 import { StatsCard } from '../../../components/primitives/StatsCard';
 import { Text } from '../../../components/primitives/Text';
+import { EngagementReviews } from '../../../components/reviews/EngagementReviews';
 import { MessageButton } from '../../../components/users/MessageButton';
 import { UserRow } from '../../../components/users/UserRow';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -70,6 +71,9 @@ function ProjectDetails({
             },
           ]}
         />
+        {project.status === 'completed' && (
+          <EngagementReviews engagementType="project" engagementId={project.id} />
+        )}
         <ProjectTimeline project={project} />
         <CardList>
           {renderParty(project.performer, 'performer')}

@@ -29,6 +29,16 @@ def list_own_events(query: PageQuery) -> EventPage:
     return EventPage.build_for_viewer(page, user)
 
 
+@blueprint.get("/me/events/awaiting-decision")
+@define_endpoint()
+def list_events_awaiting_decision(query: PageQuery) -> EventPage:
+    user = get_current_user()
+    page = event_service.list_events_awaiting_decision(
+        get_session(), organizer=user, page_request=query.page_request
+    )
+    return EventPage.build_for_viewer(page, user)
+
+
 @blueprint.post("/events")
 @define_endpoint(creates_resource=True, rate_limit=LISTING_RATE_LIMIT)
 def create_event(body: EventCreateRequest) -> EventResponse:

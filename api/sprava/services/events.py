@@ -1,12 +1,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import BigInteger, case, cast, extract
+from sqlalchemy import BigInteger, case, cast, extract, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
-from sprava.core.pagination import Page, PageRequest
+from sprava.core.pagination import Page, PageRequest, fetch_page
+from sprava.models.application import Application
 from sprava.models.event import Event, EventStatus
 from sprava.models.notification import NotificationKind
 from sprava.models.user import Role, User
@@ -33,6 +34,18 @@ def list_own_events(session: Session, *, organizer: User, page_request: PageRequ
     return listing_service.list_own_listings(
         session, Event, owner=organizer, page_request=page_request, priority_keys=priority_keys
     )
+
+
+def list_events_awaiting_decision(
+    session: Session, *, organizer: User, page_request: PageRequest
+) -> Page[Event]:
+    """List the events with applications that `organizer` can still accept, soonest first."""
+    event_ids = select(Application.event_id).where(
+        application_service.build_awaiting_decision_filter(organizer)
+    )
+    statement = select(Event).where(Event.id.in_(event_ids))
+    sort_keys = (Event.starts_at, Event.id)
+    return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=False)
 
 
 def create_event(session: Session, *, organizer: User, values: FieldValues) -> Event:

@@ -27,6 +27,7 @@ def add_item_to_each_list(event):
     "path_template",
     [
         "/me/events",
+        "/me/events/awaiting-decision",
         "/me/applications",
         "/events/{event_id}/applications",
         "/events/{event_id}/plan",

@@ -369,6 +369,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listEventsAwaitingDecision: build.query<
+      ListEventsAwaitingDecisionApiResponse,
+      ListEventsAwaitingDecisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/events/awaiting-decision`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listFavoriteIds: build.query<ListFavoriteIdsApiResponse, ListFavoriteIdsApiArg>({
       query: () => ({ url: `/me/favorite-ids` }),
     }),
@@ -1051,6 +1063,11 @@ export type ListOwnEquipmentApiArg = {
 };
 export type ListOwnEventsApiResponse = /** status 200 OK */ EventPage;
 export type ListOwnEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListEventsAwaitingDecisionApiResponse = /** status 200 OK */ EventPage;
+export type ListEventsAwaitingDecisionApiArg = {
   cursor?: string | null;
   limit?: number;
 };
@@ -2295,6 +2312,7 @@ export const {
   useGetDeletionSummaryQuery,
   useListOwnEquipmentQuery,
   useListOwnEventsQuery,
+  useListEventsAwaitingDecisionQuery,
   useListFavoriteIdsQuery,
   useListFavoritesQuery,
   useRemoveFavoriteMutation,

@@ -21,11 +21,16 @@ const eventsApi = generatedApi
         buildRequest: () => ({ url: '/me/events' }),
         providesTags: ['Event', 'Application'],
       }),
+      eventsAwaitingDecision: definePagedQuery<EventResponse>(builder, {
+        buildRequest: () => ({ url: '/me/events/awaiting-decision' }),
+        providesTags: ['Event', 'Application'],
+      }),
     }),
   });
 
 export const {
   useOwnEventsInfiniteQuery,
+  useEventsAwaitingDecisionInfiniteQuery,
   useGetEventQuery,
   useGetEventPlanQuery,
   useLazyGetEventPlanQuery,

@@ -1,1 +1,93 @@
-export const events = {};
+export const events = {
+  organizer: 'Organizer',
+  lookingFor: 'Looking for',
+  lookingForPeople: 'Looking for people',
+  published: 'Event published',
+  browse: 'Browse events',
+  view: 'View event',
+  cancelledWithReason: 'Event cancelled: %{reason}',
+  status: {
+    cancelled: 'Event cancelled',
+    ended: 'Event ended',
+  },
+  editor: {
+    newTitle: 'New event',
+    editTitle: 'Edit event',
+    title: 'Event name',
+    titlePlaceholder: 'Riverside summer festival',
+    startsAt: {
+      label: 'Starts',
+      date: 'Start date',
+      time: 'Start time',
+    },
+    endsAt: {
+      label: 'Ends',
+      date: 'End date',
+      time: 'End time',
+    },
+    date: 'Date',
+    time: 'Time',
+    timeRequired: 'Choose a date and time.',
+    timeInPast: 'This time has already passed.',
+    endBeforeStart: 'The end must be after the start.',
+    venue: 'Venue',
+    venuePlaceholder: 'Name or address (optional)',
+    description: 'Description',
+    descriptionPlaceholder: 'The programme, and who it is for',
+    cover: 'Cover',
+    opportunityHint: 'Performers can apply to take part',
+    roles: 'Roles',
+    rolesPlaceholder: 'DJ, photographer, host',
+  },
+  plan: {
+    title: 'Plan',
+    open: 'Open event plan',
+    link: 'Event plan',
+    confirmedCount: '%{confirmedCount} of %{totalCount} confirmed',
+    agreed: 'Agreed so far.',
+    agreedAndPending: 'Agreed so far. %{price} more is awaiting an answer.',
+    intro:
+      'Gather people and equipment here, and see what it all costs. Only you can see this plan.',
+    people: 'People',
+    noPeople: {
+      title: 'No people yet',
+      message: 'Accepted applicants and your orders appear here.',
+    },
+    equipment: 'Equipment',
+    findEquipment: 'Find equipment',
+    noEquipment: {
+      title: 'No equipment yet',
+      message: 'See what is free in the city on the event’s days.',
+    },
+    empty: {
+      title: 'Nothing in this plan',
+      message: 'No people or equipment were added to this event.',
+    },
+    participant: 'Participant',
+    hired: 'Hired',
+  },
+  affected: {
+    title: 'Not changed automatically',
+    message:
+      'We will notify the other party of each project and booking. Agree on changes with them, or cancel each one yourself.',
+    applicantCount: {
+      one: '%{count} applicant will be notified.',
+      other: '%{count} applicants will be notified.',
+    },
+  },
+  move: {
+    action: 'Save and notify',
+    title: 'Move this event?',
+    message: 'You are changing when or where it takes place.',
+  },
+  cancel: {
+    action: 'Cancel event',
+    title: 'Cancel this event?',
+    message: 'Its page will show your reason. This cannot be undone.',
+  },
+  delete: {
+    title: 'Delete this event?',
+    message: 'The event and its plan will disappear. This cannot be undone.',
+    done: 'Event deleted',
+  },
+};

@@ -1,4 +1,96 @@
 import type { Translation } from '../catalog';
 import type { events as source } from '../en/events';
 
-export const events: Translation<typeof source> = {};
+export const events: Translation<typeof source> = {
+  organizer: 'Організатор',
+  lookingFor: 'Шукаємо',
+  lookingForPeople: 'Шукаємо людей',
+  published: 'Подію опубліковано',
+  browse: 'Переглянути події',
+  view: 'Переглянути подію',
+  cancelledWithReason: 'Подію скасовано: %{reason}',
+  status: {
+    cancelled: 'Подію скасовано',
+    ended: 'Подія завершилася',
+  },
+  editor: {
+    newTitle: 'Нова подія',
+    editTitle: 'Редагування події',
+    title: 'Назва події',
+    titlePlaceholder: 'Літній фестиваль на набережній',
+    startsAt: {
+      label: 'Початок',
+      date: 'Дата початку',
+      time: 'Час початку',
+    },
+    endsAt: {
+      label: 'Кінець',
+      date: 'Дата завершення',
+      time: 'Час завершення',
+    },
+    date: 'Дата',
+    time: 'Час',
+    timeRequired: 'Оберіть дату й час.',
+    timeInPast: 'Цей час уже минув.',
+    endBeforeStart: 'Кінець має бути пізніше за початок.',
+    venue: 'Місце',
+    venuePlaceholder: 'Назва чи адреса (за бажанням)',
+    description: 'Опис',
+    descriptionPlaceholder: 'Програма і для кого ця подія',
+    cover: 'Обкладинка',
+    opportunityHint: 'Виконавці зможуть подавати заявки',
+    roles: 'Ролі',
+    rolesPlaceholder: 'Діджей, фотограф, ведучий',
+  },
+  plan: {
+    title: 'План',
+    open: 'Відкрити план події',
+    link: 'План події',
+    confirmedCount: 'Підтверджено %{confirmedCount} з %{totalCount}',
+    agreed: 'Погоджена сума.',
+    agreedAndPending: 'Погоджена сума. Ще %{price} чекає на відповідь.',
+    intro: 'Збирайте тут людей та обладнання і стежте за витратами. Цей план бачите лише ви.',
+    people: 'Люди',
+    noPeople: {
+      title: 'Людей ще немає',
+      message: 'Тут з’являться прийняті заявки та ваші замовлення.',
+    },
+    equipment: 'Обладнання',
+    findEquipment: 'Знайти обладнання',
+    noEquipment: {
+      title: 'Обладнання ще немає',
+      message: 'Подивіться, що вільно в місті в дні події.',
+    },
+    empty: {
+      title: 'План порожній',
+      message: 'До цієї події не додано ні людей, ні обладнання.',
+    },
+    participant: 'Учасник',
+    hired: 'Найнято',
+  },
+  affected: {
+    title: 'Не зміниться автоматично',
+    message:
+      'Ми сповістимо іншу сторону кожного проєкту й бронювання. Домовтеся про зміни або скасуйте їх окремо.',
+    applicantCount: {
+      one: 'Сповіщення отримає %{count} кандидат.',
+      few: 'Сповіщення отримають %{count} кандидати.',
+      many: 'Сповіщення отримають %{count} кандидатів.',
+    },
+  },
+  move: {
+    action: 'Зберегти й сповістити',
+    title: 'Перенести подію?',
+    message: 'Ви змінюєте її час або місце.',
+  },
+  cancel: {
+    action: 'Скасувати подію',
+    title: 'Скасувати подію?',
+    message: 'На її сторінці буде видно причину. Відновити подію не можна.',
+  },
+  delete: {
+    title: 'Видалити подію?',
+    message: 'Подія та її план зникнуть. Відновити їх не можна.',
+    done: 'Подію видалено',
+  },
+};

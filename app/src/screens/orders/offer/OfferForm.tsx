@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import type { OfferCreateRequest } from '../../../api/generated';
 import { API_LIMITS } from '../../../api/generatedLimits';
+import { ConflictBanner } from '../../../components/agenda/ConflictBanner';
 import { Button } from '../../../components/controls/Button';
 import { DateField } from '../../../components/forms/DateField';
 import { FormContent } from '../../../components/forms/FormContent';
@@ -37,6 +39,7 @@ export function OfferForm({
       message: initialValues.message ?? '',
     },
   });
+  const proposedDate = useWatch({ control: form.control, name: 'proposedDate' });
   const submitOffer = form.createSubmitHandler((values, idempotencyKey) =>
     onSubmit({ ...values, price: parsePriceInput(values.price) ?? 0 }, idempotencyKey),
   );
@@ -61,6 +64,7 @@ export function OfferForm({
         label={t('offers.proposedDate')}
         placeholder={t('orders.anyDate')}
       />
+      {proposedDate && <ConflictBanner startDate={proposedDate} endDate={proposedDate} />}
       <TextField
         control={form.control}
         name="message"

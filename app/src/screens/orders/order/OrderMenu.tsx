@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -25,7 +26,7 @@ export function OrderMenu({ order }: { order: OrderResponse }) {
   return <MenuButton items={[isPublic && shareItem, ...(isOwner ? ownerItems : [reportItem])]} />;
 }
 
-function useOwnerMenuItems({ id: orderId, status }: OrderResponse): MenuItems {
+function useOwnerMenuItems({ id: orderId, status, eventId }: OrderResponse): MenuItems {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -64,6 +65,11 @@ function useOwnerMenuItems({ id: orderId, status }: OrderResponse): MenuItems {
   }
 
   return [
+    eventId !== null && {
+      label: t('events.plan.open'),
+      icon: ListChecks,
+      onPress: () => navigation.navigate('EventPlan', { eventId, segment: 'plan' }, { pop: true }),
+    },
     (status === 'draft' || status === 'open') && {
       label: t('common.edit'),
       icon: Pencil,

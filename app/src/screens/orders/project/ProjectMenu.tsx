@@ -5,6 +5,7 @@ import TagIcon from 'lucide-react-native/icons/tag';
 
 import type { ProjectResponse } from '../../../api/generated';
 import { useCancelProjectMutation } from '../../../api/projects';
+import { useCalendarMenuItem } from '../../../components/agenda/useCalendarMenuItem';
 import { MenuButton } from '../../../components/sheets/MenuSheet';
 import { ReasonSheet } from '../../../components/sheets/ReasonSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
@@ -15,6 +16,7 @@ export function ProjectMenu({ project }: { project: ProjectResponse }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const [cancelProject] = useCancelProjectMutation();
+  const calendarItem = useCalendarMenuItem('project', project.id);
   const isOngoing = project.status === 'active' || project.status === 'done_pending';
 
   function confirmCancellation() {
@@ -35,6 +37,7 @@ export function ProjectMenu({ project }: { project: ProjectResponse }) {
   return (
     <MenuButton
       items={[
+        isOngoing && project.date !== null && calendarItem,
         !project.order.isDeleted && {
           label: t('projects.viewOrder'),
           icon: ClipboardList,

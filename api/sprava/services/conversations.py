@@ -17,6 +17,7 @@ from sprava.models.listing import Listing, ListingType
 from sprava.models.message import Message
 from sprava.models.offer import Offer
 from sprava.models.user import User
+from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.entities import fetch_entity
 from sprava.services.visibility import build_readable_listing_filter, build_unreported_filter
 
@@ -62,6 +63,7 @@ def open_conversation(
     """Return the conversation of the pair and context, creating it if there is none."""
     if participant_id == viewer.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "chat.own_conversation")
+    acquire_shared_account_lock(session, participant_id)
     other_user = fetch_entity(session, select(User).where(User.id == participant_id))
     context = _get_context(session, context_type, context_id)
     lower_user_id, higher_user_id = sorted((viewer.id, other_user.id))

@@ -75,6 +75,13 @@ def test_private_order_during_deletion_of_target_is_refused(user):
     assert send_during_deletion(post_order, user).status_code == 404
 
 
+def test_conversation_during_deletion_of_participant_is_refused(user):
+    body = {"participantId": user.id}
+    post_conversation = partial(create_client(UserFactory()).post, "/conversations", json=body)
+
+    assert send_during_deletion(post_conversation, user).status_code == 409
+
+
 def test_own_concurrent_uploads_leave_no_file(user):
     initial_files = list_stored_files()
     calls = [

@@ -1,0 +1,26 @@
+import { getNextMonthStart, getPreviousMonthStart, selectDate } from './dateRange';
+
+test.each([
+  ['one tap selects one day', ['07-05'], '07-05', '07-05'],
+  ['a later day extends the range', ['06-29', '07-02'], '06-29', '07-02'],
+  ['an earlier day starts a new range', ['07-05', '07-02'], '07-02', '07-02'],
+  ['a third tap starts a new range', ['07-01', '07-03', '07-09'], '07-09', '07-09'],
+])('%s', (_title, tappedDays, expectedStart, expectedEnd) => {
+  const range = tappedDays.map((day) => `2027-${day}`).reduce(selectDate, null);
+
+  expect(range).toEqual({ startDate: `2027-${expectedStart}`, endDate: `2027-${expectedEnd}` });
+});
+
+describe.each([
+  ['2027-01-01', '2027-02-01'],
+  ['2027-02-01', '2027-03-01'],
+  ['2027-12-01', '2028-01-01'],
+])('the months of %s and %s', (earlierStart, laterStart) => {
+  test('are one step forward apart', () => {
+    expect(getNextMonthStart(earlierStart)).toBe(laterStart);
+  });
+
+  test('are one step back apart', () => {
+    expect(getPreviousMonthStart(laterStart)).toBe(earlierStart);
+  });
+});

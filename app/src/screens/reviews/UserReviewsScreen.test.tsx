@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage, buildUser } from '../../../test-support/factories';
+import { buildEquipment } from '../../../test-support/listingFactories';
+import { buildEquipmentRoutes } from '../../../test-support/rentalFactories';
+import { fillField, pressButton, renderApp } from '../../../test-support/renderApp';
+import { buildReview } from '../../../test-support/reviewFactories';
+
+const SUBJECT = buildUser({ rating: 5, reviewCount: 3 });
+const LIST_ROUTE = `GET /users/${SUBJECT.id}/reviews`;
+
+function renderList(reviews) {
+  return renderApp({
+    screenName: 'UserReviews',
+    params: { userId: SUBJECT.id },
+    routes: { [LIST_ROUTE]: buildPage(reviews) },
+  });
+}
+
+test('a review shows its rating', async () => {
+  await renderList([buildReview({ rating: 3 })]);
+
+  expect(await screen.findByLabelText('3 stars')).toBeOnTheScreen();
+});
+
+test('a deleted author reads "Deleted user"', async () => {
+  await renderList([buildReview({ author: buildUser({ isDeleted: true }) })]);
+
+  expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
+});
+
+test('an empty list says that there are no reviews', async () => {
+  await renderList([]);
+
+  expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
+});
+
+test('a review can be reported', async () => {
+  const review = buildReview();
+  const { server } = await renderList([review]);
+  await pressButton('More actions');
+  await pressButton('Report');
+  await fillField('Reason', 'It is about someone else');
+
+  await pressButton('Report');
+
+  expect(server.getRequests('POST /reports')[0].body).toMatchObject({
+    targetType: 'review',
+    targetId: review.id,
+  });
+});
+
+describe('the reviews section of a listing', () => {
+  function renderSection() {
+    const equipment = buildEquipment({ owner: SUBJECT });
+    const reviews = ['Newest', 'Older', 'Oldest'].map((text) => buildReview({ text }));
+    return renderApp({
+      screenName: 'EquipmentDetail',
+      params: { equipmentId: equipment.id },
+      routes: { ...buildEquipmentRoutes(equipment), [LIST_ROUTE]: buildPage(reviews) },
+    });
+  }
+
+  test('shows only the two newest reviews', async () => {
+    await renderSection();
+
+    expect(await screen.findByText('Older')).toBeOnTheScreen();
+    expect(screen.queryByText('Oldest')).not.toBeOnTheScreen();
+  });
+
+  test('opens the full list', async () => {
+    await renderSection();
+
+    await pressButton('All 3');
+
+    expect(await screen.findByText('Oldest')).toBeOnTheScreen();
+  });
+});

@@ -14,6 +14,7 @@ import { type OrderParams, orderRoutes } from '../screens/orders/routes';
 import { type PhotoParams, photoRoutes } from '../screens/photos/routes';
 import { type ProfileParams, profileRoutes } from '../screens/profile/routes';
 import { type RentalParams, rentalRoutes } from '../screens/rental/routes';
+import { type ReviewParams, reviewRoutes } from '../screens/reviews/routes';
 import { type ServiceParams, serviceRoutes } from '../screens/services/routes';
 import { type SettingsParams, settingsRoutes } from '../screens/settings/routes';
 
@@ -38,6 +39,7 @@ declare global {
         PhotoParams,
         ProfileParams,
         RentalParams,
+        ReviewParams,
         ServiceParams,
         SettingsParams {
       Home: NavigatorScreenParams<TabParams> | undefined;
@@ -56,6 +58,7 @@ export const marketplaceRoutes = {
   ...photoRoutes,
   ...profileRoutes,
   ...rentalRoutes,
+  ...reviewRoutes,
   ...serviceRoutes,
   ...settingsRoutes,
 };

@@ -4,13 +4,12 @@ import { NewDowntimeScreen } from './downtime/NewDowntimeScreen';
 import { EquipmentDetailScreen } from './equipment/EquipmentDetailScreen';
 import { EditEquipmentScreen, NewEquipmentScreen } from './equipment/EquipmentEditorScreens';
 import type { DateRange } from '../../components/calendar/dateRange';
-import { type ReviewParams, reviewRoutes } from '../reviews/routes';
 import type { RouteTable } from '../routes';
 
 /** The dates are selected in the calendar at first. A booking joins the plan of `eventId`. */
 type ReservationParams = Partial<DateRange> & { equipmentId: string; eventId?: string };
 
-export type RentalParams = ReviewParams & {
+export type RentalParams = {
   NewEquipment: undefined;
   EditEquipment: { equipmentId: string };
   EquipmentDetail: ReservationParams;
@@ -20,7 +19,6 @@ export type RentalParams = ReviewParams & {
 };
 
 export const rentalRoutes: RouteTable<RentalParams> = {
-  ...reviewRoutes,
   NewEquipment: { component: NewEquipmentScreen, isModal: true },
   EditEquipment: { component: EditEquipmentScreen, isModal: true },
   EquipmentDetail: { component: EquipmentDetailScreen, path: 'equipment/:equipmentId' },

@@ -22,18 +22,21 @@ function createOptimisticUpdate(
 ): TypedMutationOnQueryStarted<unknown, AddFavoriteApiArg, BaseQuery, 'api'> {
   return ({ listingId }, { dispatch, queryFulfilled }) => {
     dispatch(setCachedFavorite(listingId, isFavorite));
-    queryFulfilled.catch(({ error }) => {
-      if (getErrorCode(error) === 'session_changed') return;
-      // The patch's own `undo` would also revert other listings that were toggled meanwhile.
-      dispatch(setCachedFavorite(listingId, !isFavorite));
-    });
+    queryFulfilled.then(
+      // A fetch of the ids that began before the request may have overwritten the first patch.
+      () => dispatch(setCachedFavorite(listingId, isFavorite)),
+      ({ error }) => {
+        if (getErrorCode(error) === 'session_changed') return;
+        // The patch's own `undo` would also revert other listings that were toggled meanwhile.
+        dispatch(setCachedFavorite(listingId, !isFavorite));
+      },
+    );
   };
 }
 
 const favoritesApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      listFavoriteIds: { providesTags: ['Favorite'] },
       addFavorite: { ...invalidateTags('Favorite'), onQueryStarted: createOptimisticUpdate(true) },
       removeFavorite: { ...invalidateTags('Favorite'), onQueryStarted: createOptimisticUpdate(false) },
     },

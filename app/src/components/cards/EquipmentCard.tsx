@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PhotoCard, UnitPrice } from './PhotoCard';
+import { PhotoCard } from './PhotoCard';
+import { UnitPrice } from './UnitPrice';
 import type { EquipmentResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -16,13 +17,14 @@ interface EquipmentCardProps {
 }
 
 export function EquipmentCard({ equipment, bookingDefaults }: EquipmentCardProps) {
-  const { t, formatPrice } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const getCityName = useCityName();
 
   return (
     <PhotoCard
       listing={equipment}
+      format="tile"
       coverUrl={equipment.photos[0]}
       onPress={() =>
         navigation.navigate('EquipmentDetail', { equipmentId: equipment.id, ...bookingDefaults })
@@ -37,7 +39,7 @@ export function EquipmentCard({ equipment, bookingDefaults }: EquipmentCardProps
           t('cards.unitCount', { count: equipment.quantity }),
         )}
       </Text>
-      <UnitPrice price={formatPrice(equipment.dailyPrice)} unit={t('cards.units.day')} />
+      <UnitPrice price={equipment.dailyPrice} unit="day" />
     </PhotoCard>
   );
 }

@@ -24,6 +24,7 @@ export function EventCard({ event }: { event: EventResponse }) {
   return (
     <PhotoCard
       listing={event}
+      format="banner"
       coverUrl={event.coverUrl}
       badge={<DateBadge instant={event.startsAt} />}
       onPress={() => openListing(event)}

@@ -11,6 +11,8 @@ import { Column, Row } from '../primitives/Flex';
 import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
 
+export const ORDER_THUMBNAIL_SIZE = 72;
+
 export function OrderCard({ order }: { order: OrderResponse }) {
   const { formatDate } = useTranslation();
   const getCityName = useCityName();
@@ -26,7 +28,11 @@ export function OrderCard({ order }: { order: OrderResponse }) {
           </Text>
           <Text variant="section">{getBudgetText(order)}</Text>
         </Column>
-        <ListingThumbnail url={order.photos[0]} category={order.category} size={72} />
+        <ListingThumbnail
+          url={order.photos[0]}
+          category={order.category}
+          size={ORDER_THUMBNAIL_SIZE}
+        />
       </Row>
       <Row wrap gap="sm" justify="space-between">
         <Text variant="caption" color="textMuted">

@@ -7,17 +7,22 @@ import type { Category } from '../listings/categories';
 import { ListingCover } from '../listings/ListingCover';
 import type { PhotoSize } from '../photos/Photo';
 import { Column } from '../primitives/Flex';
-import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
+const OVERLAY_INSET = 10;
+
 export const COVER_FORMATS = {
-  service: { aspectRatio: 5 / 3, photoSize: 'medium' },
-  event: { aspectRatio: 35 / 18, photoSize: 'medium' },
-  equipment: { aspectRatio: 9 / 8, photoSize: 'small' },
+  wide: { aspectRatio: 5 / 3, photoSize: 'medium' },
+  banner: { aspectRatio: 35 / 18, photoSize: 'medium' },
+  /** Half of the screen's width. */
+  tile: { aspectRatio: 9 / 8, photoSize: 'small' },
 } as const satisfies Record<string, { aspectRatio: number; photoSize: PhotoSize }>;
 
+export type CoverFormat = keyof typeof COVER_FORMATS;
+
 type PhotoCardProps = PropsWithChildren<{
-  listing: { id: string; listingType: keyof typeof COVER_FORMATS; category?: Category };
+  listing: { id: string; category?: Category };
+  format: CoverFormat;
   coverUrl: string | null | undefined;
   /** Shown on the cover, opposite the favorite button. */
   badge?: ReactNode;
@@ -25,8 +30,8 @@ type PhotoCardProps = PropsWithChildren<{
 }>;
 
 /** A borderless card: a cover with a favorite button, and `children` as its lines of text. */
-export function PhotoCard({ listing, coverUrl, badge, onPress, children }: PhotoCardProps) {
-  const { aspectRatio, photoSize } = COVER_FORMATS[listing.listingType];
+export function PhotoCard({ listing, format, coverUrl, badge, onPress, children }: PhotoCardProps) {
+  const { aspectRatio, photoSize } = COVER_FORMATS[format];
 
   return (
     <View>
@@ -51,16 +56,6 @@ export function PhotoCard({ listing, coverUrl, badge, onPress, children }: Photo
     </View>
   );
 }
-
-export function UnitPrice({ price, unit }: { price: string; unit: string }) {
-  return (
-    <Text variant="small" color="textSecondary">
-      <Text variant="price">{price}</Text> {unit}
-    </Text>
-  );
-}
-
-const OVERLAY_INSET = 10;
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },

@@ -1,4 +1,5 @@
-import { PhotoCard, UnitPrice } from './PhotoCard';
+import { PhotoCard } from './PhotoCard';
+import { UnitPrice } from './UnitPrice';
 import type { ServiceResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -10,14 +11,19 @@ import { Rating } from '../users/Rating';
 import { useUserName } from '../users/useUserName';
 
 export function ServiceCard({ service }: { service: ServiceResponse }) {
-  const { t, formatPrice } = useTranslation();
+  const { t } = useTranslation();
   const getCityName = useCityName();
   const getUserName = useUserName();
   const openListing = useOpenListing();
   const isRated = service.owner.rating !== null;
 
   return (
-    <PhotoCard listing={service} coverUrl={service.photos[0]} onPress={() => openListing(service)}>
+    <PhotoCard
+      listing={service}
+      format="wide"
+      coverUrl={service.photos[0]}
+      onPress={() => openListing(service)}
+    >
       <Row gap="md" align="flex-start">
         <Text variant="bodyStrong" numberOfLines={2} fill>
           {service.title}
@@ -31,14 +37,7 @@ export function ServiceCard({ service }: { service: ServiceResponse }) {
           !isRated && t('common.user.new'),
         )}
       </Text>
-      {service.price > 0 ? (
-        <UnitPrice
-          price={formatPrice(service.price)}
-          unit={t(`cards.units.${service.priceUnit}`)}
-        />
-      ) : (
-        <Text variant="price">{t('listings.negotiablePrice')}</Text>
-      )}
+      <UnitPrice price={service.price} unit={service.priceUnit} />
     </PhotoCard>
   );
 }

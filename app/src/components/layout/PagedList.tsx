@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +14,7 @@ import { useReportFetchTime } from '../feedback/OfflineStrip';
 import { type QueryResult, QueryState } from '../feedback/QueryState';
 
 const COLUMN_GAP = spacing.md;
+const DETACHED_REF = { current: null };
 
 export interface PagedQueryResult<Item> extends QueryResult<Pages<Item>> {
   hasNextPage: boolean;
@@ -28,6 +30,10 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   rowGap?: SpacingName;
   columnCount?: number;
+  /** The list scrolls to its top when this changes, as it should for other search results. */
+  scrollResetKey?: string;
+  /** A hidden list ignores a press on its tab and reports no time to the Offline strip. */
+  isHidden?: boolean;
 }
 
 /** A virtualized list with its loading, empty and error states, pull to refresh and paging. */
@@ -39,11 +45,19 @@ export function PagedList<Item extends { id: string }>({
   header,
   rowGap = 'md',
   columnCount = 1,
+  scrollResetKey,
+  isHidden,
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(query.refetch);
   const items = useMemo(() => getPageItems(query.currentData), [query.currentData]);
-  useReportFetchTime(query.fulfilledTimeStamp);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useReportFetchTime(isHidden ? undefined : query.fulfilledTimeStamp);
+  useScrollToTop(isHidden ? DETACHED_REF : listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
@@ -60,6 +74,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderCell}
       keyExtractor={getItemId}

@@ -1,16 +1,13 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 
+import { useSaveSearch } from './useSaveSearch';
 import type { ServiceResponse } from '../../api/generated';
 import { getPageItems } from '../../api/pagination';
-import {
-  useCreateSavedSearchMutation,
-  useSavedSearchesInfiniteQuery,
-} from '../../api/savedSearches';
+import { useSavedSearchesInfiniteQuery } from '../../api/savedSearches';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useCityName } from '../cities/cityNames';
 import { Button } from '../controls/Button';
-import { showToast } from '../feedback/toast';
 import { Card, CardActions } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { IconTile } from '../primitives/IconTile';
@@ -24,20 +21,13 @@ export function OrderAlertPrompt({ service: { category, city } }: { service: Ser
   const { t } = useTranslation();
   const getCityName = useCityName();
   const { currentData: savedSearchPages } = useSavedSearchesInfiniteQuery();
-  const [createSavedSearch, { isSuccess: isCreated }] = useCreateSavedSearchMutation();
+  const saveSearch = useSaveSearch();
   const [isDismissed, setIsDismissed] = useState(false);
 
   const hasOrderSearch = getPageItems(savedSearchPages).some(
     ({ listingType }) => listingType === 'order',
   );
-  if (!savedSearchPages || hasOrderSearch || isCreated || isDismissed) return null;
-
-  async function saveOrderSearch() {
-    await createSavedSearch({
-      savedSearchCreateRequest: { listingType: 'order', category, city },
-    }).unwrap();
-    showToast('success', t('discover.savedSearches.saved'));
-  }
+  if (!savedSearchPages || hasOrderSearch || isDismissed) return null;
 
   return (
     <Card>
@@ -65,7 +55,7 @@ export function OrderAlertPrompt({ service: { category, city } }: { service: Ser
           variant="solid"
           isCompact
           requiresConnection
-          onPress={saveOrderSearch}
+          onPress={() => saveSearch({ listingType: 'order', category, city })}
         />
       </CardActions>
     </Card>

@@ -12,10 +12,4 @@ export const cards = {
     day: '/ day',
     project: '/ project',
   },
-  inactive: {
-    paused: 'Paused',
-    closed: 'No longer takes offers',
-    cancelled: 'Cancelled',
-    ended: 'Ended',
-  },
 };

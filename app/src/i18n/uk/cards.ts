@@ -16,10 +16,4 @@ export const cards: Translation<typeof source> = {
     day: '/ день',
     project: '/ проєкт',
   },
-  inactive: {
-    paused: 'На паузі',
-    closed: 'Пропозиції не приймаються',
-    cancelled: 'Скасовано',
-    ended: 'Завершено',
-  },
 };

@@ -1,17 +1,15 @@
-import type { ListingType } from '../../api/generated';
 import type { RouteTable } from '../routes';
+import { FavoritesScreen } from './favorites/FavoritesScreen';
+import { SavedSearchesScreen } from './savedSearches/SavedSearchesScreen';
 
-export interface DiscoverTabParams {
-  listingType: ListingType;
-  city?: string;
-  startDate?: string;
-  endDate?: string;
-  eventId?: string;
-}
+export type { DiscoverTabParams } from './useDiscoverState';
 
 export type DiscoverParams = {
   Favorites: undefined;
   SavedSearches: undefined;
 };
 
-export const discoverRoutes: Partial<RouteTable<DiscoverParams>> = {};
+export const discoverRoutes: RouteTable<DiscoverParams> = {
+  Favorites: { component: FavoritesScreen, path: 'favorites' },
+  SavedSearches: { component: SavedSearchesScreen, path: 'saved-searches' },
+};

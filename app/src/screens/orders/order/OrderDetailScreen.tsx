@@ -2,6 +2,7 @@ import { OrderMenu } from './OrderMenu';
 import { OwnerOrderView } from './OwnerOrderView';
 import { PerformerOrderView } from './PerformerOrderView';
 import { useGetOrderQuery } from '../../../api/orders';
+import { FavoriteButton } from '../../../components/cards/FavoriteButton';
 import { getVisibleData, QueryState } from '../../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
@@ -16,7 +17,18 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
   const visibleOrder = getVisibleData(orderQuery);
 
   return (
-    <Screen headerActions={visibleOrder && <OrderMenu order={visibleOrder} />}>
+    <Screen
+      headerActions={
+        visibleOrder && (
+          <>
+            {visibleOrder.ownerId !== account.id && (
+              <FavoriteButton listingId={orderId} variant="plain" />
+            )}
+            <OrderMenu order={visibleOrder} />
+          </>
+        )
+      }
+    >
       <QueryState query={orderQuery} skeleton={<DetailSkeleton />}>
         {(order) =>
           order.ownerId === account.id ? (

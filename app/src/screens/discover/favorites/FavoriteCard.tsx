@@ -1,0 +1,71 @@
+import Ban from 'lucide-react-native/icons/ban';
+
+import type { Listing } from '../../../api/discovery';
+import { PhotoCard } from '../../../components/cards/PhotoCard';
+import { UnitPrice } from '../../../components/cards/UnitPrice';
+import { useCityName } from '../../../components/cities/cityNames';
+import { useBudgetText } from '../../../components/listings/useBudgetText';
+import { useOpenListing } from '../../../components/listings/useOpenListing';
+import { Tag } from '../../../components/primitives/Tag';
+import { Text } from '../../../components/primitives/Text';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { type TranslationKey, useTranslation } from '../../../i18n/useTranslation';
+
+/** One tile format for all listing types, which the favorites mix. */
+export function FavoriteCard({ listing }: { listing: Listing }) {
+  const { t } = useTranslation();
+  const getCityName = useCityName();
+  const openListing = useOpenListing();
+  const inactiveLabelKey = getInactiveLabelKey(listing);
+
+  return (
+    <PhotoCard
+      listing={listing}
+      format="tile"
+      coverUrl={listing.listingType === 'event' ? listing.coverUrl : listing.photos[0]}
+      onPress={() => openListing(listing)}
+    >
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {listing.listingType === 'equipment' ? listing.name : listing.title}
+      </Text>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {joinDetails(t(`listings.types.${listing.listingType}`), getCityName(listing.city))}
+      </Text>
+      {inactiveLabelKey ? (
+        <Tag label={t(inactiveLabelKey)} icon={Ban} />
+      ) : (
+        <PriceOrDate listing={listing} />
+      )}
+    </PhotoCard>
+  );
+}
+
+function PriceOrDate({ listing }: { listing: Listing }) {
+  const { formatDate } = useTranslation();
+  const getBudgetText = useBudgetText();
+
+  switch (listing.listingType) {
+    case 'service':
+      return <UnitPrice price={listing.price} unit={listing.priceUnit} />;
+    case 'equipment':
+      return <UnitPrice price={listing.dailyPrice} unit="day" />;
+    case 'order':
+      return <Text variant="price">{getBudgetText(listing)}</Text>;
+    case 'event':
+      return <Text variant="price">{formatDate(listing.startsAt)}</Text>;
+  }
+}
+
+/** A favorite stays in the list after it has left Discover; the label says why it left. */
+function getInactiveLabelKey(listing: Listing): TranslationKey | null {
+  switch (listing.listingType) {
+    case 'service':
+    case 'equipment':
+      return listing.active ? null : 'discover.favorites.paused';
+    case 'order':
+      return listing.status === 'open' ? null : `orders.status.${listing.status}`;
+    case 'event':
+      if (listing.status === 'cancelled') return 'discover.favorites.cancelled';
+      return listing.endsAt < Date.now() ? 'discover.favorites.ended' : null;
+  }
+}

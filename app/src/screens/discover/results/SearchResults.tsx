@@ -1,0 +1,88 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { type ReactNode, useCallback, useMemo } from 'react';
+
+import { SaveSearchBanner } from './SaveSearchBanner';
+import { type Listing, type ListingSearch, useListingsInfiniteQuery } from '../../../api/discovery';
+import {
+  OrderCardListSkeleton,
+  PhotoCardListSkeleton,
+} from '../../../components/cards/CardSkeletons';
+import { ListingCard } from '../../../components/cards/ListingCard';
+import { Banner } from '../../../components/feedback/Banner';
+import { PagedList } from '../../../components/layout/PagedList';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { hasCriteriaBesides } from '../searchCriteria';
+import type { EventPlanLink } from '../useDiscoverState';
+
+const LIST_LAYOUTS = {
+  service: { rowGap: 'xl', skeleton: <PhotoCardListSkeleton format="wide" /> },
+  order: { rowGap: 'md', skeleton: <OrderCardListSkeleton /> },
+  event: { rowGap: 'xl', skeleton: <PhotoCardListSkeleton format="banner" /> },
+  equipment: { rowGap: 'lg', columnCount: 2, skeleton: <PhotoCardListSkeleton format="tile" /> },
+} as const;
+
+interface SearchResultsProps {
+  search: ListingSearch;
+  planLink: EventPlanLink | undefined;
+  isHidden: boolean;
+  emptyState: ReactNode;
+  onRemovePlanLink: () => void;
+}
+
+export function SearchResults({
+  search,
+  planLink,
+  isHidden,
+  emptyState,
+  onRemovePlanLink,
+}: SearchResultsProps) {
+  const listingsQuery = useListingsInfiniteQuery(search);
+
+  const { startDate, endDate } = search;
+  const eventId = planLink?.eventId;
+  const bookingDefaults = useMemo(
+    () => ({ startDate: startDate ?? undefined, endDate: endDate ?? undefined, eventId }),
+    [startDate, endDate, eventId],
+  );
+  const renderListing = useCallback(
+    (listing: Listing) => <ListingCard listing={listing} bookingDefaults={bookingDefaults} />,
+    [bookingDefaults],
+  );
+
+  function renderHeader() {
+    if (planLink) return <PlanBanner planLink={planLink} onRemove={onRemovePlanLink} />;
+    return hasCriteriaBesides(search, 'city') ? <SaveSearchBanner search={search} /> : undefined;
+  }
+
+  return (
+    <PagedList
+      {...LIST_LAYOUTS[search.listingType]}
+      query={listingsQuery}
+      renderItem={renderListing}
+      header={renderHeader()}
+      emptyState={emptyState}
+      scrollResetKey={JSON.stringify(search, Object.keys(search).sort())}
+      isHidden={isHidden}
+    />
+  );
+}
+
+function PlanBanner({
+  planLink: { eventTitle },
+  onRemove,
+}: {
+  planLink: EventPlanLink;
+  onRemove: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon={ClipboardList}
+      tone="accent"
+      message={
+        eventTitle ? t('discover.plan.named', { title: eventTitle }) : t('discover.plan.unnamed')
+      }
+      action={{ label: t('discover.plan.remove'), onPress: onRemove }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+
+import type { ListingType } from '../../../api/generated';
+import { API_LIMITS } from '../../../api/generatedLimits';
+import { Input } from '../../../components/forms/Input';
+import { Column } from '../../../components/primitives/Flex';
+import { Icon } from '../../../components/primitives/Icon';
+import { Touchable } from '../../../components/primitives/Touchable';
+import { useTranslation } from '../../../i18n/useTranslation';
+import { size } from '../../../theme/tokens';
+
+interface SearchFieldProps {
+  listingType: ListingType;
+  text: string;
+  onChangeText: (text: string) => void;
+  onStartEditing: () => void;
+  /** Called on the return key, and when the field loses focus with text in it. */
+  onFinishEditing: () => void;
+  onClear: () => void;
+}
+
+export function SearchField({
+  listingType,
+  text,
+  onChangeText,
+  onStartEditing,
+  onFinishEditing,
+  onClear,
+}: SearchFieldProps) {
+  const { t } = useTranslation();
+  const label = t(`discover.search.${listingType}`);
+  const hasText = text !== '';
+
+  return (
+    <Column fill>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        icon={Search}
+        isPill
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={API_LIMITS.WorkSearchQuery.query.maxLength}
+        value={text}
+        onChangeText={onChangeText}
+        onFocus={onStartEditing}
+        onBlur={hasText ? onFinishEditing : undefined}
+        onSubmitEditing={onFinishEditing}
+        trailing={
+          hasText && (
+            <Touchable
+              aria-label={t('discover.clearSearch')}
+              hitSlop={(size.touchTarget - size.iconMedium) / 2}
+              onPress={onClear}
+            >
+              <Icon icon={X} size={size.iconMedium} color="textMuted" />
+            </Touchable>
+          )
+        }
+      />
+    </Column>
+  );
+}

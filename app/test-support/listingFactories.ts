@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildListing } from './factories';
 
 export function buildService(fields = {}) {
@@ -44,4 +46,22 @@ export function buildEquipment(fields = {}) {
     active: true,
     ...fields,
   });
+}
+
+export function buildSavedSearch(fields = {}) {
+  return {
+    id: randomUUID(),
+    listingType: 'order',
+    query: null,
+    category: null,
+    city: null,
+    priceMin: null,
+    priceMax: null,
+    startDate: null,
+    endDate: null,
+    isOpportunity: null,
+    active: true,
+    createdAt: Date.UTC(2027, 4, 1),
+    ...fields,
+  };
 }

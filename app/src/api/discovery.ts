@@ -34,7 +34,7 @@ const discoveryApi = generatedApi.injectEndpoints({
   endpoints: (builder) => ({
     listings: definePagedQuery<Listing, ListingSearch>(builder, {
       buildRequest: ({ listingType, ...params }) => ({ url: LISTING_URLS[listingType], params }),
-      providesTags: Object.values(LISTING_TAGS),
+      providesTags: (_result, _error, { listingType }) => [LISTING_TAGS[listingType]],
     }),
   }),
 });

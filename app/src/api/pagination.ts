@@ -12,7 +12,7 @@ export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
 
 interface PagedQueryOptions<Argument> {
   buildRequest: (argument: Argument) => { url: string; params?: object };
-  providesTags: Tag[];
+  providesTags: Tag[] | ((result: unknown, error: unknown, argument: Argument) => Tag[]);
 }
 
 /** Defines an endless list over a route with cursor pagination, which the generator cannot do. */

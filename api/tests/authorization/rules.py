@@ -109,6 +109,7 @@ RULES = [
 
     # Events and applications
     Rule("GET /me/events", unrelated=200),
+    Rule("GET /me/events/awaiting-decision", unrelated=200),
     Rule("POST /events", body=bodies.EVENT, unrelated=201),
     Rule("GET /events/{eventId}", scenarios.create_event, organizer=200, unrelated=200),
     Rule("GET /events/{eventId}/calendar-file", scenarios.create_event,

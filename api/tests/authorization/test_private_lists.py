@@ -17,6 +17,7 @@ from tests.support.api_client import create_client
         ("/me/bookings", scenarios.create_booking, "renter"),
         ("/me/equipment", scenarios.create_equipment, "owner"),
         ("/me/events", scenarios.create_event, "organizer"),
+        ("/me/events/awaiting-decision", scenarios.create_application, "organizer"),
         ("/me/favorites", scenarios.create_favorite, "owner"),
         ("/me/offers", scenarios.create_offer, "performer"),
         ("/me/orders", scenarios.create_draft_order, "owner"),

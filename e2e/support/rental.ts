@@ -1,7 +1,6 @@
 import { callApi, createUser, getFutureDate } from './api';
 import { findButton } from './screen';
 import { countDays } from '../../app/src/i18n/calendarDates';
-import { createTranslation } from '../../app/src/i18n/useTranslation';
 
 export function createEquipment(owner, fields = {}) {
   return callApi(owner, 'POST /equipment', {
@@ -47,10 +46,10 @@ export async function createReturnedBooking(parties) {
 }
 
 /** Moves the calendar forward to the month of `date`, and taps that day. */
-export async function pressCalendarDay(page, date, language = 'en') {
-  const { t, formatDate } = createTranslation(language);
-  const nextMonthButton = findButton(page, t('bookings.calendar.nextMonth'));
-  const day = page.getByRole('button', { name: formatDate(date) });
+export async function pressCalendarDay(page, date) {
+  const name = new Date(date).toLocaleDateString('en-US', { dateStyle: 'long', timeZone: 'UTC' });
+  const nextMonthButton = findButton(page, 'Next month');
+  const day = page.getByRole('button', { name });
   await nextMonthButton.waitFor();
   while (!(await day.isVisible())) await nextMonthButton.click();
   await day.click();

@@ -27,7 +27,8 @@ export function BookingMenu({ booking }: { booking: BookingResponse }) {
         eventId !== null && {
           label: t('bookings.openEventPlan'),
           icon: Ticket,
-          onPress: () => navigation.navigate('EventPlan', { eventId }),
+          onPress: () =>
+            navigation.navigate('EventPlan', { eventId, segment: 'plan' }, { pop: true }),
         },
         cancelItem,
       ]}

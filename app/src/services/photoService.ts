@@ -1,3 +1,5 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -10,10 +12,13 @@ export interface PhotoService {
   compressPhoto(uri: string): Promise<string>;
   /** Returns the value under which FormData uploads the JPEG file at `uri`. */
   createUploadPart(uri: string): Promise<Blob>;
+  /** Deletes the app's cached photos and its copies of picked ones. */
+  eraseLocalPhotos(): Promise<void>;
 }
 
 const MAX_PHOTO_SIDE = 1600;
 const JPEG_QUALITY = 0.85;
+const COPY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 export const devicePhotoService: PhotoService = {
   async pickPhotos(source, maxCount) {
@@ -45,4 +50,12 @@ export const devicePhotoService: PhotoService = {
   // React Native's FormData streams a file from this descriptor, which the DOM types don't know.
   createUploadPart: async (uri) =>
     ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
+
+  async eraseLocalPhotos() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    for (const name of COPY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 };

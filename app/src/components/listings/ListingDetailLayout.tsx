@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getListingContent, type ProfileListing } from './listingContent';
 import { ListingCover } from './ListingCover';
-import { useAccount, useIsOnline } from '../../store/hooks';
+import { useAccount } from '../../store/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { duration, radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import { FavoriteButton } from '../cards/FavoriteButton';
@@ -18,6 +16,7 @@ import { BackButton } from '../layout/BackButton';
 import { Screen } from '../layout/Screen';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 import { PhotoGallery } from '../photos/PhotoGallery';
+import { PhotoStatusBar } from '../photos/PhotoStatusBar';
 import { Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { MenuButton, type MenuItems } from '../sheets/MenuSheet';
@@ -67,8 +66,6 @@ export function ListingDetailLayout({
 }: ListingDetailLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
   const isOwner = useAccount().id === listing.ownerId;
   const refreshProps = usePullToRefresh(onRefresh);
   const { title, category, photos } = getListingContent(listing);
@@ -79,8 +76,7 @@ export function ListingDetailLayout({
 
   return (
     <>
-      {/* Offline, the status bar is above the Offline strip instead of the photo. */}
-      {hasPhotos && !isCoverHidden && isFocused && isOnline && <StatusBar style="light" />}
+      {hasPhotos && !isCoverHidden && <PhotoStatusBar />}
       <FloatingHeader title={isCoverHidden ? title : undefined}>
         {!isOwner && <FavoriteButton listingId={listing.id} />}
         <MenuButton items={menuItems} variant="onPhoto" />

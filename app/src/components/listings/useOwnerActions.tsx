@@ -5,9 +5,9 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
 
 import type { ProfileListing } from './listingContent';
+import { useDeleteEquipmentMutation, useUpdateEquipmentMutation } from '../../api/equipment';
 import type { ApiError } from '../../api/errors';
 import { useDeleteEventMutation } from '../../api/events';
-import { generatedApi } from '../../api/generated';
 import { useDeleteServiceMutation, useUpdateServiceMutation } from '../../api/services';
 import { useTranslation } from '../../i18n/useTranslation';
 import { showToast } from '../feedback/toast';
@@ -98,8 +98,8 @@ function useListingOperations({ id, listingType }: ProfileListing) {
   const navigation = useNavigation();
   const [updateService] = useUpdateServiceMutation();
   const [deleteService] = useDeleteServiceMutation();
-  const [updateEquipment] = generatedApi.useUpdateEquipmentMutation();
-  const [deleteEquipment] = generatedApi.useDeleteEquipmentMutation();
+  const [updateEquipment] = useUpdateEquipmentMutation();
+  const [deleteEquipment] = useDeleteEquipmentMutation();
   const [deleteEvent] = useDeleteEventMutation();
 
   switch (listingType) {

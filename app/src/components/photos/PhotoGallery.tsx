@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Photo } from './Photo';
 import { PhotoBadge } from './PhotoBadge';
+import { PhotoLink } from './PhotoLink';
 import { PhotoPager } from './PhotoPager';
-import { useTranslation } from '../../i18n/useTranslation';
 import { radius, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 
 /** Swipeable photos at the top of a listing, which open the full-screen viewer. */
 export function PhotoGallery({ urls, height }: { urls: string[]; height: number }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -24,14 +20,8 @@ export function PhotoGallery({ urls, height }: { urls: string[]; height: number 
       <PhotoPager
         urls={urls}
         onIndexChange={setCurrentIndex}
-        renderPhoto={(url, index) => (
-          <Pressable
-            role="button"
-            aria-label={t('common.photoPosition', { position: index + 1, total: urls.length })}
-            onPress={() => navigation.navigate('PhotoViewer', { urls, initialIndex: index })}
-          >
-            <Photo url={url} size="medium" style={{ height }} />
-          </Pressable>
+        renderPhoto={(_url, index) => (
+          <PhotoLink urls={urls} index={index} size="medium" style={{ height }} />
         )}
       />
       <LinearGradient

@@ -1,17 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Photo } from './Photo';
-import { useTranslation } from '../../i18n/useTranslation';
+import { PhotoLink } from './PhotoLink';
 import { radius, SCREEN_PADDING, spacing } from '../../theme/tokens';
-import { Touchable } from '../primitives/Touchable';
 
 /** A row of thumbnails that open the full-screen viewer. */
-export function PhotoStrip({ urls }: { urls: string[] }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function PhotoStrip({ urls, isPrivate }: { urls: string[]; isPrivate?: boolean }) {
   if (urls.length === 0) return null;
-
   return (
     <ScrollView
       horizontal
@@ -20,13 +14,7 @@ export function PhotoStrip({ urls }: { urls: string[] }) {
       contentContainerStyle={styles.content}
     >
       {urls.map((url, index) => (
-        <Touchable
-          key={url}
-          aria-label={t('common.photoPosition', { position: index + 1, total: urls.length })}
-          onPress={() => navigation.navigate('PhotoViewer', { urls, initialIndex: index })}
-        >
-          <Photo url={url} size="small" style={styles.photo} />
-        </Touchable>
+        <PhotoLink key={url} urls={urls} index={index} isPrivate={isPrivate} style={styles.photo} />
       ))}
     </ScrollView>
   );

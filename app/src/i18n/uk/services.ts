@@ -1,4 +1,31 @@
 import type { Translation } from '../catalog';
 import type { services as source } from '../en/services';
 
-export const services: Translation<typeof source> = {};
+export const services: Translation<typeof source> = {
+  edit: 'Редагувати',
+  requestOrder: 'Замовити',
+  published: 'Послугу опубліковано',
+  paused: 'Призупинено. Клієнти не бачать цієї послуги.',
+  memberSince: 'У Sprava з %{year} року',
+  experience: {
+    one: '%{count} виконаний проєкт · з %{year}',
+    few: '%{count} виконані проєкти · з %{year}',
+    many: '%{count} виконаних проєктів · з %{year}',
+  },
+  units: {
+    hour: 'за годину',
+    day: 'за день',
+    project: 'за проєкт',
+  },
+  editor: {
+    newTitle: 'Нова послуга',
+    editTitle: 'Редагування послуги',
+    title: 'Що ви пропонуєте?',
+    titlePlaceholder: 'Весільна фотозйомка',
+    description: 'Опис',
+    descriptionPlaceholder: 'Що входить у вартість, як ви працюєте та скільки це триває',
+    price: 'Ціна',
+    priceUnit: 'Оплата',
+    priceHint: 'Не вказуйте ціну, якщо вона договірна.',
+  },
+};

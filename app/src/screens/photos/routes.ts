@@ -1,7 +1,10 @@
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 import type { RouteTable } from '../routes';
 
 export type PhotoParams = {
   PhotoViewer: { urls: string[]; initialIndex: number; isPrivate?: boolean };
 };
 
-export const photoRoutes: Partial<RouteTable<PhotoParams>> = {};
+export const photoRoutes: RouteTable<PhotoParams> = {
+  PhotoViewer: { component: PhotoViewerScreen, isModal: true },
+};

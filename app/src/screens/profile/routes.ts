@@ -1,8 +1,17 @@
+import type { OptionalProfileField } from './CompletionCard';
+import { EditProfileScreen } from './EditProfileScreen';
+import { PortfolioScreen } from './Portfolio';
+import { PublicProfileScreen } from './PublicProfileScreen';
 import type { RouteTable } from '../routes';
 
 export type ProfileParams = {
-  EditProfile: undefined;
+  EditProfile: { focusedField: OptionalProfileField } | undefined;
   PublicProfile: { userId: string };
+  Portfolio: { urls: string[] };
 };
 
-export const profileRoutes: Partial<RouteTable<ProfileParams>> = {};
+export const profileRoutes: RouteTable<ProfileParams> = {
+  EditProfile: { component: EditProfileScreen, isModal: true },
+  PublicProfile: { component: PublicProfileScreen, path: 'users/:userId' },
+  Portfolio: { component: PortfolioScreen },
+};

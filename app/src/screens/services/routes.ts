@@ -1,3 +1,5 @@
+import { ServiceDetailScreen } from './ServiceDetailScreen';
+import { EditServiceScreen, NewServiceScreen } from './ServiceEditorScreens';
 import type { RouteTable } from '../routes';
 
 export type ServiceParams = {
@@ -6,4 +8,8 @@ export type ServiceParams = {
   ServiceDetail: { serviceId: string };
 };
 
-export const serviceRoutes: Partial<RouteTable<ServiceParams>> = {};
+export const serviceRoutes: RouteTable<ServiceParams> = {
+  NewService: { component: NewServiceScreen, isModal: true },
+  EditService: { component: EditServiceScreen, isModal: true },
+  ServiceDetail: { component: ServiceDetailScreen, path: 'services/:serviceId' },
+};

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { OfflineStripProvider } from './components/feedback/OfflineStrip';
 import { ToastHost } from './components/feedback/ToastHost';
 import { LanguageContext } from './i18n/useTranslation';
@@ -38,7 +39,9 @@ function AppShell({ children }: PropsWithChildren) {
   return (
     <LanguageContext value={language}>
       <StatusBar style="auto" />
-      <OfflineStripProvider>{children}</OfflineStripProvider>
+      <OfflineStripProvider>
+        <ErrorBoundary>{children}</ErrorBoundary>
+      </OfflineStripProvider>
       <ToastHost />
     </LanguageContext>
   );

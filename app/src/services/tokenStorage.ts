@@ -9,7 +9,8 @@ export interface TokenStorage {
 const TOKEN_KEY = 'sessionToken';
 
 export const deviceTokenStorage: TokenStorage = {
-  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  // A keystore that cannot decrypt rejects; the user then signs in again.
+  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY).catch(() => null),
   saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };

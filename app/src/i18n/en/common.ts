@@ -32,6 +32,11 @@ export const common = {
     search: 'City or village',
     use: 'Use “%{city}”',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your drafts and unsent messages are safe. Restart to carry on.',
+    action: 'Restart',
+  },
   form: {
     choose: 'Choose',
     choiceRequired: 'Choose one of the options.',

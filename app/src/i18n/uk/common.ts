@@ -35,6 +35,12 @@ export const common: Translation<typeof source> = {
     search: 'Місто або село',
     use: 'Вказати «%{city}»',
   },
+  crash: {
+    title: 'Щось пішло не так',
+    message:
+      'Ваші чернетки й ненадіслані повідомлення збережено. Перезапустіть застосунок, щоб продовжити.',
+    action: 'Перезапустити',
+  },
   form: {
     choose: 'Оберіть',
     choiceRequired: 'Оберіть один із варіантів.',

@@ -1,7 +1,25 @@
-import { generatedApi } from './generated';
+import { type ConversationResponse, generatedApi } from './generated';
+import { definePagedQuery } from './pagination';
 
-const conversationsApi = generatedApi.enhanceEndpoints({
-  endpoints: { getUnreadMessageCount: { providesTags: ['Conversation'] } },
-});
+export const conversationsApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getConversation: { providesTags: ['Conversation'] },
+      getUnreadMessageCount: { providesTags: ['Conversation'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (builder) => ({
+      conversations: definePagedQuery<ConversationResponse>(builder, {
+        buildRequest: () => ({ url: '/conversations' }),
+        providesTags: ['Conversation'],
+      }),
+    }),
+  });
 
-export const { useOpenConversationMutation, useGetUnreadMessageCountQuery } = conversationsApi;
+export const {
+  useConversationsInfiniteQuery,
+  useGetConversationQuery,
+  useGetUnreadMessageCountQuery,
+  useOpenConversationMutation,
+} = conversationsApi;

@@ -1,7 +1,10 @@
 import type { RouteTable } from '../routes';
+import { ConversationScreen } from './ConversationScreen';
 
 export type ChatParams = {
   Conversation: { conversationId: string };
 };
 
-export const chatRoutes: Partial<RouteTable<ChatParams>> = {};
+export const chatRoutes: RouteTable<ChatParams> = {
+  Conversation: { component: ConversationScreen, path: 'conversations/:conversationId' },
+};

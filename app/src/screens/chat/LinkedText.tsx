@@ -1,0 +1,39 @@
+import { openURL } from 'expo-linking';
+import { StyleSheet } from 'react-native';
+
+import { splitTextAtLinks } from './textSegments';
+import { showToast } from '../../components/feedback/toast';
+import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../i18n/useTranslation';
+import type { ColorName } from '../../theme/colors';
+
+interface LinkedTextProps {
+  text: string;
+  color: ColorName;
+  /** A link captures its touches, so a long press on it does not reach the parent. */
+  onLongPress: () => void;
+}
+
+export function LinkedText({ text, color, onLongPress }: LinkedTextProps) {
+  const { t } = useTranslation();
+
+  function openLink(url: string) {
+    openURL(url).catch(() => showToast('error', t('chat.message.linkFailed')));
+  }
+
+  return (
+    <Text color={color}>
+      {splitTextAtLinks(text).map(({ text: segmentText, url }, index) =>
+        url ? (
+          <Text key={index} role="link" color={color} onPress={() => openLink(url)} onLongPress={onLongPress} style={styles.link}>
+            {segmentText}
+          </Text>
+        ) : (
+          segmentText
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,140 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { type ChatMessage, getDeliveryStatus, getMessagePhotoUrl, getSeparatorDate, isUnsent } from './chatMessages';
+import { MessageRow } from './MessageRow';
+import type { ConversationResponse, MessageResponse } from '../../api/generated';
+import { getFirstSequence } from '../../api/messages';
+import { IconButton } from '../../components/controls/IconButton';
+import { useAction } from '../../components/controls/useAction';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SkeletonBlock } from '../../components/feedback/Skeleton';
+import { NextPageFooter } from '../../components/layout/PagedList';
+import { Column } from '../../components/primitives/Flex';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { fetchMessagePage } from '../../store/messageSync';
+import { SCREEN_PADDING, spacing } from '../../theme/tokens';
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+
+interface MessageListProps {
+  conversation: ConversationResponse;
+  messages: MessageResponse[];
+}
+
+export function MessageList({ conversation, messages }: MessageListProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const unsentMessages = useAppSelector(
+    (state) => state.unsentMessages.messages.filter(({ conversationId }) => conversationId === conversation.id),
+    shallowEqual,
+  );
+  const rows = useMemo(() => [...messages, ...unsentMessages], [messages, unsentMessages]);
+
+  const firstSequence = getFirstSequence(messages);
+  const hasOlderMessages = firstSequence > 1;
+  const { runAction: loadOlderMessages, isRunning: isLoadingOlderMessages } = useAction({
+    onPress: () => dispatch(fetchMessagePage({ conversationId: conversation.id, before: firstSequence })),
+  });
+
+  const sendingId = unsentMessages.findLast(({ status }) => status === 'sending')?.clientMessageId;
+  useEffect(() => {
+    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
+  }, [sendingId]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const viewportHeight = nativeEvent.layoutMeasurement.height;
+    const distanceToEnd = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
+    setIsScrolledUp(distanceToEnd > viewportHeight / 2);
+  }
+
+  function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>) {
+    return (
+      <MessageRow
+        message={message}
+        status={getDeliveryStatus(message, conversation)}
+        separatorDate={getSeparatorDate(message, rows[index - 1])}
+      />
+    );
+  }
+
+  if (rows.length === 0) return conversation.sendRestriction ? null : <EmptyConversation />;
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderMessage}
+        keyExtractor={getMessageKey}
+        getItemType={getMessageType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={hasOlderMessages ? loadOlderMessages : undefined}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          hasOlderMessages ? <NextPageFooter isFetching={isLoadingOlderMessages} onPress={loadOlderMessages} /> : null
+        }
+      />
+      {isScrolledUp && (
+        <View style={styles.scrollButton}>
+          <IconButton
+            icon={ChevronDown}
+            label={t('chat.conversation.scrollToLatest')}
+            variant="outlined"
+            onPress={() => void listRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+function getMessageKey(message: ChatMessage): string {
+  return isUnsent(message) ? message.clientMessageId : message.id;
+}
+
+function getMessageType(message: ChatMessage): string {
+  return getMessagePhotoUrl(message) ? 'photo' : 'text';
+}
+
+function EmptyConversation() {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={styles.emptyContent}>
+      <EmptyState
+        icon={MessageCircle}
+        title={t('chat.conversation.emptyTitle')}
+        message={t('chat.conversation.emptyMessage')}
+        isCompact
+      />
+    </ScrollView>
+  );
+}
+
+export function MessageListSkeleton() {
+  return (
+    <Column gap="sm" style={styles.content}>
+      {[76, 52, 100, 52, 76].map((height, index) => (
+        <Column key={index} align={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
+          <SkeletonBlock width={index % 2 === 0 ? '72%' : '56%'} height={height} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING },
+  emptyContent: { flexGrow: 1, justifyContent: 'center', padding: SCREEN_PADDING },
+  scrollButton: { position: 'absolute', right: SCREEN_PADDING, bottom: spacing.md },
+});

@@ -14,6 +14,11 @@ function buildDefaultRoutes(account) {
     'GET /me': account,
     'PATCH /me': ({ body }) => ({ ...account, ...body }),
     'GET /cities': buildPage(CITIES),
+    'GET /services': buildPage(),
+    'GET /conversations': buildPage(),
+    'GET /me/favorite-ids': { listingIds: [] },
+    'GET /me/saved-searches': buildPage(),
+    'GET /me/unread-message-count': { unreadCount: 0 },
     'GET /me/action-counts': { orders: 0, offers: 0, applications: 0, projects: 0, bookings: 0 },
   };
 }

@@ -1,7 +1,16 @@
+import { useAccount } from '../store/hooks';
 import { useAccountSync } from '../store/useAccountSync';
+import { useChatSync } from '../store/useChatSync';
+import { useSocketConnection } from '../store/useSocketConnection';
 
 /** Runs what must be active for as long as a user is signed in. */
 export function SessionEffects() {
   useAccountSync();
+  return useAccount().isOnboarded ? <OnboardedSessionEffects /> : null;
+}
+
+function OnboardedSessionEffects() {
+  useChatSync();
+  useSocketConnection();
   return null;
 }

@@ -3,6 +3,7 @@ import { createTransform } from 'redux-persist';
 import { persistSlice } from './persistence';
 import { baseApi, CACHE_STORAGE_KEY } from '../api/baseApi';
 import { getErrorCode } from '../api/errors';
+import { isMessageHistory } from '../api/messages';
 import { isPages } from '../api/pagination';
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
@@ -13,18 +14,24 @@ const CACHE_VERSION = 1;
 // Android's AsyncStorage cannot read a value of about 2 MB.
 export const MAX_CACHE_BYTES = 1_500_000;
 const MAX_STORED_PAGE_COUNT = 2;
+const MAX_STORED_MESSAGE_COUNT = 100;
 const WRITE_INTERVAL_MILLISECONDS = 250;
 
 const byteCounts = new WeakMap<QueryEntry, number>();
 
+/** Keeps the start of a paged list and the end of a conversation. */
+function truncateData(data: unknown): unknown {
+  if (isMessageHistory(data)) return { messages: data.messages.slice(-MAX_STORED_MESSAGE_COUNT) };
+  if (!isPages(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
+
 /** A pending or failed refetch is stored as its last success, so that the next start can use it. */
 function convertToStoredEntry(entry: QueryEntry) {
-  const data = isPages(entry.data)
-    ? {
-        pages: entry.data.pages.slice(0, MAX_STORED_PAGE_COUNT),
-        pageParams: entry.data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
-      }
-    : entry.data;
+  const data = truncateData(entry.data);
   return { ...entry, data, status: 'fulfilled', error: undefined, direction: undefined };
 }
 

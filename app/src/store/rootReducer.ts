@@ -7,6 +7,7 @@ import { draftsSlice } from './drafts';
 import { persistSlice } from './persistence';
 import { preferencesSlice } from './preferences';
 import { recentSearchesSlice } from './recentSearches';
+import { createUnsentMessagesReducer } from './unsentMessages';
 import type { AppServices } from '../services/AppServices';
 
 /** A persisted reducer keeps its write queue in a closure, so each store needs its own. */
@@ -18,6 +19,7 @@ export function createRootReducer() {
     drafts: persistSlice(draftsSlice, { version: 1 }),
     preferences: persistSlice(preferencesSlice, { version: 1 }),
     recentSearches: persistSlice(recentSearchesSlice, { version: 1 }),
+    unsentMessages: createUnsentMessagesReducer(),
   });
 }
 

@@ -6,6 +6,8 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
+import { retainUnusedQueries } from './cacheRetention';
+import { conversationsChanged, refetchConversations } from './messageSync';
 import { createRootReducer, type RootState } from './rootReducer';
 import { discardSession, restoreSession } from './session';
 import { baseApi } from '../api/baseApi';
@@ -21,6 +23,7 @@ function createStore(services: AppServices) {
     actionCreator: sessionExpired,
     effect: (_action, { dispatch }) => dispatch(discardSession()),
   });
+  listener.startListening({ actionCreator: conversationsChanged, effect: refetchConversations });
 
   return configureStore({
     reducer: createRootReducer(),
@@ -30,7 +33,7 @@ function createStore(services: AppServices) {
         // These development checks walk the whole cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(listener.middleware, baseApi.middleware),
+      }).concat(listener.middleware, retainUnusedQueries, baseApi.middleware),
   });
 }
 

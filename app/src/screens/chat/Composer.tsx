@@ -90,7 +90,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
-            style={[styles.input, !draftText && styles.emptyInput, isTooLong(draftText) && styles.invalidInput]}
+            style={[styles.input, isTooLong(draftText) && styles.invalidInput]}
           />
           <IconButton icon={ArrowUp} label={t('chat.composer.send')} variant="primary" requiresConnection onPress={sendDraft} />
         </Row>

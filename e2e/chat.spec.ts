@@ -16,14 +16,20 @@ async function createChat(city = 'Kyiv') {
 
 /** Returns the texts of the mounted messages from top to bottom; recycling reorders the DOM. */
 function readMessageTexts(page) {
-  return page.getByRole('article').evaluateAll((bubbles) =>
-    bubbles
-      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-      .map((bubble) => bubble.firstChild.textContent),
-  );
+  return page
+    .getByRole('article')
+    .evaluateAll((bubbles) =>
+      bubbles
+        .sort(
+          (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+        )
+        .map((bubble) => bubble.firstChild.textContent),
+    );
 }
 
-test('acceptance check 8: a message appears on the other device within 2 seconds', async ({ openApp }) => {
+test('acceptance check 8: a message appears on the other device within 2 seconds', async ({
+  openApp,
+}) => {
   const { sender, recipient, path } = await createChat();
   const recipientPage = await openApp({ user: recipient, path });
   const senderPage = await openApp({ user: sender, path });
@@ -34,9 +40,17 @@ test('acceptance check 8: a message appears on the other device within 2 seconds
   await expect(findText(recipientPage, 'Are you free on June 12?')).toBeVisible({ timeout: 2000 });
 });
 
-test('acceptance check 12: a deleted user’s service disappears and their messages show "Deleted user"', async ({ openApp }) => {
+test('acceptance check 12: a deleted user’s service disappears and their messages show "Deleted user"', async ({
+  openApp,
+}) => {
   const { sender, recipient, conversation } = await createChat(generateCity());
-  await callApi(sender, 'POST /services', { title: 'Wedding photography', category: 'photo_video', price: 1500, priceUnit: 'hour', city: sender.city });
+  await callApi(sender, 'POST /services', {
+    title: 'Wedding photography',
+    category: 'photo_video',
+    price: 1500,
+    priceUnit: 'hour',
+    city: sender.city,
+  });
   await sendMessages(sender, conversation, ['All the best!']);
   const page = await openApp({ user: recipient });
   await findText(page, 'Wedding photography').waitFor();
@@ -51,7 +65,10 @@ test('acceptance check 12: a deleted user’s service disappears and their messa
   await expect(findButton(page, 'Deleted user')).toBeVisible();
 });
 
-test('a burst of 50 messages through another server process is stored and shown in order', async ({ openApp, secondServerUrl }) => {
+test('a burst of 50 messages through another server process is stored and shown in order', async ({
+  openApp,
+  secondServerUrl,
+}) => {
   const { sender, recipient, conversation, path } = await createChat();
   const texts = Array.from({ length: 50 }, (_, index) => `Message ${index + 1}`);
   // The list mounts only the rows near the viewport.
@@ -81,7 +98,11 @@ test('the sender’s second device shows the message and its read mark', async (
 
 test('scrolling up from the latest message reaches the first one', async ({ openApp }) => {
   const { sender, recipient, conversation, path } = await createChat();
-  await sendMessages(sender, conversation, Array.from({ length: 70 }, (_, index) => `Message ${index + 1}`));
+  await sendMessages(
+    sender,
+    conversation,
+    Array.from({ length: 70 }, (_, index) => `Message ${index + 1}`),
+  );
   const page = await openApp({ user: recipient, path });
   await expect(findText(page, 'Message 70')).toBeInViewport();
 

@@ -27,7 +27,9 @@ function formatType({ type = 'unknown', $ref, anyOf, properties, required }: Sch
 const openApiText = readFileSync(OPENAPI_PATH, 'utf8');
 const declarations = Object.entries<Schema>(JSON.parse(openApiText).components.schemas)
   // No route refers to a socket payload.
-  .filter(([name]) => PAYLOAD_NAME.test(name) && !openApiText.includes(`"${REFERENCE_PREFIX}${name}"`))
+  .filter(
+    ([name]) => PAYLOAD_NAME.test(name) && !openApiText.includes(`"${REFERENCE_PREFIX}${name}"`),
+  )
   .map(([name, schema]) => `export type ${name} = ${formatType(schema)};\n`);
 
 writeFileSync(

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { advanceTime, createFakeChatServer } from './fakeChatServer';
 import { fillField, pressButton } from './renderApp';
@@ -15,9 +16,16 @@ export async function sendText(text) {
   await pressButton('Send');
 }
 
-/** Returns the texts of the mounted message bubbles, in the order of their cells. */
+function getCellOffset(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellOffset(element.parent);
+}
+
+/** Returns the texts of the mounted messages from top to bottom; recycling reorders the tree. */
 export function getMessageTexts() {
-  return screen.queryAllByRole('article').map((bubble) => bubble.props.accessibilityLabel.split(' · ')[0]);
+  return screen
+    .queryAllByRole('article')
+    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
+    .map((bubble) => bubble.props.accessibilityLabel.split(' · ')[0]);
 }
 
 /** Unmounts the app once its state is stored, so that the next render is a restart. */

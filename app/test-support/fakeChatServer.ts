@@ -25,7 +25,11 @@ function buildConversationResponse({ messages, ...conversation }) {
 }
 
 function listMessages({ messages }, { after, before = messages.length + 1, limit }) {
-  return buildPage(after === undefined ? messages.slice(0, before - 1).slice(-limit) : messages.slice(after, after + limit));
+  return buildPage(
+    after === undefined
+      ? messages.slice(0, before - 1).slice(-limit)
+      : messages.slice(after, after + limit),
+  );
 }
 
 /** The chat routes and socket events of the server, over conversations of VIEWER in memory. */
@@ -47,8 +51,12 @@ export function createFakeChatServer() {
   const socket = createFakeSocket({
     'message:send'({ conversationId, ...fields }) {
       const conversation = conversations.get(conversationId);
-      const storedMessage = conversation.messages.find(({ clientMessageId }) => clientMessageId === fields.clientMessageId);
-      return { message: storedMessage ?? storeMessage(conversation, { ...fields, senderId: VIEWER.id }) };
+      const storedMessage = conversation.messages.find(
+        ({ clientMessageId }) => clientMessageId === fields.clientMessageId,
+      );
+      return {
+        message: storedMessage ?? storeMessage(conversation, { ...fields, senderId: VIEWER.id }),
+      };
     },
     'message:read'({ conversationId, sequence }) {
       conversations.get(conversationId).readSequence = sequence;
@@ -69,7 +77,8 @@ export function createFakeChatServer() {
     };
     conversations.set(conversation.id, conversation);
     routes[`GET /conversations/${conversation.id}`] = () => buildConversationResponse(conversation);
-    routes[`GET /conversations/${conversation.id}/messages`] = ({ params }) => listMessages(conversation, params);
+    routes[`GET /conversations/${conversation.id}/messages`] = ({ params }) =>
+      listMessages(conversation, params);
     storeMessages(conversation, messageCount);
     return conversation;
   }
@@ -103,7 +112,11 @@ export function createFakeChatServer() {
   }
 
   async function startApp(options = {}) {
-    const app = await renderApp({ ...options, routes: { ...routes, ...options.routes }, services: { socket, ...options.services } });
+    const app = await renderApp({
+      ...options,
+      routes: { ...routes, ...options.routes },
+      services: { socket, ...options.services },
+    });
     // A conversation that is created later adds its routes to the running server.
     routes = app.server.routes;
     await advanceTime();
@@ -117,7 +130,9 @@ export function createFakeChatServer() {
     storeMessages,
     deliverMessage,
     startApp,
-    openList: (options = {}) => startApp({ screenName: 'Home', params: { screen: 'Messages' }, ...options }),
-    openConversation: ({ id }, options = {}) => startApp({ screenName: 'Conversation', params: { conversationId: id }, ...options }),
+    openList: (options = {}) =>
+      startApp({ screenName: 'Home', params: { screen: 'Messages' }, ...options }),
+    openConversation: ({ id }, options = {}) =>
+      startApp({ screenName: 'Conversation', params: { conversationId: id }, ...options }),
   };
 }

@@ -9,9 +9,13 @@ async function createChat({ displayName = 'Olena K.', title = 'Photographer for 
   const participant = await createUser({ displayName });
   const order = await createOrder(user, { title, city: 'Uzhhorod' });
   const conversation = await createConversation(participant, user, order);
-  await sendMessages(participant, conversation, ['Hello! I am free on June 12. Where is the ceremony?']);
+  await sendMessages(participant, conversation, [
+    'Hello! I am free on June 12. Where is the ceremony?',
+  ]);
   await sendMessages(user, conversation, ['In Podil at 14:00, then dinner by the river.']);
-  await sendMessages(participant, conversation, ['Lovely light there. Here is a similar day: example.com/podil']);
+  await sendMessages(participant, conversation, [
+    'Lovely light there. Here is a similar day: example.com/podil',
+  ]);
   await sendMessages(user, conversation, ['That works for us.']);
   return { user, participant, conversation, path: `conversations/${conversation.id}` };
 }
@@ -28,18 +32,26 @@ async function createChatWithLongestText() {
     displayName: 'Олександра-Вікторія Константинопольська-Задніпровс',
     title: 'Фотограф і відеооператор на весілля з виїзною церемонією та вечерею біля річки',
   });
-  await sendMessages(chat.participant, chat.conversation, [`https://example.com/${'album'.repeat(30)}`]);
+  await sendMessages(chat.participant, chat.conversation, [
+    `https://example.com/${'album'.repeat(30)}`,
+  ]);
   return chat;
 }
 
-captureQueryScreen('messages', async ({ openApp }) => openApp({ user: await signInByApi('client@example.com'), path: 'messages' }));
+captureQueryScreen('messages', async ({ openApp }) =>
+  openApp({ user: await signInByApi('client@example.com'), path: 'messages' }),
+);
 
-captureScreen('messages-empty', async ({ openApp }) => openApp({ user: await createUser(), path: 'messages' }));
+captureScreen('messages-empty', async ({ openApp }) =>
+  openApp({ user: await createUser(), path: 'messages' }),
+);
 
 captureScreen('messages-longest-text', async ({ openApp }) => {
   const { user } = await createChatWithLongestText();
   const deletedUser = await createUser();
-  await sendMessages(deletedUser, await createConversation(deletedUser, user), ['All the best with the move.']);
+  await sendMessages(deletedUser, await createConversation(deletedUser, user), [
+    'All the best with the move.',
+  ]);
   await callApi(deletedUser, 'DELETE /me');
   return openApp({ user, path: 'messages', pushPermission: 'denied' });
 });
@@ -65,16 +77,25 @@ captureScreen('conversation-failed-send', async ({ openApp, t }) => {
 captureScreen('conversation-blocked', (context) =>
   openChat(context, async ({ user, participant, path }) => {
     const { items } = await callApi(user, `GET /${path}/messages`);
-    await callApi(user, 'POST /reports', { targetType: 'message', targetId: items[2].id, reason: 'Spam' });
+    await callApi(user, 'POST /reports', {
+      targetType: 'message',
+      targetId: items[2].id,
+      reason: 'Spam',
+    });
     await callApi(user, `PUT /me/blocks/${participant.id}`);
   }),
 );
 
-captureState('conversation-deleted-user', (context) => openChat(context, ({ participant }) => callApi(participant, 'DELETE /me')));
+captureState('conversation-deleted-user', (context) =>
+  openChat(context, ({ participant }) => callApi(participant, 'DELETE /me')),
+);
 
 captureState('conversation-empty', async ({ openApp }) => {
   const user = await createUser();
-  const conversation = await createConversation(user, await createUser({ displayName: 'Danylo S.' }));
+  const conversation = await createConversation(
+    user,
+    await createUser({ displayName: 'Danylo S.' }),
+  );
   return openApp({ user, path: `conversations/${conversation.id}` });
 });
 

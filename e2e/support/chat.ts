@@ -23,7 +23,11 @@ export async function sendMessages(sender, conversation, texts, serverUrl = API_
   const sendText = (text) =>
     socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS)
-      .emitWithAck('message:send', { conversationId: conversation.id, clientMessageId: randomUUID(), text });
+      .emitWithAck('message:send', {
+        conversationId: conversation.id,
+        clientMessageId: randomUUID(),
+        text,
+      });
   await Promise.all(texts.map(sendText)).finally(() => socket.disconnect());
 }
 

@@ -1,3 +1,4 @@
+import { useNotificationEffects } from './useNotificationEffects';
 import { useAccount } from '../store/hooks';
 import { useAccountSync } from '../store/useAccountSync';
 import { useChatSync } from '../store/useChatSync';
@@ -11,6 +12,7 @@ export function SessionEffects() {
 
 function OnboardedSessionEffects() {
   useChatSync();
+  useNotificationEffects();
   useSocketConnection();
   return null;
 }

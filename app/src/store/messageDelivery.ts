@@ -16,20 +16,35 @@ interface SendResult {
   error?: SendError;
 }
 
-/** Makes one attempt to deliver `message`, and returns its error if it fails. */
-export function deliverMessage(message: OutgoingMessage): AppThunk<SendError | undefined> {
+/**
+ * Shows all `messages` at once and makes one attempt for each. Returns the last error, if any.
+ * The attempts are sequential, which keeps photos in order and only one decoded in memory.
+ */
+export function deliverMessages(messages: OutgoingMessage[]): AppThunk<SendError | undefined> {
   return async (dispatch, getState, services) => {
-    const context = { services, getState, dispatch };
-    dispatch(sendStarted(message));
-    const { data: storedMessage, error } = message.photoUri
-      ? await uploadPhoto(message, message.photoUri, context)
-      : await emitText(message, context);
+    const { token } = getState().auth;
+    const isSameSession = () => getState().auth.token === token;
+    let lastError: SendError | undefined;
 
-    if (storedMessage) await dispatch(receiveMessage(storedMessage));
-    else dispatch(sendFailed(message.clientMessageId));
-    if (error?.code === 'recipient_unavailable') dispatch(conversationsChanged());
-    return error;
+    for (const message of messages) dispatch(sendStarted(message));
+    for (const message of messages) {
+      const result = isSameSession()
+        ? await transmitMessage(message, { services, getState, dispatch })
+        : {};
+      if (result.data) await dispatch(receiveMessage(result.data));
+      else dispatch(sendFailed(message.clientMessageId));
+      lastError = result.error ?? lastError;
+    }
+
+    if (lastError?.code === 'recipient_unavailable') dispatch(conversationsChanged());
+    return lastError;
   };
+}
+
+function transmitMessage(message: OutgoingMessage, context: RequestContext): Promise<SendResult> {
+  return message.photoUri
+    ? uploadPhoto(message, message.photoUri, context)
+    : emitText(message, context);
 }
 
 async function emitText(
@@ -58,7 +73,9 @@ async function uploadPhoto(
 ): Promise<SendResult> {
   const { compressPhoto, createUploadPart } = context.services.photoService;
   // The system may have purged the picker's file since the first attempt.
-  const file = await compressPhoto(photoUri).then(createUploadPart).catch(() => null);
+  const file = await compressPhoto(photoUri)
+    .then(createUploadPart)
+    .catch(() => null);
   if (!file) return { error: { code: 'photo_unreadable' } };
 
   const form = new FormData();

@@ -6,7 +6,10 @@ import { messagesApi } from '../api/messages';
 const { messageHistory } = messagesApi.endpoints;
 
 function buildMessages(firstSequence, lastSequence) {
-  return Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) => ({ sequence: firstSequence + index, text: 'Hello' }));
+  return Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) => ({
+    sequence: firstSequence + index,
+    text: 'Hello',
+  }));
 }
 
 async function fetchLatestPage({ server, store }, messages) {

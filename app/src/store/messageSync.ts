@@ -31,7 +31,9 @@ function addToHistory(conversationId: string, messages: MessageResponse[]): AppT
     const joinedMessages = history && joinMessages(history.messages, messages);
     if (joinedMessages) {
       dispatch(
-        messagesApi.util.updateQueryData('messageHistory', conversationId, () => ({ messages: joinedMessages })),
+        messagesApi.util.updateQueryData('messageHistory', conversationId, () => ({
+          messages: joinedMessages,
+        })),
       );
     }
     dispatch(messagesReceived({ messages }));
@@ -46,14 +48,19 @@ export function receiveMessage(message: MessageResponse): AppThunk {
 }
 
 export function hideMessage(message: MessageResponse): AppThunk {
-  return addToHistory(message.conversationId, [{ ...message, isHidden: true, text: '', photoUrl: null }]);
+  return addToHistory(message.conversationId, [
+    { ...message, isHidden: true, text: '', photoUrl: null },
+  ]);
 }
 
 /** Extends the cached history by the page that is `before` or `after` a sequence. */
 export function fetchMessagePage({ conversationId, ...range }: ListMessagesApiArg): AppThunk {
   return async (dispatch, getState, services) => {
     const { data: page } = await sendRequest<MessagePage>(
-      { url: `/conversations/${conversationId}/messages`, params: { ...range, limit: MESSAGE_PAGE_SIZE } },
+      {
+        url: `/conversations/${conversationId}/messages`,
+        params: { ...range, limit: MESSAGE_PAGE_SIZE },
+      },
       { services, getState, dispatch },
     );
     if (page) await dispatch(addToHistory(conversationId, page.items));

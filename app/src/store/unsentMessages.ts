@@ -20,7 +20,9 @@ export interface UnsentMessage extends OutgoingMessage {
   status: 'sending' | 'failed';
 }
 
-export const messagesReceived = createAction<{ messages: MessageResponse[] }>('chat/messagesReceived');
+export const messagesReceived = createAction<{ messages: MessageResponse[] }>(
+  'chat/messagesReceived',
+);
 
 const initialState: { messages: UnsentMessage[] } = { messages: [] };
 
@@ -29,7 +31,9 @@ const unsentMessagesSlice = createSlice({
   initialState,
   reducers: {
     sendStarted({ messages }, { payload }: PayloadAction<OutgoingMessage>) {
-      const message = messages.find(({ clientMessageId }) => clientMessageId === payload.clientMessageId);
+      const message = messages.find(
+        ({ clientMessageId }) => clientMessageId === payload.clientMessageId,
+      );
       if (message) message.status = 'sending';
       else messages.push({ ...payload, status: 'sending' });
     },
@@ -38,7 +42,9 @@ const unsentMessagesSlice = createSlice({
       if (message) message.status = 'failed';
     },
     unsentMessageDeleted(state, { payload: deletedId }: PayloadAction<string>) {
-      state.messages = state.messages.filter(({ clientMessageId }) => clientMessageId !== deletedId);
+      state.messages = state.messages.filter(
+        ({ clientMessageId }) => clientMessageId !== deletedId,
+      );
     },
   },
   extraReducers: (builder) =>
@@ -48,7 +54,9 @@ const unsentMessagesSlice = createSlice({
         isAnyOf(messagesReceived, messagesApi.endpoints.messageHistory.matchFulfilled),
         (state, { payload }) => {
           const storedIds = new Set(payload.messages.map((message) => message.clientMessageId));
-          state.messages = state.messages.filter(({ clientMessageId }) => !storedIds.has(clientMessageId));
+          state.messages = state.messages.filter(
+            ({ clientMessageId }) => !storedIds.has(clientMessageId),
+          );
         },
       ),
 });

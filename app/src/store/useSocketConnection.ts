@@ -10,7 +10,11 @@ import { type ApiSocket, useSocket, useSocketEvent } from '../api/socket';
 const RECONNECT_DELAY_MILLISECONDS = 3000;
 
 /** Connects `socket` and keeps it connected. Returns the function that disconnects it. */
-function openConnection(socket: ApiSocket, auth: SocketAuthRequest, dispatch: Dispatch): () => void {
+function openConnection(
+  socket: ApiSocket,
+  auth: SocketAuthRequest,
+  dispatch: Dispatch,
+): () => void {
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleReconnect() {

@@ -4,7 +4,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { TextInput } from 'react-native';
 
 import { useEmitTyping } from './typing';
-import { useSendMessage } from './useSendMessage';
+import { useSendMessages } from './useSendMessages';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { IconButton } from '../../components/controls/IconButton';
 import { ActionBar } from '../../components/layout/ActionBar';
@@ -40,30 +40,32 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const styles = useStyles();
   const store = useAppStore();
   const pickPhotos = usePickPhotos();
-  const sendMessage = useSendMessage();
+  const sendMessages = useSendMessages();
   const emitTyping = useEmitTyping(conversationId);
   const draftKey = `message:${conversationId}`;
   const draftText = useAppSelector((state) => selectDraftText(state, draftKey));
 
   function saveDraft(text: string) {
-    store.dispatch(text ? draftSaved({ key: draftKey, values: { text } }) : draftDiscarded(draftKey));
+    store.dispatch(
+      text ? draftSaved({ key: draftKey, values: { text } }) : draftDiscarded(draftKey),
+    );
     if (text) emitTyping();
   }
 
-  function sendContent(content: Pick<OutgoingMessage, 'text' | 'photoUri'>) {
-    void sendMessage({ ...content, conversationId, clientMessageId: randomUUID(), createdAt: Date.now() });
+  function buildMessage(text: string, photoUri?: string): OutgoingMessage {
+    return { conversationId, clientMessageId: randomUUID(), text, photoUri, createdAt: Date.now() };
   }
 
   function sendDraft() {
     // A second press can arrive before the render that empties `draftText`.
     const text = selectDraftText(store.getState(), draftKey).trim();
     if (!text || isTooLong(text)) return;
-    sendContent({ text });
+    void sendMessages([buildMessage(text)]);
     store.dispatch(draftDiscarded(draftKey));
   }
 
   function sendPhotos(photoUris: string[]) {
-    for (const photoUri of photoUris) sendContent({ text: '', photoUri });
+    void sendMessages(photoUris.map((photoUri) => buildMessage('', photoUri)));
   }
 
   return (
@@ -92,7 +94,13 @@ export function Composer({ conversationId }: { conversationId: string }) {
             selectionColor={colors.accent}
             style={[styles.input, isTooLong(draftText) && styles.invalidInput]}
           />
-          <IconButton icon={ArrowUp} label={t('chat.composer.send')} variant="primary" requiresConnection onPress={sendDraft} />
+          <IconButton
+            icon={ArrowUp}
+            label={t('chat.composer.send')}
+            variant="primary"
+            requiresConnection
+            onPress={sendDraft}
+          />
         </Row>
       </Column>
     </ActionBar>

@@ -22,7 +22,9 @@ export function ConversationHeader({ conversation }: { conversation?: Conversati
     <Row gap="sm" style={styles.header}>
       <BackButton />
       {conversation && <ParticipantLink conversation={conversation} />}
-      {conversation && !conversation.participant.isDeleted && <ParticipantMenu conversation={conversation} />}
+      {conversation && !conversation.participant.isDeleted && (
+        <ParticipantMenu conversation={conversation} />
+      )}
     </Row>
   );
 }
@@ -43,7 +45,9 @@ function ParticipantLink({ conversation }: { conversation: ConversationResponse 
     >
       <Avatar user={participant} size={AVATAR_SIZE} />
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={1}>{getUserName(participant)}</Text>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {getUserName(participant)}
+        </Text>
         {!participant.isDeleted && (
           <Text variant="caption" color={isTyping ? 'accentText' : 'textMuted'} numberOfLines={1}>
             {isTyping ? t('chat.typing') : getCityName(participant.city)}
@@ -58,10 +62,18 @@ function ParticipantMenu({ conversation }: { conversation: ConversationResponse 
   const navigation = useNavigation();
   const reportItem = useReportMenuItem('user', conversation.participant.id, navigation.goBack);
   const blockItem = useBlockMenuItem(conversation.participant);
-  return <MenuButton items={[reportItem, conversation.sendRestriction !== 'blocked' && blockItem]} />;
+  return (
+    <MenuButton items={[reportItem, conversation.sendRestriction !== 'blocked' && blockItem]} />
+  );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  participant: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: size.touchTarget },
+  participant: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: size.touchTarget,
+  },
 });

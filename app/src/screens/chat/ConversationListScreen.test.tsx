@@ -23,7 +23,11 @@ test('a row shows the participant, unread count, listing, last message and time'
 
 test('the preview of an own photo reads "You: Photo"', async () => {
   const chat = createFakeChatServer();
-  chat.storeMessage(chat.createConversation(), { senderId: VIEWER.id, text: '', photoUrl: 'http://api.test/photo' });
+  chat.storeMessage(chat.createConversation(), {
+    senderId: VIEWER.id,
+    text: '',
+    photoUrl: 'http://api.test/photo',
+  });
 
   await chat.openList();
 
@@ -58,7 +62,9 @@ test('reading on another device clears the badge', async () => {
   const conversation = chat.createConversation({ messageCount: 2 });
   await chat.openList();
 
-  await act(() => chat.socket.handlers['message:read']({ conversationId: conversation.id, sequence: 2 }));
+  await act(() =>
+    chat.socket.handlers['message:read']({ conversationId: conversation.id, sequence: 2 }),
+  );
   await advanceTime();
 
   expect(getMessagesTab()).toHaveAccessibleName('Messages');
@@ -81,7 +87,10 @@ describe('after reconnecting on Discover with 3 missed messages and a new conver
     await pressButton('Back');
     await act(() => chat.socket.loseConnection());
     chat.storeMessages(conversation, 3);
-    chat.createConversation({ participant: buildUser({ displayName: 'Danylo S.' }), messageCount: 1 });
+    chat.createConversation({
+      participant: buildUser({ displayName: 'Danylo S.' }),
+      messageCount: 1,
+    });
     await act(() => chat.socket.connect());
     await advanceTime();
   });
@@ -107,7 +116,11 @@ describe('after reconnecting on Discover with 3 missed messages and a new conver
 describe('an unread message from a deleted user', () => {
   beforeEach(async () => {
     const chat = createFakeChatServer();
-    chat.createConversation({ participant: buildUser({ displayName: '', isDeleted: true }), sendRestriction: 'deleted', messageCount: 1 });
+    chat.createConversation({
+      participant: buildUser({ displayName: '', isDeleted: true }),
+      sendRestriction: 'deleted',
+      messageCount: 1,
+    });
     await chat.openList();
     await pressButton(/^Deleted user/);
   });

@@ -23,7 +23,11 @@ export function ConversationListScreen() {
         rowGap="xxs"
         skeleton={<ConversationListSkeleton />}
         emptyState={
-          <EmptyState icon={MessageCircle} title={t('chat.list.emptyTitle')} message={t('chat.list.emptyMessage')}>
+          <EmptyState
+            icon={MessageCircle}
+            title={t('chat.list.emptyTitle')}
+            message={t('chat.list.emptyMessage')}
+          >
             <Button
               label={t('chat.list.browse')}
               isCompact

@@ -25,7 +25,9 @@ interface ConversationRowProps {
   conversation: ConversationResponse;
 }
 
-export const ConversationRow = memo(function ConversationRow({ conversation }: ConversationRowProps) {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: ConversationRowProps) {
   const { t, formatTime } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -50,14 +52,25 @@ export const ConversationRow = memo(function ConversationRow({ conversation }: C
       <Avatar user={participant} size={AVATAR_SIZE} />
       <Column fill gap="xxs" style={styles.details}>
         <Row gap="sm">
-          <Text variant="bodyStrong" numberOfLines={1} fill>{name}</Text>
-          <Text variant="caption" color="textMuted">{time}</Text>
+          <Text variant="bodyStrong" numberOfLines={1} fill>
+            {name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {time}
+          </Text>
         </Row>
         {subject !== null && (
-          <Text variant="caption" color="accentText" numberOfLines={1}>{subject}</Text>
+          <Text variant="caption" color="accentText" numberOfLines={1}>
+            {subject}
+          </Text>
         )}
         <Row gap="sm">
-          <Text variant={isUnread ? 'smallStrong' : 'small'} color={isUnread ? 'text' : 'textSecondary'} numberOfLines={1} fill>
+          <Text
+            variant={isUnread ? 'smallStrong' : 'small'}
+            color={isUnread ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            fill
+          >
             {preview}
           </Text>
           <CountBadge count={unreadCount} />
@@ -69,7 +82,9 @@ export const ConversationRow = memo(function ConversationRow({ conversation }: C
 
 /** A refetch that reorders the list gives every conversation a new identity. */
 function arePropsDeepEqual(previous: ConversationRowProps, next: ConversationRowProps): boolean {
-  return copyWithStructuralSharing(previous.conversation, next.conversation) === previous.conversation;
+  return (
+    copyWithStructuralSharing(previous.conversation, next.conversation) === previous.conversation
+  );
 }
 
 function formatPreview({ lastMessage, participant }: ConversationResponse, t: Translate): string {

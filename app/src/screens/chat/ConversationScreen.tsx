@@ -25,7 +25,9 @@ export function ConversationScreen({ route }: RootScreenProps<'Conversation'>) {
     <ScreenFrame key={conversationId}>
       <ConversationHeader conversation={getVisibleData(query)} />
       <QueryState query={query} skeleton={<MessageListSkeleton />}>
-        {(conversation) => <ConversationContent conversation={conversation} fetchedAt={query.fulfilledTimeStamp} />}
+        {(conversation) => (
+          <ConversationContent conversation={conversation} fetchedAt={query.fulfilledTimeStamp} />
+        )}
       </QueryState>
     </ScreenFrame>
   );

@@ -25,7 +25,14 @@ export function LinkedText({ text, color, onLongPress }: LinkedTextProps) {
     <Text color={color}>
       {splitTextAtLinks(text).map(({ text: segmentText, url }, index) =>
         url ? (
-          <Text key={index} role="link" color={color} onPress={() => openLink(url)} onLongPress={onLongPress} style={styles.link}>
+          <Text
+            key={index}
+            role="link"
+            color={color}
+            onPress={() => openLink(url)}
+            onLongPress={onLongPress}
+            style={styles.link}
+          >
             {segmentText}
           </Text>
         ) : (

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
 
 import {
@@ -18,7 +19,7 @@ import {
 import { LinkedText } from './LinkedText';
 import { MessageMenu } from './MessageMenu';
 import { Photo } from '../../components/photos/Photo';
-import { Row } from '../../components/primitives/Flex';
+import { Column, Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
 import { IconLabel } from '../../components/primitives/IconLabel';
 import { Text } from '../../components/primitives/Text';
@@ -49,7 +50,6 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
 
   const isOwn = status !== null;
   const photoUrl = getMessagePhotoUrl(message);
-  const isPrivate = !isUnsent(message);
   const time = formatTime(getMessageTime(message));
   const statusIcon = status && STATUS_ICONS[status];
   const textFooterColor = isOwn ? 'textInverse' : 'textSecondary';
@@ -62,7 +62,8 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
   }
 
   function openPhoto() {
-    if (photoUrl) navigation.navigate('PhotoViewer', { urls: [photoUrl], initialIndex: 0, isPrivate });
+    if (photoUrl)
+      navigation.navigate('PhotoViewer', { urls: [photoUrl], initialIndex: 0, isPrivate: true });
   }
 
   if (isHidden(message)) {
@@ -78,7 +79,11 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
   return (
     <Touchable
       role={photoUrl ? 'button' : 'article'}
-      aria-label={joinDetails(describeMessage(message, t), time, status && t(`chat.status.${status}`))}
+      aria-label={joinDetails(
+        describeMessage(message, t),
+        time,
+        status && t(`chat.status.${status}`),
+      )}
       accessibilityActions={hasMenu ? [{ name: 'longpress', label: t('common.moreActions') }] : []}
       onAccessibilityAction={openMenu}
       onLongPress={hasMenu ? openMenu : undefined}
@@ -86,15 +91,31 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
       style={[bubbleStyle, photoUrl !== null && styles.photoBubble]}
     >
       {photoUrl ? (
-        <Photo url={photoUrl} size="full" isPrivate={isPrivate} style={{ aspectRatio: getPhotoAspectRatio(message) }} />
+        <MessagePhoto url={photoUrl} aspectRatio={getPhotoAspectRatio(message)} />
       ) : (
-        <LinkedText text={message.text} color={isOwn ? 'textInverse' : 'text'} onLongPress={openMenu} />
+        <LinkedText
+          text={message.text}
+          color={isOwn ? 'textInverse' : 'text'}
+          onLongPress={openMenu}
+        />
       )}
       <Row gap="xs" style={photoUrl ? styles.photoFooter : styles.textFooter}>
-        <Text variant="micro" color={footerColor} style={styles.time}>{time}</Text>
+        <Text variant="micro" color={footerColor} style={styles.time}>
+          {time}
+        </Text>
         {statusIcon && <Icon icon={statusIcon} size={size.iconTiny} color={footerColor} />}
       </Row>
     </Touchable>
+  );
+}
+
+/** The icon shows until the photo has loaded, and offline, because private photos are not stored. */
+function MessagePhoto({ url, aspectRatio }: { url: string; aspectRatio: number }) {
+  return (
+    <Column align="center" justify="center" style={{ aspectRatio }}>
+      <Icon icon={ImageIcon} size={size.chip} color="borderStrong" />
+      <Photo url={url} size="full" isPrivate style={useStyles().photo} />
+    </Column>
   );
 }
 
@@ -112,7 +133,11 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
-  own: { alignSelf: 'flex-end', borderBottomRightRadius: SENDER_CORNER_RADIUS, backgroundColor: colors.text },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: SENDER_CORNER_RADIUS,
+    backgroundColor: colors.text,
+  },
   incoming: {
     alignSelf: 'flex-start',
     borderWidth: 1,
@@ -121,7 +146,13 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   hidden: { backgroundColor: colors.surfaceMuted },
-  photoBubble: { width: '68%', paddingHorizontal: 0, paddingVertical: 0, backgroundColor: colors.surfaceMuted },
+  photoBubble: {
+    width: '68%',
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    backgroundColor: colors.surfaceMuted,
+  },
+  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   textFooter: { alignSelf: 'flex-end', opacity: 0.8 },
   photoFooter: {
     position: 'absolute',

@@ -2,10 +2,22 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { type ChatMessage, getDeliveryStatus, getMessagePhotoUrl, getSeparatorDate, isUnsent } from './chatMessages';
+import {
+  type ChatMessage,
+  getDeliveryStatus,
+  getMessagePhotoUrl,
+  getSeparatorDate,
+  isUnsent,
+} from './chatMessages';
 import { MessageRow } from './MessageRow';
 import type { ConversationResponse, MessageResponse } from '../../api/generated';
 import { getFirstSequence } from '../../api/messages';
@@ -20,7 +32,11 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fetchMessagePage } from '../../store/messageSync';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 interface MessageListProps {
   conversation: ConversationResponse;
@@ -33,7 +49,10 @@ export function MessageList({ conversation, messages }: MessageListProps) {
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const unsentMessages = useAppSelector(
-    (state) => state.unsentMessages.messages.filter(({ conversationId }) => conversationId === conversation.id),
+    (state) =>
+      state.unsentMessages.messages.filter(
+        ({ conversationId }) => conversationId === conversation.id,
+      ),
     shallowEqual,
   );
   const rows = useMemo(() => [...messages, ...unsentMessages], [messages, unsentMessages]);
@@ -41,7 +60,8 @@ export function MessageList({ conversation, messages }: MessageListProps) {
   const firstSequence = getFirstSequence(messages);
   const hasOlderMessages = firstSequence > 1;
   const { runAction: loadOlderMessages, isRunning: isLoadingOlderMessages } = useAction({
-    onPress: () => dispatch(fetchMessagePage({ conversationId: conversation.id, before: firstSequence })),
+    onPress: () =>
+      dispatch(fetchMessagePage({ conversationId: conversation.id, before: firstSequence })),
   });
 
   const sendingId = unsentMessages.findLast(({ status }) => status === 'sending')?.clientMessageId;
@@ -51,7 +71,8 @@ export function MessageList({ conversation, messages }: MessageListProps) {
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const viewportHeight = nativeEvent.layoutMeasurement.height;
-    const distanceToEnd = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
+    const distanceToEnd =
+      nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
     setIsScrolledUp(distanceToEnd > viewportHeight / 2);
   }
 
@@ -82,7 +103,9 @@ export function MessageList({ conversation, messages }: MessageListProps) {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          hasOlderMessages ? <NextPageFooter isFetching={isLoadingOlderMessages} onPress={loadOlderMessages} /> : null
+          hasOlderMessages ? (
+            <NextPageFooter isFetching={isLoadingOlderMessages} onPress={loadOlderMessages} />
+          ) : null
         }
       />
       {isScrolledUp && (

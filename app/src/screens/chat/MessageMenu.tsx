@@ -13,7 +13,11 @@ import { hideMessage } from '../../store/messageSync';
 import { type UnsentMessage, unsentMessageDeleted } from '../../store/unsentMessages';
 
 export function MessageMenu({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
-  return isUnsent(message) ? <UnsentMessageMenu message={message} /> : <StoredMessageMenu message={message} isOwn={isOwn} />;
+  return isUnsent(message) ? (
+    <UnsentMessageMenu message={message} />
+  ) : (
+    <StoredMessageMenu message={message} isOwn={isOwn} />
+  );
 }
 
 function StoredMessageMenu({ message, isOwn }: { message: MessageResponse; isOwn: boolean }) {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { type ChatMessage, type DeliveryStatus, isUnsent } from './chatMessages';
 import { MessageBubble } from './MessageBubble';
 import { useDayLabel } from './useDayLabel';
-import { useSendMessage } from './useSendMessage';
+import { useSendMessages } from './useSendMessages';
 import { TextButton } from '../../components/controls/TextButton';
 import { Column, Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
@@ -21,14 +21,24 @@ interface MessageRowProps {
   separatorDate: CalendarDate | null;
 }
 
-export const MessageRow = memo(function MessageRow({ message, status, separatorDate }: MessageRowProps) {
+export const MessageRow = memo(function MessageRow({
+  message,
+  status,
+  separatorDate,
+}: MessageRowProps) {
   const getDayLabel = useDayLabel();
   const hasFailed = isUnsent(message) && status === 'failed';
 
   return (
     <Column testID="message-row" style={!hasFailed && styles.row}>
       {separatorDate !== null && (
-        <Text role="heading" variant="caption" color="textMuted" align="center" style={styles.separator}>
+        <Text
+          role="heading"
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.separator}
+        >
           {getDayLabel(separatorDate)}
         </Text>
       )}
@@ -40,13 +50,20 @@ export const MessageRow = memo(function MessageRow({ message, status, separatorD
 
 function RetryPrompt({ message }: { message: UnsentMessage }) {
   const { t } = useTranslation();
-  const sendMessage = useSendMessage();
+  const sendMessages = useSendMessages();
 
   return (
     <Row gap="xs" justify="flex-end">
       <Icon icon={CircleAlert} size={size.iconTiny} color="dangerText" />
-      <Text role="alert" variant="small" color="dangerText">{t('chat.status.failed')} ·</Text>
-      <TextButton label={t('common.retry')} color="dangerText" requiresConnection onPress={() => sendMessage(message)} />
+      <Text role="alert" variant="small" color="dangerText">
+        {t('chat.status.failed')} ·
+      </Text>
+      <TextButton
+        label={t('common.retry')}
+        color="dangerText"
+        requiresConnection
+        onPress={() => sendMessages([message])}
+      />
     </Row>
   );
 }

@@ -19,7 +19,9 @@ export function SendRestrictionBar({ restriction, participantId }: SendRestricti
   return (
     <ActionBar>
       <Column fill gap="md">
-        <Text variant="small" color="textSecondary" align="center">{t(`chat.restriction.${restriction}`)}</Text>
+        <Text variant="small" color="textSecondary" align="center">
+          {t(`chat.restriction.${restriction}`)}
+        </Text>
         {restriction === 'blocked' && (
           <Button
             label={t('chat.restriction.unblock')}

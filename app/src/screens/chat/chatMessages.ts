@@ -39,7 +39,10 @@ export function getDeliveryStatus(
 }
 
 /** Returns the date of `message` if it starts a later day than that of `previousMessage`. */
-export function getSeparatorDate(message: ChatMessage, previousMessage?: ChatMessage): CalendarDate | null {
+export function getSeparatorDate(
+  message: ChatMessage,
+  previousMessage?: ChatMessage,
+): CalendarDate | null {
   const date = getLocalDate(getMessageTime(message));
   return !previousMessage || date > getLocalDate(getMessageTime(previousMessage)) ? date : null;
 }

@@ -1,6 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { getMessageTexts, quitApp, renderConversation, sendText } from '../../../test-support/chatScreen';
+import {
+  getMessageTexts,
+  quitApp,
+  renderConversation,
+  sendText,
+} from '../../../test-support/chatScreen';
 import { VIEWER } from '../../../test-support/factories';
 import { advanceTime } from '../../../test-support/fakeChatServer';
 import { NETWORK_FAILURE } from '../../../test-support/fakeServer';
@@ -39,7 +44,9 @@ describe('sending', () => {
   });
 
   test('the echo of an own message adds no second row', async () => {
-    const { conversation, receiveSocketEvent } = await sendFirstAttempt(storeWithoutAcknowledgement);
+    const { conversation, receiveSocketEvent } = await sendFirstAttempt(
+      storeWithoutAcknowledgement,
+    );
 
     await receiveSocketEvent('message:new', conversation.messages[0]);
     await advanceTime(5000);
@@ -50,13 +57,16 @@ describe('sending', () => {
   test.each([
     [4000, 0],
     [5000, 1],
-  ])('after %i ms without an acknowledgement, %i Retry buttons show', async (milliseconds, expectedCount) => {
-    await sendFirstAttempt();
+  ])(
+    'after %i ms without an acknowledgement, %i Retry buttons show',
+    async (milliseconds, expectedCount) => {
+      await sendFirstAttempt();
 
-    await advanceTime(milliseconds);
+      await advanceTime(milliseconds);
 
-    expect(screen.queryAllByRole('button', { name: 'Retry' })).toHaveLength(expectedCount);
-  });
+      expect(screen.queryAllByRole('button', { name: 'Retry' })).toHaveLength(expectedCount);
+    },
+  );
 
   test('Retry after a lost acknowledgement leaves one message', async () => {
     const { conversation } = await sendFirstAttempt(storeWithoutAcknowledgement);
@@ -78,7 +88,9 @@ describe('sending', () => {
   });
 
   test('a refused message stays, and the reason shows', async () => {
-    await sendFirstAttempt(() => ({ error: { code: 'rate_limited', message: 'Too many messages.' } }));
+    await sendFirstAttempt(() => ({
+      error: { code: 'rate_limited', message: 'Too many messages.' },
+    }));
 
     expect(screen.getByRole('article')).toHaveAccessibleName(/^Hello.*Not sent$/);
     expect(screen.getByText('Too many messages.')).toBeOnTheScreen();
@@ -217,7 +229,10 @@ describe('photos', () => {
       compressPhoto,
       createUploadPart: async (uri) => uri,
     };
-    const { chat, conversation, server } = await renderConversation({}, { services: { photoService } });
+    const { chat, conversation, server } = await renderConversation(
+      {},
+      { services: { photoService } },
+    );
     const handleUpload = jest.fn(({ body }) =>
       chat.storeMessage(conversation, {
         senderId: VIEWER.id,

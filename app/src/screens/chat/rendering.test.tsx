@@ -8,7 +8,9 @@ import { messagesApi } from '../../api/messages';
 import { Avatar } from '../../components/users/Avatar';
 
 // A row renders each of these once, so their calls count the renders of the rows.
-jest.mock('./MessageBubble', () => ({ MessageBubble: jest.fn(jest.requireActual('./MessageBubble').MessageBubble) }));
+jest.mock('./MessageBubble', () => ({
+  MessageBubble: jest.fn(jest.requireActual('./MessageBubble').MessageBubble),
+}));
 jest.mock('../../components/users/Avatar', () => ({ Avatar: jest.fn(() => null) }));
 
 test('a new message renders no other message row', async () => {
@@ -45,7 +47,9 @@ test('a conversation with 10,000 loaded messages mounts fewer than 40 rows', asy
   const chat = createFakeChatServer();
   const { id, messages } = chat.createConversation({ messageCount: 10_000 });
   const { store } = await chat.openList();
-  await act(() => store.dispatch(messagesApi.util.upsertQueryData('messageHistory', id, { messages })));
+  await act(() =>
+    store.dispatch(messagesApi.util.upsertQueryData('messageHistory', id, { messages })),
+  );
 
   await pressButton(/^Olena K\./);
 

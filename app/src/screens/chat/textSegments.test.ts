@@ -12,15 +12,23 @@ test.each([
   expect(findUrls(text)).toEqual([expectedUrl]);
 });
 
-test.each(['javascript:alert(1)', 'file:///photo.jpg', 'ftp://example.com', 'sprava://orders/1', 'mailto:olena@example.com', 'olena@example.com'])(
-  'leaves "%s" as plain text',
-  (text) => {
-    expect(findUrls(text)).toEqual([]);
-  },
-);
+test.each([
+  'javascript:alert(1)',
+  'file:///photo.jpg',
+  'ftp://example.com',
+  'sprava://orders/1',
+  'mailto:olena@example.com',
+  'olena@example.com',
+])('leaves "%s" as plain text', (text) => {
+  expect(findUrls(text)).toEqual([]);
+});
 
 test('the segments add up to the original text', () => {
   const text = '🎉 example.com і\nhttps://example.org/a, дякую';
 
-  expect(splitTextAtLinks(text).map((segment) => segment.text).join('')).toBe(text);
+  expect(
+    splitTextAtLinks(text)
+      .map((segment) => segment.text)
+      .join(''),
+  ).toBe(text);
 });

@@ -2,7 +2,12 @@ import { useEffect } from 'react';
 
 import { getErrorCode } from '../../api/errors';
 import type { ConversationResponse } from '../../api/generated';
-import { getLastSequence, type MessageHistory, messagesApi, useMessageHistoryQuery } from '../../api/messages';
+import {
+  getLastSequence,
+  type MessageHistory,
+  messagesApi,
+  useMessageHistoryQuery,
+} from '../../api/messages';
 import type { QueryResult } from '../../components/feedback/QueryState';
 import { useAppDispatch } from '../../store/hooks';
 import { fetchMessagePage } from '../../store/messageSync';
@@ -18,7 +23,10 @@ export function useMessageHistory(
 ): QueryResult<MessageHistory> {
   const dispatch = useAppDispatch();
   const history = messagesApi.endpoints.messageHistory.useQueryState(conversationId).currentData;
-  const query = useMessageHistoryQuery(conversationId, { refetchOnFocus: !history, refetchOnReconnect: !history });
+  const query = useMessageHistoryQuery(conversationId, {
+    refetchOnFocus: !history,
+    refetchOnReconnect: !history,
+  });
   const loadedSequence = history && !query.isFetching ? getLastSequence(history.messages) : null;
   const after = loadedSequence !== null && loadedSequence < lastSequence ? loadedSequence : null;
 

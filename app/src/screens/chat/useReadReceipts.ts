@@ -19,7 +19,8 @@ export function useReadReceipts(
   const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();
   const isAppActive = useAppSelector((state) => state.api.config.focused);
-  const sequence = history?.messages.findLast(({ senderId }) => senderId === participant.id)?.sequence ?? 0;
+  const sequence =
+    history?.messages.findLast(({ senderId }) => senderId === participant.id)?.sequence ?? 0;
   const isReceiptDue = isOnline && isScreenFocused && isAppActive && sequence > readSequence;
 
   useEffect(() => {

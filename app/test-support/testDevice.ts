@@ -58,6 +58,7 @@ export async function createTestDevice({
     tokenStorage: createTokenStorage(),
     connectivityMonitor: createConnectivityMonitor(),
     dateTimePicker: { presentation: 'inline', Picker: () => null },
+    photoService: { eraseLocalPhotos: async () => {} },
     pushService: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',

@@ -6,6 +6,7 @@ const GENERATED_PATHS = [
   'api/openapi.json',
   'app/src/api/generated.ts',
   'app/src/api/generatedLimits.ts',
+  'app/src/api/generatedSocketPayloads.ts',
 ];
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));

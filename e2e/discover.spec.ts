@@ -1,9 +1,8 @@
-import { callApi, createUser, generateCity } from './support/api';
+import { createUser, generateCity } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createOrder } from './support/orders';
 import {
-  findButton,
   findField,
   findTabBarItem,
   findText,
@@ -11,6 +10,7 @@ import {
   pressButton,
   selectSegment,
 } from './support/screen';
+import { createService } from './support/services';
 
 const ORDER_DESCRIPTION = 'Ceremony in Podil, then dinner by the river.';
 
@@ -21,8 +21,7 @@ async function createLocalUsers() {
 }
 
 function createServices(owner, titles) {
-  const fields = { category: 'music', price: 1500, priceUnit: 'hour', city: owner.city };
-  return Promise.all(titles.map((title) => callApi(owner, 'POST /services', { title, ...fields })));
+  return Promise.all(titles.map((title) => createService(owner, { title })));
 }
 
 function findCard(page, title) {
@@ -53,7 +52,7 @@ test('acceptance check 10: offline, an unopened order is readable and Send offer
   await expect(findText(page, ORDER_DESCRIPTION)).toBeVisible();
 });
 
-test('acceptance check 10: the same holds after a cold start without a network', async ({
+test('acceptance check 10: after an offline cold start, an order is readable and Send offer is blocked', async ({
   openApp,
 }) => {
   const { page, order } = await openCachedOrderList(openApp);
@@ -88,7 +87,7 @@ test('a service found by an inflected word is added to the favorites', async ({ 
   await expect(findCard(page, 'Джазове тріо')).toBeHidden();
   await pressButton(page, 'Add to favorites');
   await findTabBarItem(page, 'Profile').click();
-  await findButton(page, 'Favorites').click();
+  await pressButton(page, 'Favorites');
 
   await expect(findCard(page, 'Саксофоніст на весілля')).toContainText('Service');
 });

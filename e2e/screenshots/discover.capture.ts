@@ -2,6 +2,7 @@ import { captureQueryScreen, captureScreen, captureState } from './captureScreen
 import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
 import { createOrder } from '../support/orders';
 import { findField, pressButton } from '../support/screen';
+import { createService } from '../support/services';
 
 const DATES = { startDate: getFutureDate(5), endDate: getFutureDate(7) };
 
@@ -81,7 +82,7 @@ for (const listingType of ['service', 'order']) {
   captureScreen(`discover-${listingType}-longest-text`, async ({ openApp }) => {
     const user = await createUser({ displayName: 'Ж'.repeat(50), city: 'Ю'.repeat(80) });
     const fields = { title: 'Щ'.repeat(80), category: 'music', city: user.city };
-    await callApi(user, 'POST /services', { ...fields, price: 9999999.99, priceUnit: 'project' });
+    await createService(user, { ...fields, price: 9999999.99, priceUnit: 'project' });
     await createOrder(user, {
       ...fields,
       budgetMin: 9999999.99,

@@ -16,7 +16,14 @@ export const linking: LinkingOptions<RootParams> = {
     screens: {
       Home: {
         screens: {
-          Discover: 'discover',
+          Discover: {
+            path: 'discover',
+            parse: {
+              priceMin: Number,
+              priceMax: Number,
+              isOpportunity: (text: string) => text === 'true',
+            },
+          },
           Activity: 'activity',
           Messages: 'messages',
           Profile: 'profile',

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -20,13 +21,27 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const trackRef = useRef<ScrollViewInstance>(null);
+  const isSelectionNearEnd =
+    segments.findIndex((segment) => segment.value === value) >= segments.length / 2;
+
+  // Long labels or large text overflow the track.
+  function scrollToSelection() {
+    if (isSelectionNearEnd) trackRef.current?.scrollToEnd();
+    else trackRef.current?.scrollTo({ x: 0 });
+  }
+
+  useEffect(scrollToSelection, [isSelectionNearEnd]);
+
   return (
     <ScrollView
+      ref={trackRef}
       horizontal
       role="tablist"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={scrollToSelection}
       style={styles.track}
       contentContainerStyle={styles.trackContent}
     >

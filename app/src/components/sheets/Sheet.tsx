@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useCloseSheet } from './SheetProvider';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { duration, radius, SCREEN_PADDING, spacing } from '../../theme/tokens';
@@ -50,6 +51,7 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const keyboard = useReanimatedKeyboardAnimation();
   const dragOffset = useSharedValue(0);
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   useHardwareBack(closeSheet);
 
   const dragGesture = usePanGesture({
@@ -105,11 +107,13 @@ export function Sheet({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
           >
-            {children}
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
           {footer && (
             <Column gap="sm" style={styles.footer}>

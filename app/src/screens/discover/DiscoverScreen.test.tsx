@@ -11,6 +11,7 @@ import {
   renderDiscover,
   selectSegment,
 } from '../../../test-support/renderDiscover';
+import { buildEquipmentRoutes } from '../../../test-support/rentalFactories';
 
 describe('segments', () => {
   test('Discover starts on services in the city of the user', async () => {
@@ -181,13 +182,37 @@ describe('tab parameters', () => {
     expect(screen.getByText('Bookings will join the plan of “Jazz night”.')).toBeOnTheScreen();
   });
 
-  test('Remove detaches the plan and keeps the dates', async () => {
-    await renderDiscover({}, PLAN_PARAMS);
+  describe('booking', () => {
+    const equipment = buildEquipment();
+    const routes = { 'GET /equipment': buildPage([equipment]), ...buildEquipmentRoutes(equipment) };
 
-    await pressButton('Remove');
+    async function requestBooking(server) {
+      await pressButton(/Three-person tent/);
+      await pressButton('Request booking');
+      await pressButton('Request booking');
+      return server.getRequests(`POST /equipment/${equipment.id}/bookings`)[0].body;
+    }
 
-    expect(screen.queryByText(/Jazz night/)).not.toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'June 19 – 20, 2027' })).toBeSelected();
+    test('a request has the dates and the event of the plan', async () => {
+      const { server } = await renderDiscover(routes, PLAN_PARAMS);
+
+      const request = await requestBooking(server);
+
+      expect(request).toMatchObject({
+        startDate: '2027-06-19',
+        endDate: '2027-06-20',
+        eventId: 'event-1',
+      });
+    });
+
+    test('after Remove, a request has no event', async () => {
+      const { server } = await renderDiscover(routes, PLAN_PARAMS);
+      await pressButton('Remove');
+
+      const request = await requestBooking(server);
+
+      expect(request).not.toHaveProperty('eventId');
+    });
   });
 
   test('an unknown listing type is ignored', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import { useWindowDimensions } from 'react-native';
 
 import type { ListingSearch } from '../../../api/discovery';
 import type { WorkCategory } from '../../../api/generated';
@@ -9,6 +10,9 @@ import { WORK_CATEGORIES } from '../../../components/listings/categories';
 import { useRoleGate } from '../../../components/users/useRoleGate';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { hasCriteriaBesides } from '../searchCriteria';
+
+// Below this window height the regular size pushes the buttons under the tab bar.
+const MIN_REGULAR_HEIGHT = 700;
 
 interface NoResultsProps {
   search: ListingSearch;
@@ -20,6 +24,7 @@ export function NoResults({ search, onClearFilters, onClearQuery }: NoResultsPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runWithRole = useRoleGate();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const hasFilters = hasCriteriaBesides(search, 'query');
   const isEventSearch = search.listingType === 'event';
 
@@ -38,6 +43,7 @@ export function NoResults({ search, onClearFilters, onClearQuery }: NoResultsPro
   return (
     <EmptyState
       icon={Search}
+      isCompact={isCompact}
       title={t('discover.empty.title')}
       message={t(`discover.empty.${search.listingType}`)}
     >

@@ -7,6 +7,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { size, spacing } from '../../theme/tokens';
+import { typography } from '../../theme/typography';
 import { Card } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
@@ -23,7 +24,7 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
 
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Avatar user={review.author} size={size.chip} />
         <Column fill>
           <Row wrap justify="space-between" style={styles.titleRow}>
@@ -57,5 +58,8 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
 
 const styles = StyleSheet.create({
   titleRow: { columnGap: spacing.sm },
-  menu: { margin: -spacing.sm },
+  menu: {
+    marginHorizontal: -spacing.sm,
+    marginVertical: (typography.bodyStrong.lineHeight - size.touchTarget) / 2,
+  },
 });

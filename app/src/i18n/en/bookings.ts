@@ -104,5 +104,4 @@ export const bookings = {
     message: 'Rent a camera, speakers or tools for just the days you need.',
     action: 'Browse equipment',
   },
-  openEventPlan: 'Open event plan',
 };

@@ -11,5 +11,5 @@ export const activity: Translation<typeof source> = {
   receivedOrders: 'Запити',
   applications: 'Заявки на події',
   incomingBookings: 'Вхідні',
-  outgoingBookings: 'Вихідні',
+  outgoingBookings: 'Надіслані',
 };

@@ -110,5 +110,4 @@ export const bookings: Translation<typeof source> = {
     message: 'Орендуйте камеру, колонки чи інструменти лише на потрібні дні.',
     action: 'Знайти обладнання',
   },
-  openEventPlan: 'Відкрити план події',
 };

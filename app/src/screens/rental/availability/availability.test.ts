@@ -3,6 +3,7 @@ import { getBookableRange } from './availability';
 test.each([
   ['missing dates', {}],
   ['text that is no date', { startDate: 'soon', endDate: '2027-07-03' }],
+  ['a day that does not exist', { startDate: '2027-06-31', endDate: '2027-07-03' }],
   ['reversed dates', { startDate: '2027-07-03', endDate: '2027-07-01' }],
   ['past dates', { startDate: '2027-05-01', endDate: '2027-05-09' }],
   ['dates beyond the calendar', { startDate: '2030-07-01', endDate: '2030-07-03' }],

@@ -23,9 +23,10 @@ export function useAvailabilityQuery(equipmentId: string) {
 export function getBookableRange(range: Partial<DateRange> | null): DateRange | null {
   const { startDate = '', endDate = '' } = range ?? {};
   const today = getKyivDate();
-  const isBookable =
-    countDays(startDate, endDate) >= 1 && today <= endDate && endDate <= getLastBookableDate();
-  if (!isBookable) return null;
+  const isValid =
+    countDays(startDate, endDate) >= 1 &&
+    [startDate, endDate].every((date) => addDays(date, 0) === date);
+  if (!isValid || endDate < today || endDate > getLastBookableDate()) return null;
   return { startDate: startDate < today ? today : startDate, endDate };
 }
 

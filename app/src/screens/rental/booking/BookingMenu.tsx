@@ -25,7 +25,7 @@ export function BookingMenu({ booking }: { booking: BookingResponse }) {
       items={[
         booking.status === 'approved' && calendarItem,
         eventId !== null && {
-          label: t('bookings.openEventPlan'),
+          label: t('events.plan.open'),
           icon: Ticket,
           onPress: () =>
             navigation.navigate('EventPlan', { eventId, segment: 'plan' }, { pop: true }),

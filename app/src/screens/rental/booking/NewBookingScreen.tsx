@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { calculateTotal, PriceBreakdown } from './PriceBreakdown';
+import { PriceSummary } from './PriceSummary';
 import { useCreateBookingMutation } from '../../../api/bookings';
 import { useGetEquipmentQuery } from '../../../api/equipment';
 import type { EquipmentResponse } from '../../../api/generated';
@@ -9,7 +10,6 @@ import { QueryState } from '../../../components/feedback/QueryState';
 import { showToast } from '../../../components/feedback/toast';
 import { FormContent, FormSkeleton } from '../../../components/forms/FormContent';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
-import { ActionBarSummary } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { Text } from '../../../components/primitives/Text';
 import { countDays } from '../../../i18n/calendarDates';
@@ -42,7 +42,7 @@ type BookingFormProps = RootScreenProps<'NewBooking'> & { equipment: EquipmentRe
 
 function BookingForm({ equipment, route, navigation }: BookingFormProps) {
   const { startDate = '', endDate = '', eventId } = route.params;
-  const { t, formatDateRange, formatPrice } = useTranslation();
+  const { t } = useTranslation();
   const [createBooking] = useCreateBookingMutation();
   const form = useDraftForm<ReservationValues>({
     // With the dates in the key, an older draft cannot replace the dates that were just chosen.
@@ -70,17 +70,12 @@ function BookingForm({ equipment, route, navigation }: BookingFormProps) {
     navigation.replace('BookingDetail', { bookingId: booking.id });
   });
 
-  const summary =
-    range && total > 0
-      ? { value: formatPrice(total), caption: formatDateRange(range.startDate, range.endDate) }
-      : { value: formatPrice(equipment.dailyPrice), caption: t('equipment.perDay') };
-
   return (
     <FormContent
       form={form}
       actions={
         <>
-          <ActionBarSummary {...summary} />
+          <PriceSummary dailyPrice={equipment.dailyPrice} range={range} quantity={quantity} />
           <Button label={t('bookings.request')} requiresConnection onPress={submitRequest} />
         </>
       }

@@ -11,7 +11,11 @@ function multiplyPrice(price: number, factor: number): number {
   return (Math.round(price * 100) * factor) / 100;
 }
 
-export function calculateTotal({ dailyPrice, quantity, dayCount }: BookingTerms): number {
+export function calculateTotal({
+  dailyPrice,
+  quantity,
+  dayCount,
+}: Omit<BookingTerms, 'deposit'>): number {
   return multiplyPrice(dailyPrice, quantity * dayCount);
 }
 

@@ -24,6 +24,14 @@ describe('for a renter', () => {
     expect(await screen.findByRole('button', { name: /May 20/ })).toHaveTextContent(/1 left/);
   });
 
+  test('selected dates are priced for one unit', async () => {
+    await renderEquipment(equipment, {
+      params: { startDate: '2027-07-01', endDate: '2027-07-03' },
+    });
+
+    expect(await screen.findByText('₴300')).toBeOnTheScreen();
+  });
+
   test('dates tapped in the calendar carry over to the request', async () => {
     await renderEquipment(equipment);
     await pressButton('May 20, 2027');

@@ -6,7 +6,6 @@ import type { EquipmentResponse } from '../../../api/generated';
 import { useCityName } from '../../../components/cities/cityNames';
 import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
-import { ActionBarSummary } from '../../../components/layout/ActionBar';
 import { Section } from '../../../components/layout/Section';
 import { getCategoryAppearance } from '../../../components/listings/categories';
 import {
@@ -29,6 +28,7 @@ import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
 import { getBookableRange, useAvailabilityQuery } from '../availability/availability';
 import { AvailabilityCalendar } from '../availability/AvailabilityCalendar';
+import { PriceSummary } from '../booking/PriceSummary';
 import { DowntimeSection } from '../downtime/DowntimeSection';
 
 export function EquipmentDetailScreen(screenProps: RootScreenProps<'EquipmentDetail'>) {
@@ -55,9 +55,10 @@ interface EquipmentDetailsProps extends RootScreenProps<'EquipmentDetail'> {
 
 /** The selected dates live in the route's parameters, which both forms take over. */
 function EquipmentDetails({ equipment, onRefresh, route, navigation }: EquipmentDetailsProps) {
-  const { t, formatPrice } = useTranslation();
+  const { t } = useTranslation();
   const isOwner = useAccount().id === equipment.ownerId;
   const availabilityQuery = useAvailabilityQuery(equipment.id);
+  const range = getBookableRange(route.params);
   const ownerActions = useOwnerActions(equipment, navigation.goBack);
   const shareItem = useShareMenuItem(equipment.name, `equipment/${equipment.id}`);
   const reportItem = useReportMenuItem('equipment', equipment.id, navigation.goBack);
@@ -89,9 +90,10 @@ function EquipmentDetails({ equipment, onRefresh, route, navigation }: Equipment
       onRefresh={() => Promise.all([onRefresh(), availabilityQuery.refetch()])}
       actions={
         <>
-          <ActionBarSummary
-            value={formatPrice(equipment.dailyPrice)}
-            caption={t('equipment.perDay')}
+          <PriceSummary
+            dailyPrice={equipment.dailyPrice}
+            range={isOwner ? null : range}
+            quantity={1}
           />
           {(isOwner || equipment.active) && <Button requiresConnection {...mainAction} />}
         </>
@@ -119,7 +121,7 @@ function EquipmentDetails({ equipment, onRefresh, route, navigation }: Equipment
       <Section title={t('equipment.availability')}>
         <AvailabilityCalendar
           query={availabilityQuery}
-          range={getBookableRange(route.params)}
+          range={range}
           onChange={navigation.setParams}
         />
       </Section>

@@ -39,12 +39,14 @@ export const devicePhotoService: PhotoService = {
 
   async compressPhoto(uri) {
     const context = ImageManipulator.manipulate(uri);
-    let image = await context.renderAsync();
-    if (Math.max(image.width, image.height) > MAX_PHOTO_SIDE) {
-      const longestSide = image.width >= image.height ? 'width' : 'height';
-      image = await context.resize({ [longestSide]: MAX_PHOTO_SIDE }).renderAsync();
-    }
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    const original = await context.renderAsync();
+    const longestSide = original.width >= original.height ? 'width' : 'height';
+    if (original[longestSide] > MAX_PHOTO_SIDE) context.resize({ [longestSide]: MAX_PHOTO_SIDE });
+    const resized = await context.renderAsync();
+    const jpegFile = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // The garbage collector would free the native bitmaps too late for a batch of photos.
+    for (const nativeObject of [context, original, resized]) nativeObject.release();
+    return jpegFile.uri;
   },
 
   // React Native's FormData streams a file from this descriptor, which the DOM types don't know.

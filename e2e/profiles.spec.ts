@@ -1,8 +1,8 @@
 import { callApi, createUser, generateEmail } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createService } from './support/services';
 import { chooseFromLibrary, generatePhoto } from './support/photos';
 import { findButton, findField, findTabBarItem, findText, pressButton } from './support/screen';
+import { createService } from './support/services';
 import { completeOnboarding, signInWithEmailedCode } from './support/signIn';
 
 async function startServiceWithPhoto(page, photoOptions) {

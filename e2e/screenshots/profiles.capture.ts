@@ -39,7 +39,7 @@ async function scrollToHeading(page, name) {
   await page.getByTestId('skeleton').filter({ visible: true }).first().waitFor({ state: 'hidden' });
   await page
     .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
+    .evaluate((heading) => heading.parentElement.scrollIntoView({ container: 'nearest' }));
   return page;
 }
 

@@ -4,10 +4,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash-2';
 
-import type { ProfileListing } from './listingContent';
 import { useDeleteEquipmentMutation, useUpdateEquipmentMutation } from '../../api/equipment';
 import type { ApiError } from '../../api/errors';
-import { useDeleteEventMutation } from '../../api/events';
+import type { EquipmentResponse, ServiceResponse } from '../../api/generated';
 import { useDeleteServiceMutation, useUpdateServiceMutation } from '../../api/services';
 import { useTranslation } from '../../i18n/useTranslation';
 import { showToast } from '../feedback/toast';
@@ -15,17 +14,16 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItems } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
 
+type PausableListing = ServiceResponse | EquipmentResponse;
+
 /** Returns what the owner can do with `listing`, both as functions and as `menuItems`. */
-export function useOwnerActions(listing: ProfileListing, onDeleted?: () => void) {
+export function useOwnerActions(listing: PausableListing, onDeleted?: () => void) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { openEditor, updateActive, deleteListing } = useListingOperations(listing);
-  const isActive = 'active' in listing && listing.active;
-  const isPaused = 'active' in listing && !listing.active;
-  const isCancelled = listing.listingType === 'event' && listing.status === 'cancelled';
 
   async function setActive(active: boolean) {
-    await updateActive?.(active).unwrap();
+    await updateActive(active).unwrap();
     showToast('success', t(active ? 'listings.resume.done' : 'listings.pause.done'));
   }
 
@@ -38,7 +36,7 @@ export function useOwnerActions(listing: ProfileListing, onDeleted?: () => void)
   }
 
   function handleDeletionError(error: ApiError) {
-    if (error.code !== 'active_bookings_exist' || !isActive) throw error;
+    if (error.code !== 'active_bookings_exist' || !listing.active) throw error;
     openSheet(
       <ConfirmSheet
         icon={Pause}
@@ -64,19 +62,19 @@ export function useOwnerActions(listing: ProfileListing, onDeleted?: () => void)
   }
 
   const menuItems: MenuItems = [
-    !isCancelled && {
+    {
       label: t('common.edit'),
       icon: Pencil,
       requiresConnection: true,
       onPress: openEditor,
     },
-    isActive && {
+    listing.active && {
       label: t('listings.pause.action'),
       icon: Pause,
       requiresConnection: true,
       onPress: pauseListing,
     },
-    isPaused && {
+    !listing.active && {
       label: t('listings.resume.action'),
       icon: Play,
       requiresConnection: true,
@@ -94,13 +92,12 @@ export function useOwnerActions(listing: ProfileListing, onDeleted?: () => void)
   return { menuItems, openEditor, resumeListing };
 }
 
-function useListingOperations({ id, listingType }: ProfileListing) {
+function useListingOperations({ id, listingType }: PausableListing) {
   const navigation = useNavigation();
   const [updateService] = useUpdateServiceMutation();
   const [deleteService] = useDeleteServiceMutation();
   const [updateEquipment] = useUpdateEquipmentMutation();
   const [deleteEquipment] = useDeleteEquipmentMutation();
-  const [deleteEvent] = useDeleteEventMutation();
 
   switch (listingType) {
     case 'service':
@@ -116,11 +113,6 @@ function useListingOperations({ id, listingType }: ProfileListing) {
         updateActive: (active: boolean) =>
           updateEquipment({ equipmentId: id, equipmentUpdateRequest: { active } }),
         deleteListing: () => deleteEquipment({ equipmentId: id }),
-      };
-    case 'event':
-      return {
-        openEditor: () => navigation.navigate('EditEvent', { eventId: id }),
-        deleteListing: () => deleteEvent({ eventId: id }),
       };
   }
 }

@@ -78,7 +78,7 @@ const useStyles = createStyles((colors) => ({
     width: '60%',
     overflow: 'hidden',
     borderRadius: radius.pill,
-    backgroundColor: colors.onPhotoScrim,
+    backgroundColor: colors.borderStrong,
   },
   bar: { height: 4, backgroundColor: colors.accent },
 }));

@@ -24,12 +24,6 @@ export const listings = {
         'It disappears from search and your profile for good, and pending requests are declined. Past bookings and reviews stay.',
       done: 'Equipment deleted',
     },
-    event: {
-      title: 'Delete this event?',
-      message:
-        'It disappears from search and your profile for good. Anyone who applied is told that it is cancelled.',
-      done: 'Event deleted',
-    },
   },
   tags: { add: 'Add', remove: 'Remove %{tag}', tooMany: 'Keep at most %{maxItems}.' },
   types: {

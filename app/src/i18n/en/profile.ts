@@ -27,6 +27,7 @@ export const profile = {
   },
   status: {
     published: 'Published',
+    paused: 'Paused',
     newApplications: {
       one: '%{count} application',
       other: '%{count} applications',

@@ -30,6 +30,7 @@ export const profile: Translation<typeof source> = {
   },
   status: {
     published: 'Опубліковано',
+    paused: 'Призупинено',
     newApplications: {
       one: '%{count} нова заявка',
       few: '%{count} нові заявки',

@@ -8,9 +8,9 @@ export const services: Translation<typeof source> = {
   paused: 'Призупинено. Клієнти не бачать цієї послуги.',
   memberSince: 'У Sprava з %{year} року',
   experience: {
-    one: '%{count} виконаний проєкт · з %{year}',
-    few: '%{count} виконані проєкти · з %{year}',
-    many: '%{count} виконаних проєктів · з %{year}',
+    one: '%{count} виконаний проєкт · з\u00A0%{year}\u00A0року',
+    few: '%{count} виконані проєкти · з\u00A0%{year}\u00A0року',
+    many: '%{count} виконаних проєктів · з\u00A0%{year}\u00A0року',
   },
   units: {
     hour: 'за годину',

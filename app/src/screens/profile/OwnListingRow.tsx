@@ -1,29 +1,70 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import History from 'lucide-react-native/icons/history';
 import Pause from 'lucide-react-native/icons/pause';
-import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EventResponse } from '../../api/generated';
-import { Tag } from '../../components/primitives/Tag';
+import type { EquipmentResponse, EventResponse, ServiceResponse } from '../../api/generated';
+import { getEventState } from '../../components/events/eventSchedule';
+import { EventStateTag } from '../../components/events/StatusTags';
+import { useOrganizerMenuItems } from '../../components/events/useOrganizerMenuItems';
 import { getListingContent, type ProfileListing } from '../../components/listings/listingContent';
 import { ListingThumbnail } from '../../components/listings/ListingCover';
 import { useOpenListing } from '../../components/listings/useOpenListing';
 import { useOwnerActions } from '../../components/listings/useOwnerActions';
 import { Column } from '../../components/primitives/Flex';
 import { ListRow } from '../../components/primitives/ListRow';
+import { Tag } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
-import { MenuButton } from '../../components/sheets/MenuSheet';
+import { MenuButton, type MenuItems } from '../../components/sheets/MenuSheet';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { spacing } from '../../theme/tokens';
 
 export function OwnListingRow({ listing }: { listing: ProfileListing }) {
-  const openListing = useOpenListing();
+  return listing.listingType === 'event' ? (
+    <EventRow event={listing} />
+  ) : (
+    <PricedRow listing={listing} />
+  );
+}
+
+function PricedRow({ listing }: { listing: ServiceResponse | EquipmentResponse }) {
   const { menuItems } = useOwnerActions(listing);
+  const caption = usePriceCaption(listing);
+  return (
+    <RowLayout
+      listing={listing}
+      caption={caption}
+      status={<VisibilityTag isActive={listing.active} />}
+      menuItems={menuItems}
+    />
+  );
+}
+
+function EventRow({ event }: { event: EventResponse }) {
+  const { formatDate, formatTime } = useTranslation();
+  const menuItems = useOrganizerMenuItems(event);
+  return (
+    <RowLayout
+      listing={event}
+      caption={joinDetails(formatDate(event.startsAt), formatTime(event.startsAt))}
+      status={<EventStatusTag event={event} />}
+      menuItems={menuItems}
+    />
+  );
+}
+
+interface RowLayoutProps {
+  listing: ProfileListing;
+  caption: string;
+  status: ReactNode;
+  menuItems: MenuItems;
+}
+
+function RowLayout({ listing, caption, status, menuItems }: RowLayoutProps) {
+  const openListing = useOpenListing();
   const { title, category, photos } = getListingContent(listing);
-  const caption = useCaption(listing);
 
   return (
     <ListRow
@@ -34,11 +75,7 @@ export function OwnListingRow({ listing }: { listing: ProfileListing }) {
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>
-          {listing.listingType === 'event' ? (
-            <EventStatusTag event={listing} />
-          ) : (
-            <VisibilityTag isActive={listing.active} />
-          )}
+          {status}
         </Column>
       }
       action={
@@ -51,43 +88,31 @@ export function OwnListingRow({ listing }: { listing: ProfileListing }) {
   );
 }
 
-function useCaption(listing: ProfileListing): string {
-  const { t, formatDate, formatTime, formatPrice } = useTranslation();
-  switch (listing.listingType) {
-    case 'service':
-      if (listing.price === 0) return t('listings.negotiablePrice');
-      return `${formatPrice(listing.price)} ${t(`cards.units.${listing.priceUnit}`)}`;
-    case 'event':
-      return joinDetails(formatDate(listing.startsAt), formatTime(listing.startsAt));
-    case 'equipment':
-      return joinDetails(
-        `${formatPrice(listing.dailyPrice)} ${t('cards.units.day')}`,
-        t('cards.unitCount', { count: listing.quantity }),
-      );
+function usePriceCaption(listing: ServiceResponse | EquipmentResponse): string {
+  const { t, formatPrice } = useTranslation();
+  if (listing.listingType === 'equipment') {
+    return joinDetails(
+      `${formatPrice(listing.dailyPrice)} ${t('cards.units.day')}`,
+      t('cards.unitCount', { count: listing.quantity }),
+    );
   }
+  if (listing.price === 0) return t('listings.negotiablePrice');
+  return `${formatPrice(listing.price)} ${t(`cards.units.${listing.priceUnit}`)}`;
 }
 
 function VisibilityTag({ isActive }: { isActive: boolean }) {
   const { t } = useTranslation();
-  if (!isActive) return <Tag label={t('cards.inactive.paused')} icon={Pause} />;
+  if (!isActive) return <Tag label={t('profile.status.paused')} icon={Pause} />;
   return <Tag label={t('profile.status.published')} icon={Check} tone="success" />;
 }
 
 function EventStatusTag({ event }: { event: EventResponse }) {
   const { t } = useTranslation();
+  const state = getEventState(event);
   const count = event.pendingApplicationCount;
-  if (event.status === 'cancelled')
-    return <Tag label={t('cards.inactive.cancelled')} icon={X} tone="danger" />;
-  if (hasEnded(event)) return <Tag label={t('cards.inactive.ended')} icon={History} />;
-  if (count)
-    return (
-      <Tag label={t('profile.status.newApplications', { count })} icon={Clock} tone="accent" />
-    );
-  return <VisibilityTag isActive />;
-}
-
-function hasEnded(event: EventResponse): boolean {
-  return event.endsAt <= Date.now();
+  if (state !== 'scheduled') return <EventStateTag state={state} />;
+  if (!count) return <VisibilityTag isActive />;
+  return <Tag label={t('profile.status.newApplications', { count })} icon={Clock} tone="accent" />;
 }
 
 const styles = StyleSheet.create({ menuButton: { marginHorizontal: -spacing.md } });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPlan } from '../../../test-support/eventFactories';
 import { buildPage, VIEWER } from '../../../test-support/factories';
 import { buildErrorReply } from '../../../test-support/fakeServer';
 import { buildEquipment, buildEvent, buildService } from '../../../test-support/listingFactories';
@@ -83,7 +84,6 @@ test('"Show more" expands a long list', async () => {
 
 test.each([
   ['services', buildService(), 'No services yet'],
-  ['events', buildEvent(), 'No events yet'],
   ['equipment', buildEquipment(), 'No equipment yet'],
 ])('deleting the last of the %s shows the prompt', async (collection, listing, promptTitle) => {
   const { server } = await renderOwnProfile({ [collection]: [listing] });
@@ -95,6 +95,16 @@ test.each([
   await deleteOnlyListing();
 
   expect(screen.getByText(promptTitle)).toBeOnTheScreen();
+});
+
+test('an event is deleted from its menu', async () => {
+  const event = buildEvent();
+  const { server } = await renderOwnProfile({ events: [event] });
+  server.routes[`GET /events/${event.id}/plan`] = buildPlan({ event });
+
+  await deleteOnlyListing();
+
+  expect(server.getRequests(`DELETE /events/${event.id}`)).toHaveLength(1);
 });
 
 test('deleting booked equipment offers to pause it', async () => {

@@ -1,14 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 
+import { ReportSheet } from './ReportSheet';
 import { useBlockUserMutation } from '../../api/blocks';
 import type { ReportTargetType, UserSummary } from '../../api/generated';
-import { useCreateReportMutation } from '../../api/reports';
 import { useTranslation } from '../../i18n/useTranslation';
-import { showToast } from '../feedback/toast';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItem } from '../sheets/MenuSheet';
-import { ReasonSheet } from '../sheets/ReasonSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
 
 /** `onReported` runs once the target is hidden, for instance to leave its screen. */
@@ -19,13 +17,6 @@ export function useReportMenuItem(
 ): MenuItem {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const [createReport] = useCreateReportMutation();
-
-  async function sendReport(reason: string) {
-    await createReport({ reportCreateRequest: { targetType, targetId, reason } }).unwrap();
-    showToast('success', t('safety.report.sent'));
-    onReported?.();
-  }
 
   return {
     label: t('safety.report.action'),
@@ -33,14 +24,7 @@ export function useReportMenuItem(
     requiresConnection: true,
     onPress: () =>
       openSheet(
-        <ReasonSheet
-          draftKey={`report:${targetId}`}
-          icon={Flag}
-          title={t('safety.report.title')}
-          message={t('safety.report.message')}
-          confirmLabel={t('safety.report.action')}
-          onConfirm={sendReport}
-        />,
+        <ReportSheet targetType={targetType} targetId={targetId} onReported={onReported} />,
       ),
   };
 }

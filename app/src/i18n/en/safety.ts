@@ -3,7 +3,15 @@ export const safety = {
     action: 'Report',
     title: 'What is wrong?',
     message: 'A moderator will review it, and you will no longer see it.',
+    details: 'Details',
     sent: 'Report sent',
+    reasons: {
+      spam: 'Spam',
+      scam: 'Scam or fraud',
+      offensive: 'Offensive',
+      misleading: 'False information',
+      other: 'Something else',
+    },
   },
   block: {
     action: 'Block',

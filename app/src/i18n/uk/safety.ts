@@ -6,7 +6,15 @@ export const safety: Translation<typeof source> = {
     action: 'Поскаржитися',
     title: 'Що не так?',
     message: 'Модератор розгляне скаргу, а ви більше цього не бачитимете.',
+    details: 'Подробиці',
     sent: 'Скаргу надіслано',
+    reasons: {
+      spam: 'Спам',
+      scam: 'Шахрайство',
+      offensive: 'Образи',
+      misleading: 'Неправдива інформація',
+      other: 'Інше',
+    },
   },
   block: {
     action: 'Заблокувати',

@@ -1,7 +1,10 @@
+import { ModerationQueueScreen } from './ModerationQueueScreen';
 import type { RouteTable } from '../routes';
 
 export type ModerationParams = {
   ModerationQueue: undefined;
 };
 
-export const moderationRoutes: Partial<RouteTable<ModerationParams>> = {};
+export const moderationRoutes: RouteTable<ModerationParams> = {
+  ModerationQueue: { component: ModerationQueueScreen, path: 'moderation' },
+};

@@ -1,0 +1,3 @@
+import { generatedApi } from './generated';
+
+export const { useGetSupportQuery } = generatedApi;

@@ -1,0 +1,81 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+
+import { KIND_APPEARANCES } from './kindAppearances';
+import type { NotificationResponse } from '../../api/generated';
+import { useOpenLink } from '../../components/notifications/useOpenLink';
+import { Divider } from '../../components/primitives/Card';
+import { IconTile } from '../../components/primitives/IconTile';
+import { ListRow } from '../../components/primitives/ListRow';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useTranslation } from '../../i18n/useTranslation';
+import { createStyles } from '../../theme/createStyles';
+import { radius, size, spacing } from '../../theme/tokens';
+
+const UNREAD_DOT_SIZE = 10;
+// A newer server can send a kind that this version of the app does not know.
+const UNKNOWN_KIND_APPEARANCE = { icon: Bell, tone: 'neutral' } as const;
+
+interface NotificationRowProps {
+  notification: NotificationResponse;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+}
+
+/** Draws its own part of its group's card, so that the list can recycle single rows. */
+export function NotificationRow({
+  notification,
+  isFirstInGroup,
+  isLastInGroup,
+}: NotificationRowProps) {
+  const { t, formatTimeOrDate } = useTranslation();
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  const { kind, title, body, link, isRead, createdAt } = notification;
+
+  return (
+    <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
+      {!isFirstInGroup && <Divider />}
+      <ListRow
+        leading={<IconTile {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />}
+        title={title}
+        subtitle={joinDetails(body, formatTimeOrDate(createdAt))}
+        trailing={
+          !isRead && (
+            <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+          )
+        }
+        hasChevron={isRead}
+        onPress={() => openLink(link)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  unreadDot: {
+    width: UNREAD_DOT_SIZE,
+    height: UNREAD_DOT_SIZE,
+    marginHorizontal: (size.iconMedium - UNREAD_DOT_SIZE) / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));

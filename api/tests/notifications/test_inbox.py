@@ -164,6 +164,27 @@ def test_mark_read_ignores_notification_of_other_user():
     assert notification.read_at is None
 
 
+def test_mark_read_changes_only_given_link_path():
+    user = UserFactory()
+    older, _newer = NotificationFactory.create_batch(2, user=user)
+
+    mark_read(user, linkPath=older.link_path)
+
+    assert [item["isRead"] for item in list_items(user)] == [False, True]
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_unread_count"),
+    [(NotificationKind.OFFER_RECEIVED, 0), (NotificationKind.OFFER_DECLINED, 1)],
+)
+def test_mark_read_of_order_covers_only_received_offers(kind, expected_unread_count):
+    notification = NotificationFactory(kind=kind, link_path="offers/1")
+
+    response = mark_read(notification.user, linkPath=notification.listing.link_path)
+
+    assert response.json == {"unreadCount": expected_unread_count}
+
+
 def test_mark_read_rejects_malformed_id():
     assert get_error(mark_read(UserFactory(), ids=["1"])) == (422, "invalid_input")
 

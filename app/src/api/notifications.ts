@@ -23,7 +23,8 @@ const TAGS_BY_KIND_PREFIX: Record<KindPrefix, readonly Tag[]> = {
 /** Returns the tags of the resources that have changed when a notification of `kind` arrives. */
 export function getChangedTags(kind: NotificationKind): Tag[] {
   const prefix = kind.split('_')[0] as KindPrefix;
-  return ['Notification', ...TAGS_BY_KIND_PREFIX[prefix]];
+  // A newer server can send a kind that this version of the app does not know.
+  return ['Notification', ...(TAGS_BY_KIND_PREFIX[prefix] ?? [])];
 }
 
 const notificationsApi = generatedApi

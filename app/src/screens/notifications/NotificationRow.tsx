@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { KIND_APPEARANCES } from './kindAppearances';
 import type { NotificationResponse } from '../../api/generated';
+import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
 import { Divider } from '../../components/primitives/Card';
 import { IconTile } from '../../components/primitives/IconTile';
@@ -31,7 +32,13 @@ export function NotificationRow({
   const { t, formatTimeOrDate } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
-  const { kind, title, body, link, isRead, createdAt } = notification;
+  const [markRead] = useMarkNotificationsReadMutation();
+  const { id, kind, title, body, link, isRead, createdAt } = notification;
+
+  function openNotification() {
+    if (!isRead) void markRead({ markNotificationsReadRequest: { ids: [id] } });
+    openLink(link);
+  }
 
   return (
     <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
@@ -46,7 +53,7 @@ export function NotificationRow({
           )
         }
         hasChevron={isRead}
-        onPress={() => openLink(link)}
+        onPress={openNotification}
       />
     </View>
   );

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage, buildUser, VIEWER } from '../../../test-support/factories';
+import { buildErrorReply } from '../../../test-support/fakeServer';
+import { fillField, pressButton, pressElement, renderApp } from '../../../test-support/renderApp';
+
+const REPORT = {
+  id: 'report',
+  targetType: 'equipment',
+  targetId: 'equipment',
+  reason: 'Scam or fraud',
+  reporter: buildUser(),
+  author: buildUser(),
+  snapshotAuthorName: 'Best Rent',
+  snapshotTitle: 'Camera, prepayment only',
+  snapshotText: 'Send the deposit to my card.',
+  snapshotPhotoUrls: [],
+  decision: null,
+  decidedAt: null,
+  moderator: null,
+  suspensionReason: null,
+  suspensionLiftedAt: null,
+  createdAt: Date.UTC(2027, 4, 9),
+};
+
+function renderQueue(routes = {}) {
+  return renderApp({
+    screenName: 'ModerationQueue',
+    account: { ...VIEWER, isModerator: true },
+    routes: { 'GET /moderation/reports': buildPage([REPORT]), ...routes },
+  });
+}
+
+test('a report shows its snapshot', async () => {
+  await renderQueue();
+
+  expect(await screen.findByText('Send the deposit to my card.')).toBeOnTheScreen();
+});
+
+test('a dismissed report leaves the queue', async () => {
+  const { server } = await renderQueue({ 'POST /moderation/reports/report/dismiss': REPORT });
+  server.routes['GET /moderation/reports'] = buildPage();
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('The queue is clear')).toBeOnTheScreen();
+});
+
+test('a report that another moderator has decided shows the refusal', async () => {
+  const message = 'This report has already been reviewed.';
+  await renderQueue({
+    'POST /moderation/reports/report/dismiss': buildErrorReply(409, {
+      code: 'invalid_status',
+      message,
+    }),
+  });
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('content is removed after a confirmation', async () => {
+  const { server } = await renderQueue();
+
+  await pressButton('Remove content');
+  await pressButton('Remove content');
+
+  expect(server.getRequests('POST /moderation/reports/report/remove-content')).toHaveLength(1);
+});
+
+test('a suspension sends the reason', async () => {
+  const { server } = await renderQueue();
+
+  await pressButton('Suspend user');
+  await fillField('Reason', 'Fraudulent listings');
+  await pressButton('Suspend user');
+
+  expect(server.getRequests('POST /moderation/reports/report/suspend-user')[0].body).toEqual({
+    reason: 'Fraudulent listings',
+  });
+});
+
+test('a deleted author cannot be suspended', async () => {
+  await renderQueue({
+    'GET /moderation/reports': buildPage([{ ...REPORT, author: buildUser({ isDeleted: true }) }]),
+  });
+
+  await screen.findByText('Best Rent · Deleted user');
+
+  expect(screen.queryByRole('button', { name: 'Suspend user' })).not.toBeOnTheScreen();
+});
+
+test('a decided report shows its decision', async () => {
+  const reportsByStatus = { open: [], decided: [{ ...REPORT, decision: 'content_removed' }] };
+  await renderQueue({
+    'GET /moderation/reports': ({ params }) => buildPage(reportsByStatus[params.status]),
+  });
+
+  await pressElement('tab', 'Decided');
+
+  expect(await screen.findByText('Content removed')).toBeOnTheScreen();
+});
+
+test('a suspension is lifted after a confirmation', async () => {
+  const user = buildUser({ suspendedAt: Date.now(), suspensionReason: 'Spam' });
+  const { server } = await renderQueue({ 'GET /moderation/suspensions': buildPage([user]) });
+  await pressElement('tab', 'Suspended');
+
+  await pressButton('Lift suspension');
+  await pressButton('Lift suspension');
+
+  expect(server.getRequests(`DELETE /moderation/suspensions/${user.id}`)).toHaveLength(1);
+});
+
+test('a user who is not a moderator is refused', async () => {
+  await renderApp({ screenName: 'ModerationQueue' });
+
+  expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
+});

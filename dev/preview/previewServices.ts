@@ -59,6 +59,8 @@ export function createPreviewServices(apiUrl: string): AppServices {
     photoService: {
       ...deviceServices.photoService,
       createUploadPart: async (uri) => (await fetch(uri)).blob(),
+      // A page has no access to the browser's image cache.
+      eraseLocalPhotos: async () => {},
     },
     pushService: {
       ...deviceServices.pushService,

@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
 
 import { useCurrentLinkPath } from './useCurrentLinkPath';
 import { baseApi } from '../api/baseApi';
@@ -10,7 +8,6 @@ import {
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,
 } from '../api/notifications';
-import { useGetPushPermissionQuery, useRegisterDeviceMutation } from '../api/push';
 import { useSocketEvent } from '../api/socket';
 import { showToast } from '../components/feedback/toast';
 import { useOpenLink } from '../components/notifications/useOpenLink';
@@ -28,7 +25,6 @@ export function useNotificationEffects(): void {
     dispatch(baseApi.util.invalidateTags(getChangedTags(kind)));
   });
   useMarkSubjectRead(currentLinkPath);
-  useDeviceRegistration();
   usePushToasts(currentLinkPath);
 }
 
@@ -43,25 +39,6 @@ function useMarkSubjectRead(linkPath: string | undefined): void {
     if (linkPath && unreadCount > 0 && isOnline && isInForeground)
       void markRead({ markNotificationsReadRequest: { linkPath } });
   }, [isInForeground, isOnline, linkPath, markRead, unreadCount]);
-}
-
-/** Registers after every permission check, which retries a failure and sends a changed token. */
-function useDeviceRegistration(): void {
-  const { pushService } = useServices();
-  const { data: permission, fulfilledTimeStamp: checkedAt } = useGetPushPermissionQuery();
-  const [registerDevice] = useRegisterDeviceMutation();
-
-  useEffect(() => {
-    async function sendDeviceToken() {
-      const token = await pushService.register();
-      if (token === null) return;
-      await registerDevice({
-        'Idempotency-Key': randomUUID(),
-        deviceRequest: { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' },
-      });
-    }
-    if (permission === 'granted') void sendDeviceToken();
-  }, [checkedAt, permission, pushService, registerDevice]);
 }
 
 function usePushToasts(currentLinkPath: string | undefined): void {

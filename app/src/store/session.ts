@@ -32,9 +32,10 @@ export function discardSession(): AppThunk {
 }
 
 export function eraseLocalData(): AppThunk {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { photoService }) => {
     dispatch(userDataErased());
     await dispatch(discardSession());
+    await photoService.eraseLocalPhotos();
   };
 }
 

@@ -1,4 +1,5 @@
 export const spacing = {
+  none: 0,
   xxs: 2,
   xs: 4,
   sm: 8,

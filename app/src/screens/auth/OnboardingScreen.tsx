@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { type OnboardingValues, ProfileStep, PushStep, RolesStep } from './OnboardingSteps';
 import { useUpdateAccountMutation } from '../../api/account';
+import { useRequestPushPermissionMutation } from '../../api/push';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { FormContent } from '../../components/forms/FormContent';
@@ -14,7 +15,6 @@ import { Column, Row } from '../../components/primitives/Flex';
 import { ProgressSteps } from '../../components/primitives/ProgressSteps';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
-import { useServices } from '../../services/AppServices';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/session';
 import { spacing } from '../../theme/tokens';
@@ -23,7 +23,7 @@ const STEPS = ['profile', 'roles', 'push'] as const;
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
-  const { pushService } = useServices();
+  const [requestPushPermission] = useRequestPushPermissionMutation();
   const dispatch = useAppDispatch();
   const [updateAccount] = useUpdateAccountMutation();
   const [stepIndex, setStepIndex] = useState(0);
@@ -52,7 +52,7 @@ export function OnboardingScreen() {
         <Button
           label={t('auth.onboarding.push.allow')}
           requiresConnection
-          onPress={() => pushService.requestPermission().then(completeOnboarding)}
+          onPress={() => requestPushPermission().then(completeOnboarding)}
         />
       </>
     ) : (

@@ -2,9 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
-import type { ReportStatus } from '../../api/generated';
 import { ReportCard } from './ReportCard';
 import { SuspendedUserList } from './SuspendedUserList';
+import type { ReportStatus } from '../../api/generated';
 import { type ModerationReport, useReportsInfiniteQuery } from '../../api/moderation';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { EmptyState } from '../../components/feedback/EmptyState';

@@ -30,7 +30,7 @@ export function ReportCard({ report }: { report: ModerationReport }) {
   const { decision } = report;
 
   return (
-    <Card>
+    <Card role="article">
       <Row wrap gap="sm">
         <Tag
           icon={Flag}

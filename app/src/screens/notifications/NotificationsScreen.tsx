@@ -3,8 +3,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useCallback, useMemo } from 'react';
 
-import type { NotificationResponse } from '../../api/generated';
 import { NotificationRow } from './NotificationRow';
+import type { NotificationResponse } from '../../api/generated';
 import {
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,

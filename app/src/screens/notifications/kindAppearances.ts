@@ -13,9 +13,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Star from 'lucide-react-native/icons/star';
+import TagIcon from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import TagIcon from 'lucide-react-native/icons/tag';
 import Undo from 'lucide-react-native/icons/undo-2';
 
 import type { NotificationKind } from '../../api/generated';

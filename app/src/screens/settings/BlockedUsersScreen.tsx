@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 
-import type { BlockResponse, UserSummary } from '../../api/generated';
 import { useBlocksInfiniteQuery, useUnblockUserMutation } from '../../api/blocks';
+import type { BlockResponse, UserSummary } from '../../api/generated';
 import { TextButton } from '../../components/controls/TextButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { RowListSkeleton } from '../../components/feedback/RowListSkeleton';

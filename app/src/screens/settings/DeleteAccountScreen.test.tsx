@@ -57,11 +57,11 @@ test('deletion erases the user from storage', async () => {
 
 test('deletion erases the cached photos', async () => {
   const { services } = await renderDeletion();
-  const erasePhotoCache = jest.spyOn(services, 'erasePhotoCache');
+  const eraseLocalPhotos = jest.spyOn(services.photoService, 'eraseLocalPhotos');
 
   await confirmDeletion();
 
-  expect(erasePhotoCache).toHaveBeenCalledTimes(1);
+  expect(eraseLocalPhotos).toHaveBeenCalledTimes(1);
 });
 
 test('a failed deletion keeps the session', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useCurrentLinkPath } from './useCurrentLinkPath';
+import { useCurrentSubjectPath } from './useCurrentSubjectPath';
 import { baseApi } from '../api/baseApi';
 import { LINK_PREFIX } from '../api/links';
 import {
@@ -19,13 +19,13 @@ import { useAppDispatch, useAppSelector, useIsOnline } from '../store/hooks';
 /** Handles the notifications and pushes of a user who has completed onboarding. */
 export function useNotificationEffects(): void {
   const dispatch = useAppDispatch();
-  const currentLinkPath = useCurrentLinkPath();
+  const subjectPath = useCurrentSubjectPath();
 
   useSocketEvent('notification:new', ({ kind }) => {
     dispatch(baseApi.util.invalidateTags(getChangedTags(kind)));
   });
-  useMarkSubjectRead(currentLinkPath);
-  usePushToasts(currentLinkPath);
+  useMarkSubjectRead(subjectPath);
+  usePushToasts(subjectPath);
 }
 
 /** Marks the notifications about the visible screen as read, so that they are not emailed. */
@@ -41,12 +41,12 @@ function useMarkSubjectRead(linkPath: string | undefined): void {
   }, [isInForeground, isOnline, linkPath, markRead, unreadCount]);
 }
 
-function usePushToasts(currentLinkPath: string | undefined): void {
+function usePushToasts(subjectPath: string | undefined): void {
   const { pushService } = useServices();
   const openLink = useOpenLink();
 
   const showPush = useEffectEvent(({ title, body, link }: PushNotification) => {
-    if (link.replace(LINK_PREFIX, '') === currentLinkPath) return;
+    if (link.replace(LINK_PREFIX, '') === subjectPath) return;
     showToast('notification', joinDetails(title, body), () => openLink(link));
   });
 

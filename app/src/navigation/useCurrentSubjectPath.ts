@@ -2,11 +2,14 @@ import { getPathFromState, useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { linking } from './linking';
+import { marketplaceRoutes } from './routes';
 
-const LINKED_ROUTE_NAMES = Object.keys(linking.config?.screens ?? {});
+const SUBJECT_ROUTE_NAMES = Object.entries(marketplaceRoutes)
+  .filter(([, { path }]) => path?.includes(':'))
+  .map(([name]) => name);
 
-/** Returns the link path of the screen above Home, if one is open and has a link. */
-export function useCurrentLinkPath(): string | undefined {
+/** Returns the link path of the current screen if it shows one resource, such as `orders/ID`. */
+export function useCurrentSubjectPath(): string | undefined {
   const navigation = useNavigation();
   const subscribe = useCallback(
     (listener: () => void) => navigation.addListener('state', listener),
@@ -15,8 +18,7 @@ export function useCurrentLinkPath(): string | undefined {
 
   return useSyncExternalStore(subscribe, () => {
     const route = navigation.getState()?.routes.at(-1);
-    if (!route || route.name === 'Home' || !LINKED_ROUTE_NAMES.includes(route.name))
-      return undefined;
+    if (!route || !SUBJECT_ROUTE_NAMES.includes(route.name)) return undefined;
     const routes = [{ name: route.name, params: route.params }];
     return getPathFromState({ routes }, linking.config).replace(/^\/|\?.*/g, '');
   });

@@ -1,3 +1,4 @@
+import { useDeviceRegistration } from './useDeviceRegistration';
 import { useNotificationEffects } from './useNotificationEffects';
 import { useAccount } from '../store/hooks';
 import { useAccountSync } from '../store/useAccountSync';
@@ -7,6 +8,7 @@ import { useSocketConnection } from '../store/useSocketConnection';
 /** Runs what must be active for as long as a user is signed in. */
 export function SessionEffects() {
   useAccountSync();
+  useDeviceRegistration();
   return useAccount().isOnboarded ? <OnboardedSessionEffects /> : null;
 }
 

@@ -276,7 +276,7 @@ describe('safety', () => {
 
     await userEvent.longPress(screen.getByText('Message 1'));
     await pressButton('Report');
-    await fillField('Reason', 'Spam');
+    await pressButton('Spam');
     await pressButton('Report');
 
     expect(screen.getByTestId('message-row')).toHaveTextContent('TodayMessage hidden');

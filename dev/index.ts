@@ -7,6 +7,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createPreviewServices } from './preview/previewServices';
+import { applyPreviewStyles } from './preview/previewStyles';
 import { createFakePushService } from './push.fake';
 
 const isPreview = Platform.OS === 'web';
@@ -26,4 +27,5 @@ const services: AppServices = {
   pushService: createFakePushService(platformServices),
 };
 
+if (isPreview) applyPreviewStyles();
 registerRootComponent(() => createElement(App, { services }));

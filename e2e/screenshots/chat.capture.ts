@@ -61,7 +61,9 @@ captureQueryScreen('conversation', async ({ openApp }) => {
   const performer = await signInByApi('performer@example.com');
   const { items } = await callApi(user, 'GET /conversations');
   const conversation = items.find(({ participant }) => participant.id === performer.id);
-  return openApp({ user, path: `conversations/${conversation.id}` });
+  const page = await openApp({ user, path: `conversations/${conversation.id}` });
+  await page.locator('img[src^="blob:"]').waitFor();
+  return page;
 });
 
 captureScreen('conversation-failed-send', async ({ openApp, t }) => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { getMessageTexts, quitApp, renderConversation } from '../../../test-support/chatScreen';
 import { buildListingSummary, buildUser, VIEWER } from '../../../test-support/factories';
@@ -32,6 +33,21 @@ test('the preview of an own photo reads "You: Photo"', async () => {
   await chat.openList();
 
   expect(screen.getByText('You: Photo')).toBeOnTheScreen();
+});
+
+test('the time becomes "Yesterday" when the app resumes on the next day', async () => {
+  const chat = createFakeChatServer();
+  chat.createConversation({ messageCount: 1 });
+  AppState.addEventListener.mockClear();
+  await chat.openList();
+
+  jest.setSystemTime(new Date('2027-05-11T18:00:00Z'));
+  await act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+  await advanceTime();
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test('an empty list leads to Discover', async () => {

@@ -3,7 +3,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo } from 'react';
 
 import { describeMessage } from './chatMessages';
-import { useDayLabel } from './useDayLabel';
+import { useDayLabel, useToday } from './useDayLabel';
 import type { ConversationResponse } from '../../api/generated';
 import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { CountBadge } from '../../components/primitives/CountBadge';
@@ -33,11 +33,12 @@ export const ConversationRow = memo(function ConversationRow({
   const navigation = useNavigation();
   const getUserName = useUserName();
   const getDayLabel = useDayLabel();
+  const today = useToday();
   const { participant, context, lastMessageAt, unreadCount } = conversation;
 
   const name = getUserName(participant);
   const date = getLocalDate(lastMessageAt);
-  const time = date === getLocalDate() ? formatTime(lastMessageAt) : getDayLabel(date);
+  const time = date === today ? formatTime(lastMessageAt) : getDayLabel(date);
   const subject = context && joinDetails(t(`listings.types.${context.listingType}`), context.title);
   const preview = formatPreview(conversation, t);
   const isUnread = unreadCount > 0;

@@ -114,7 +114,7 @@ export function MessageList({ conversation, messages }: MessageListProps) {
             icon={ChevronDown}
             label={t('chat.conversation.scrollToLatest')}
             variant="outlined"
-            onPress={() => void listRef.current?.scrollToEnd()}
+            onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
           />
         </View>
       )}

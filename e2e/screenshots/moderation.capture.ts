@@ -75,3 +75,23 @@ for (const action of ['remove', 'suspend']) {
 for (const segment of ['decided', 'suspended']) {
   captureScreen(`moderation-${segment}`, (context) => openSegmentAfterSuspension(context, segment));
 }
+
+captureState('moderation-photos', async (context) => {
+  const reporter = await createUser({ displayName: 'Maria H.' });
+  const { items: services } = await callApi(
+    await signInByApi('performer@example.com'),
+    'GET /me/services',
+  );
+  const report = await callApi(reporter, 'POST /reports', {
+    targetType: 'service',
+    targetId: services.find(({ active, photos }) => active && photos.length > 0).id,
+    reason: 'False information',
+  });
+  await callApi(
+    await signInByApi('moderator@example.com'),
+    `POST /moderation/reports/${report.id}/dismiss`,
+  );
+  const page = await openQueue(context);
+  await selectSegment(page, 'Decided');
+  return page;
+});

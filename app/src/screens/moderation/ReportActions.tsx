@@ -10,7 +10,7 @@ import {
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
 import { showToast } from '../../components/feedback/toast';
-import { CardActions } from '../../components/primitives/Card';
+import { Column, Row } from '../../components/primitives/Flex';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ReasonSheet } from '../../components/sheets/ReasonSheet';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
@@ -27,21 +27,21 @@ export function ReportActions({ report }: { report: ModerationReport }) {
   }
 
   return (
-    <CardActions>
-      <Button
-        label={t('moderation.dismiss')}
-        variant="secondary"
-        isCompact
-        requiresConnection
-        onPress={dismissOpenReport}
-      />
-      <Button
-        label={t('moderation.remove.action')}
-        variant="solid"
-        isCompact
-        requiresConnection
-        onPress={() => openSheet(<RemoveContentSheet report={report} />)}
-      />
+    <Column>
+      <Row wrap gap="sm">
+        <Button
+          label={t('moderation.dismiss')}
+          variant="secondary"
+          requiresConnection
+          onPress={dismissOpenReport}
+        />
+        <Button
+          label={t('moderation.remove.action')}
+          variant="solid"
+          requiresConnection
+          onPress={() => openSheet(<RemoveContentSheet report={report} />)}
+        />
+      </Row>
       {!report.author.isDeleted && (
         <TextButton
           label={t('moderation.suspend.action')}
@@ -50,7 +50,7 @@ export function ReportActions({ report }: { report: ModerationReport }) {
           onPress={() => openSheet(<SuspendUserSheet report={report} />)}
         />
       )}
-    </CardActions>
+    </Column>
   );
 }
 

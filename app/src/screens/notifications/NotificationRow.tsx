@@ -6,9 +6,10 @@ import type { NotificationResponse } from '../../api/generated';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
 import { Divider } from '../../components/primitives/Card';
+import { Row } from '../../components/primitives/Flex';
 import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
-import { joinDetails } from '../../i18n/joinDetails';
+import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -46,7 +47,16 @@ export function NotificationRow({
       <ListRow
         leading={<IconTile {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />}
         title={title}
-        subtitle={joinDetails(body, formatTimeOrDate(createdAt))}
+        subtitle={
+          <Row wrap style={styles.subtitle}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {body}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatTimeOrDate(createdAt)}
+            </Text>
+          </Row>
+        }
         trailing={
           !isRead && (
             <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
@@ -78,6 +88,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  subtitle: { columnGap: spacing.sm },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,

@@ -1,14 +1,16 @@
 import Ban from 'lucide-react-native/icons/ban';
+import { StyleSheet } from 'react-native';
 
 import { useBlocksInfiniteQuery, useUnblockUserMutation } from '../../api/blocks';
 import type { BlockResponse, UserSummary } from '../../api/generated';
-import { TextButton } from '../../components/controls/TextButton';
+import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { RowListSkeleton } from '../../components/feedback/RowListSkeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { CardList } from '../../components/primitives/Card';
-import { ListRow } from '../../components/primitives/ListRow';
+import { Card } from '../../components/primitives/Card';
+import { Column, Row } from '../../components/primitives/Flex';
+import { Text } from '../../components/primitives/Text';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { Avatar } from '../../components/users/Avatar';
@@ -47,20 +49,26 @@ function BlockCard({ block: { user, createdAt } }: { block: BlockResponse }) {
   const openSheet = useOpenSheet();
 
   return (
-    <CardList>
-      <ListRow
-        leading={<Avatar user={user} />}
-        title={getUserName(user)}
-        subtitle={formatDate(createdAt)}
-        action={
-          <TextButton
-            label={t('settings.blocked.unblock')}
-            requiresConnection
-            onPress={() => openSheet(<UnblockSheet user={user} />)}
-          />
-        }
-      />
-    </CardList>
+    <Card>
+      <Row wrap gap="sm" justify="flex-end">
+        <Row gap="md" style={styles.user}>
+          <Avatar user={user} />
+          <Column fill gap="xxs">
+            <Text variant="bodyStrong">{getUserName(user)}</Text>
+            <Text variant="caption" color="textMuted">
+              {formatDate(createdAt)}
+            </Text>
+          </Column>
+        </Row>
+        <Button
+          label={t('settings.blocked.unblock')}
+          variant="secondary"
+          isCompact
+          requiresConnection
+          onPress={() => openSheet(<UnblockSheet user={user} />)}
+        />
+      </Row>
+    </Card>
   );
 }
 
@@ -79,3 +87,6 @@ function UnblockSheet({ user }: { user: UserSummary }) {
     />
   );
 }
+
+// The button wraps below a name that would otherwise break inside a word.
+const styles = StyleSheet.create({ user: { flexGrow: 1, flexBasis: 168 } });

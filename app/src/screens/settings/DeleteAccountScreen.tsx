@@ -37,6 +37,7 @@ export function DeleteAccountScreen() {
                 {t('settings.deletion.title')}
               </Text>
               <Text color="textSecondary">{t('settings.deletion.introduction')}</Text>
+              <DeletionEffects summary={summary} />
               <CardList>
                 <ListRow
                   leading={<IconTile icon={UserX} tone="danger" />}
@@ -49,7 +50,6 @@ export function DeleteAccountScreen() {
                   subtitle={t('settings.deletion.kept.description')}
                 />
               </CardList>
-              <DeletionEffects summary={summary} />
             </ScrollContent>
             <ActionBar>
               <Button

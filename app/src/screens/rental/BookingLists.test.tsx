@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, VIEWER } from '../../../test-support/factories';
-import { buildBooking } from '../../../test-support/rentalFactories';
 import { pressButton, pressElement, renderApp } from '../../../test-support/renderApp';
+import { buildBooking } from '../../../test-support/rentalFactories';
 
 async function renderLists(bookingsByDirection, routes = {}) {
   const app = await renderApp({

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildUser } from '../../../test-support/factories';
 import { buildEquipment } from '../../../test-support/listingFactories';
+import { pressButton, renderApp } from '../../../test-support/renderApp';
 import { buildEquipmentRoutes } from '../../../test-support/rentalFactories';
-import { fillField, pressButton, renderApp } from '../../../test-support/renderApp';
 import { buildReview } from '../../../test-support/reviewFactories';
 
 const SUBJECT = buildUser({ rating: 5, reviewCount: 3 });
@@ -40,7 +40,7 @@ test('a review can be reported', async () => {
   const { server } = await renderList([review]);
   await pressButton('More actions');
   await pressButton('Report');
-  await fillField('Reason', 'It is about someone else');
+  await pressButton('Spam');
 
   await pressButton('Report');
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser, VIEWER } from '../../../../test-support/factories';
-import { buildBooking } from '../../../../test-support/rentalFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
+import { buildBooking } from '../../../../test-support/rentalFactories';
 
 const STARTED_RENTAL = { status: 'approved', startDate: '2027-05-10', endDate: '2027-05-12' };
 

@@ -5,8 +5,8 @@ import ukrainianServerMessages from '../../../../../api/sprava/locales/uk/rental
 import { VIEWER } from '../../../../test-support/factories';
 import { buildErrorReply } from '../../../../test-support/fakeServer';
 import { buildEquipment } from '../../../../test-support/listingFactories';
-import { buildBooking, buildEquipmentRoutes } from '../../../../test-support/rentalFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
+import { buildBooking, buildEquipmentRoutes } from '../../../../test-support/rentalFactories';
 
 const EQUIPMENT = buildEquipment({ dailyPrice: 100, deposit: 500, quantity: 4 });
 const CREATE_ROUTE = `POST /equipment/${EQUIPMENT.id}/bookings`;

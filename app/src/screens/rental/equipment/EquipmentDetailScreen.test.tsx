@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildPage, VIEWER } from '../../../../test-support/factories';
 import { buildErrorReply } from '../../../../test-support/fakeServer';
 import { buildEquipment } from '../../../../test-support/listingFactories';
-import { buildEquipmentRoutes } from '../../../../test-support/rentalFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
+import { buildEquipmentRoutes } from '../../../../test-support/rentalFactories';
 
 function renderEquipment(equipment, { params, routes, unitsLeftByDate } = {}) {
   return renderApp({

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { COVER_FORMATS, type CoverFormat } from './PhotoCard';
 import { ORDER_THUMBNAIL_SIZE } from './OrderCard';
+import { COVER_FORMATS, type CoverFormat } from './PhotoCard';
 import { createStyles } from '../../theme/createStyles';
 import { radius } from '../../theme/tokens';
 import { SkeletonBlock } from '../feedback/Skeleton';

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 
 import type { SavedSearchResponse } from '../../../api/generated';
 import {
@@ -21,7 +22,6 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { useCriteriaLabels } from '../useCriteriaLabels';
 import { useOpenDiscover } from '../useOpenDiscover';
-import { StyleSheet } from 'react-native';
 
 export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchResponse }) {
   const { id: savedSearchId, listingType, query, category } = savedSearch;

@@ -1,5 +1,5 @@
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
-import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
+import { callApi, createUser, generateCity, getFutureDate, signInByApi } from '../support/api';
 import { createOrder } from '../support/orders';
 import { findField, pressButton } from '../support/screen';
 import { createService } from '../support/services';
@@ -80,7 +80,10 @@ captureScreen('discover-dates', async (context) => {
 
 for (const listingType of ['service', 'order']) {
   captureScreen(`discover-${listingType}-longest-text`, async ({ openApp }) => {
-    const user = await createUser({ displayName: 'Ж'.repeat(50), city: 'Ю'.repeat(80) });
+    const user = await createUser({
+      displayName: 'Ж'.repeat(50),
+      city: generateCity().padEnd(80, 'Ю'),
+    });
     const fields = { title: 'Щ'.repeat(80), category: 'music', city: user.city };
     await createService(user, { ...fields, price: 9999999.99, priceUnit: 'project' });
     await createOrder(user, {

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import Heart from 'lucide-react-native/icons/heart';
+import { View } from 'react-native';
 
 import {
   useAddFavoriteMutation,
@@ -68,15 +69,16 @@ export function FavoriteButton({ listingId, variant = 'onPhoto' }: FavoriteButto
         styles.button,
         { width: diameter, height: diameter },
         variant !== 'plain' && styles.onPhoto,
-        isUnavailable && styles.unavailable,
       ]}
     >
-      <Icon
-        icon={Heart}
-        size={iconSize}
-        color={isFavorite ? favoriteColor : color}
-        isFilled={isFavorite}
-      />
+      <View style={isUnavailable && styles.unavailable}>
+        <Icon
+          icon={Heart}
+          size={iconSize}
+          color={isFavorite ? favoriteColor : color}
+          isFilled={isFavorite}
+        />
+      </View>
     </Touchable>
   );
 }

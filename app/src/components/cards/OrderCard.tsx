@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { OrderResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -35,7 +37,7 @@ export function OrderCard({ order }: { order: OrderResponse }) {
         />
       </Row>
       <Row wrap gap="sm" justify="space-between">
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.details}>
           {joinDetails(getCityName(order.city), order.neededDate && formatDate(order.neededDate))}
         </Text>
         <OfferCountTag order={order} />
@@ -51,3 +53,5 @@ function OfferCountTag({ order }: { order: OrderResponse }) {
   if (order.offerCount === 0 && !isOwner) return <Tag label={t('cards.noOffers')} tone="success" />;
   return <Tag label={t('orders.offerCount', { count: order.offerCount })} />;
 }
+
+const styles = StyleSheet.create({ details: { maxWidth: '100%' } });

@@ -61,8 +61,8 @@ export const discover = {
   open: 'Open Discover',
   savedSearches: {
     title: 'Saved searches',
-    prompt: 'Hear about new matches',
-    save: 'Save search',
+    prompt: 'Get alerts for this search',
+    save: 'Save',
     saved: 'Search saved. We will tell you about new matches.',
     isSaved: 'This search is saved',
     manage: 'Manage',
@@ -73,7 +73,7 @@ export const discover = {
     deleteMessage: 'You will no longer be told about new matches for “%{name}”.',
     emptyTitle: 'No saved searches',
     emptyMessage:
-      'Search or pick a filter in Discover and tap “Save search”. We will tell you when something new matches.',
+      'Search or pick a filter in Discover and tap “Save”. We will tell you when something new matches.',
   },
   orderAlert: {
     title: 'Hear about new orders first',

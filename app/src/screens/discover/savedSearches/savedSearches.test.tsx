@@ -7,12 +7,12 @@ import { pressButton, pressElement, renderApp } from '../../../../test-support/r
 import { enterQuery, getLastSearch, renderDiscover } from '../../../../test-support/renderDiscover';
 
 describe('saving in Discover', () => {
-  test('Save search sends the query with its filters', async () => {
+  test('Save sends the query with its filters', async () => {
     const { server } = await renderDiscover({ 'POST /me/saved-searches': buildSavedSearch() });
     await enterQuery('harp');
     await pressButton('Music');
 
-    await pressButton('Save search');
+    await pressButton('Save');
 
     expect(server.getRequests('POST /me/saved-searches')[0].body).toEqual({
       listingType: 'service',
@@ -34,7 +34,7 @@ describe('saving in Discover', () => {
   test('the initial list does not offer saving', async () => {
     await renderDiscover();
 
-    expect(screen.queryByRole('button', { name: 'Save search' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { loadStore } from './store';
 import { buildPage } from '../../test-support/factories';
 import { createTestDevice, flushStorage } from '../../test-support/testDevice';
-import { messagesApi } from '../api/messages';
+import { isMessageHistory, messagesApi } from '../api/messages';
 
 const { messageHistory } = messagesApi.endpoints;
 
@@ -57,4 +57,8 @@ test('a restart restores the last 100 messages', async () => {
   const restartedStore = await loadStore(device.services);
 
   expect(selectMessages(restartedStore)).toEqual(buildMessages(401, 500));
+});
+
+test('the `messages` notification preference is not a message history', () => {
+  expect(isMessageHistory({ messages: true, offers: true })).toBe(false);
 });

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
 
 import { VIEWER } from '../../../test-support/factories';
 import { buildErrorReply } from '../../../test-support/fakeServer';
 import { createFakePushService } from '../../../test-support/notificationFactories';
 import { pressButton, pressElement, renderApp } from '../../../test-support/renderApp';
+import { flushStorage } from '../../../test-support/testDevice';
 
 const PREFERENCES = { messages: true, offers: true, bookings: true, events: true, email: true };
 const UPDATE_ROUTE = 'PATCH /me/notification-preferences';
@@ -74,6 +76,14 @@ describe('notification preferences', () => {
     await pressElement('switch', 'Events');
 
     expect(screen.getByRole('switch', { name: 'Events' })).not.toBeChecked();
+  });
+
+  test('are stored for offline use', async () => {
+    await renderSettings();
+
+    await act(flushStorage);
+
+    expect(await AsyncStorage.getItem('persist:cache')).toContain('getNotificationPreferences');
   });
 
   test('a failed update rolls the switch back', async () => {

@@ -6,7 +6,6 @@ import type { NotificationResponse } from '../../api/generated';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
 import { Divider } from '../../components/primitives/Card';
-import { Row } from '../../components/primitives/Flex';
 import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Text } from '../../components/primitives/Text';
@@ -48,14 +47,14 @@ export function NotificationRow({
         leading={<IconTile {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />}
         title={title}
         subtitle={
-          <Row wrap style={styles.subtitle}>
+          <>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {body}
             </Text>
             <Text variant="caption" color="textMuted">
               {formatTimeOrDate(createdAt)}
             </Text>
-          </Row>
+          </>
         }
         trailing={
           !isRead && (
@@ -88,7 +87,6 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  subtitle: { columnGap: spacing.sm },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,

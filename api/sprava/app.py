@@ -12,6 +12,7 @@ from sprava.realtime.server import register_socket_server
 from sprava.routes.framework.error_handlers import register_error_handlers
 from sprava.routes.framework.rate_limits import register_rate_limiter
 from sprava.routes.framework.registration import register_blueprints
+from sprava.routes.framework.request_log import register_request_log
 from sprava.tasks.celery_app import create_celery_app
 
 
@@ -28,6 +29,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app.extensions["celery"] = create_celery_app(app, settings)
     app.teardown_appcontext(close_session)
 
+    register_request_log(app)
     register_mail(app, settings)
     register_rate_limiter(app, settings)
     register_error_handlers(app)

@@ -1,7 +1,6 @@
 """The production entry point of the Celery worker and beat."""
 
-from sprava.app import create_app
-from sprava.core.settings import Settings
-from sprava.integrations.registry import create_production_integrations
+from sprava.production import create_production_app
+from sprava.tasks.celery_app import configure_worker
 
-celery = create_app(Settings(), create_production_integrations()).extensions["celery"]
+celery = configure_worker(create_production_app())

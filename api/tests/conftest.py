@@ -1,16 +1,19 @@
+from contextlib import ExitStack, closing
 from dataclasses import replace
 
 import pytest
 from redis import Redis
 
 from sprava.app import create_app
-from sprava.core.database import close_session, get_engine, get_session
+from sprava.core.database import get_session
 from sprava.core.settings import Settings
 from sprava.integrations.registry import create_production_integrations
-from sprava.models.base import Base
-from tests.support.api_client import IsolatedClient
+from tests.support.api_client import IsolatedClient, create_token
 from tests.support.environment import get_test_database_url, get_test_redis_url, recreate_database
+from tests.support.queries import delete_all_rows
 from tests.support.senders import RecordingSender
+from tests.support.server_process import run_server_process
+from tests.support.socket_client import SocketClient
 
 
 @pytest.fixture(scope="session")
@@ -63,7 +66,22 @@ def session(app, redis, mail_sender, push_sender):
     redis.flushdb()
     with app.app_context():
         yield get_session()
-        close_session()
-        with get_engine().begin() as connection:
-            for table in reversed(Base.metadata.sorted_tables):
-                connection.execute(table.delete())
+        delete_all_rows()
+
+
+@pytest.fixture(scope="session")
+def server_port(app, settings):
+    with run_server_process(settings) as port:
+        yield port
+
+
+@pytest.fixture
+def connect_socket(server_port):
+    """A function that connects as `user`, or with the given `auth` value."""
+    with ExitStack() as exit_stack:
+
+        def connect(user=None, *, auth=None, port=server_port, headers=None):
+            client = SocketClient(port, {"token": create_token(user)} if user else auth, headers)
+            return exit_stack.enter_context(closing(client))
+
+        yield connect

@@ -17,12 +17,17 @@ from dev.server.processes import EXPO_COMMAND, build_server_commands, run_proces
 from sprava.app import create_app
 from sprava.core.redis import REDIS_TIMEOUT_OPTIONS
 from sprava.core.settings import Settings
+from sprava.core.startup import load_settings
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="npm run dev --", description=__doc__)
-    parser.add_argument("--server-only", action="store_true", help="start no Expo and reload no code")
-    parser.add_argument("--reset", action="store_true", help="drop the database and flush Redis first")
+    parser.add_argument(
+        "--server-only", action="store_true", help="start no Expo and reload no code"
+    )
+    parser.add_argument(
+        "--reset", action="store_true", help="drop the database and flush Redis first"
+    )
     return parser.parse_args()
 
 
@@ -49,7 +54,7 @@ def prepare_database(database_url: str, *, resets_data: bool) -> None:
 def main() -> None:
     arguments = parse_arguments()
     apply_default_settings()
-    settings = Settings()
+    settings = load_settings(Settings)
     settings.media_directory.mkdir(parents=True, exist_ok=True)
     get_data_directory().mkdir(parents=True, exist_ok=True)
     prepare_redis(settings.redis_url, resets_data=arguments.reset)

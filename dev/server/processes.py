@@ -7,7 +7,7 @@ from urllib.parse import urlsplit
 
 from dev.server.environment import API_DIRECTORY, DEV_DIRECTORY, get_api_port, get_data_directory
 
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=dev.server.wsgi:celery"]
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=dev.server.worker:celery"]
 EXPO_COMMAND = ["expo", "start", str(DEV_DIRECTORY)]
 
 
@@ -23,7 +23,7 @@ def build_server_commands(*, reloads_code: bool) -> list[list[str]]:
         *(["--reload"] if reloads_code else []),
     ]
     return [
-        [sys.executable, "-m", "gunicorn", *gunicorn_options, "dev.server.wsgi:serve_request"],
+        [sys.executable, "-m", "gunicorn", *gunicorn_options, "dev.server.wsgi:app"],
         [*CELERY_COMMAND, "worker", "--pool=threads", "--concurrency=2", "--without-mingle"],
         [*CELERY_COMMAND, "beat", f"--schedule={get_data_directory() / 'beat-schedule'}"],
     ]

@@ -1,5 +1,5 @@
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from flask import current_app
 from pydantic import AfterValidator, Field, SecretStr
@@ -32,6 +32,7 @@ class Settings(DatabaseSettings):
     mail_password: SecretStr | None = None
     support_email: str
     trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
 
 def get_settings() -> Settings:

@@ -1,8 +1,11 @@
 import email.policy
 import smtplib
 import ssl
+from contextlib import suppress
 from dataclasses import dataclass, field
+from email.utils import make_msgid
 from typing import Protocol
+from urllib.parse import urlsplit
 
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
@@ -23,15 +26,22 @@ class MailMessage:
     headers: dict[str, str] = field(default_factory=dict)
 
 
+class MailRejectedError(Exception):
+    """The mail server is reachable, but refused this message."""
+
+
 class MailSender(Protocol):
     def send_mail(self, message: MailMessage) -> None:
-        """Deliver `message` or raise OSError."""
+        """Deliver `message`, or raise MailRejectedError, or OSError during an outage."""
 
 
 class SmtpMailSender:
     def send_mail(self, message: MailMessage) -> None:
         with _VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(_LongHeaderMessage(message))
+            try:
+                connection.send(_LongHeaderMessage(message))
+            except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError) as error:
+                raise MailRejectedError from error
 
 
 class _LongHeaderMessage(Message):
@@ -44,6 +54,8 @@ class _LongHeaderMessage(Message):
             body=message.text,
             html=message.html,
         )
+        # The default ends in the machine's internal host name.
+        self.msgId = make_msgid(domain=urlsplit(get_settings().public_url).hostname)
         self._header_lines = [
             _LONG_LINE_POLICY.fold_binary(name, value) for name, value in message.headers.items()
         ]
@@ -63,6 +75,12 @@ class _VerifiedConnection(Connection):
         if settings.mail_username and settings.mail_password:
             host.login(settings.mail_username, settings.mail_password.get_secret_value())
         return host
+
+    def __exit__(self, *_exception_info: object) -> None:
+        """Ignore a failed QUIT: the server has accepted the mail, so a retry would duplicate it."""
+        assert self.host is not None
+        with suppress(OSError):
+            self.host.quit()
 
 
 def register_mail(app: Flask, settings: Settings) -> None:

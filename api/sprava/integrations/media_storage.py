@@ -2,6 +2,8 @@
 
 import os
 from collections.abc import Iterable, Mapping
+from contextlib import suppress
+from datetime import datetime
 from enum import StrEnum
 from functools import partial
 from pathlib import Path
@@ -17,6 +19,8 @@ class MediaDirectory(StrEnum):
     PUBLIC = "public"
     # Served only by routes that authorize the reader.
     PRIVATE = "private"
+    # An empty marker file for each image whose transaction has not committed.
+    PENDING = "pending"
 
 
 def get_directory_path(directory: MediaDirectory) -> Path:
@@ -33,6 +37,7 @@ def write_files(directory: MediaDirectory, contents_by_name: Mapping[str, bytes]
     try:
         for file_name, content in contents_by_name.items():
             run_in_thread(partial(_write_file, get_file_path(directory, file_name), content))
+        run_in_thread(partial(_sync_directory, get_directory_path(directory)))
     except OSError:
         delete_files(directory, contents_by_name)
         raise
@@ -41,6 +46,30 @@ def write_files(directory: MediaDirectory, contents_by_name: Mapping[str, bytes]
 def delete_files(directory: MediaDirectory, file_names: Iterable[str]) -> None:
     for file_name in file_names:
         get_file_path(directory, file_name).unlink(missing_ok=True)
+
+
+def create_pending_marker(file_name: str) -> None:
+    get_directory_path(MediaDirectory.PENDING).mkdir(parents=True, exist_ok=True)
+    get_file_path(MediaDirectory.PENDING, file_name).touch()
+
+
+def list_pending_markers(*, created_before: datetime) -> list[str]:
+    file_names = []
+    for path in get_directory_path(MediaDirectory.PENDING).glob("*"):
+        # A concurrent commit deletes its marker.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < created_before.timestamp():
+                file_names.append(path.name)
+    return file_names
+
+
+def _sync_directory(path: Path) -> None:
+    """Make the names of new files durable, which `fsync` on the files does not guarantee."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def _write_file(path: Path, content: bytes) -> None:

@@ -14,6 +14,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketConnectionRefuse
 from sprava.core.database import get_session
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.i18n import Language
+from sprava.core.logs import assign_request_id
 from sprava.models.auth import AuthSession
 from sprava.models.user import User
 from sprava.realtime.rate_limits import enforce_event_rate_limit
@@ -31,6 +32,7 @@ EventHandler = Callable[..., dict[str, Any]]
 
 def accept_connection(auth: object) -> None:
     """Refuses with the error code as the client's `error.message`, and an ErrorResponse as data."""
+    assign_request_id()
     try:
         auth_session = _authenticate_connection(auth)
     except Exception as error:
@@ -61,6 +63,7 @@ def define_event(*, rate_limit: str) -> Callable[[EventView], EventHandler]:
         payload_schema: type[BaseModel] = get_type_hints(view)["payload"]
 
         def handle_event(data: object = None, *_extra_arguments: object) -> dict[str, Any]:
+            assign_request_id()
             try:
                 enforce_event_rate_limit(
                     limit, operation=view.__name__, user_id=flask.session["user_id"]

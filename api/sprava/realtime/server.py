@@ -1,6 +1,5 @@
-from collections.abc import Iterable
+import logging
 from urllib.parse import urlsplit
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -12,6 +11,11 @@ from sprava.realtime.chat_events import register_chat_events
 from sprava.realtime.client_manager import ClientManager
 from sprava.realtime.event_handling import accept_connection
 from sprava.realtime.rate_limits import register_event_rate_limiter
+from sprava.realtime.transport import limit_websocket_memory
+
+library_logger = logging.getLogger("socketio")
+# At lower levels the libraries log each packet, including tokens and chat text.
+library_logger.setLevel(logging.ERROR)
 
 
 def register_socket_server(app: Flask, settings: Settings) -> None:
@@ -20,6 +24,8 @@ def register_socket_server(app: Flask, settings: Settings) -> None:
     socket_server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
+        logger=library_logger,
+        engineio_logger=library_logger,
         client_manager=ClientManager(app, settings.redis_url),
         # HTTP long polling would need sticky sessions.
         transports=["websocket"],
@@ -29,19 +35,9 @@ def register_socket_server(app: Flask, settings: Settings) -> None:
         # React Native sends the API's own address as the Origin header.
         cors_allowed_origins=[f"{public_url.scheme}://{public_url.netloc}"],
     )
-    app.wsgi_app = _disable_websocket_compression(app.wsgi_app)  # type: ignore[method-assign,assignment]
+    app.wsgi_app = limit_websocket_memory(app.wsgi_app)  # type: ignore[method-assign,assignment]
 
     socket_server.on_event("connect", accept_connection)
     register_chat_events(socket_server)
     register_event_rate_limiter(app, settings)
     connect_broadcast_signals()
-
-
-def _disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
-    """permessage-deflate doubles the memory per socket, and simple-websocket has no option."""
-
-    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
-        return wsgi_app(environ, start_response)
-
-    return handle_request

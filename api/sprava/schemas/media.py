@@ -12,7 +12,10 @@ FormFile = Annotated[
 
 
 class MediaUploadForm(RequestSchema):
-    """`file` is a JPEG, PNG, WebP, GIF, AVIF or HEIC image of at most 10 MB and 50 megapixels."""
+    """`file` is an image of at most 10 MB.
+
+    The limit in megapixels is 50 for JPEG, PNG and GIF, 25 for HEIC, and 16 for WebP and AVIF.
+    """
 
     file: FormFile
 

@@ -17,6 +17,8 @@ from sprava.core.threads import run_in_thread
 # The JPEG decoder also opens MPO files.
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
 MAX_INPUT_MEGAPIXELS = 50
+# These decoders hold several copies of the pixels.
+MAX_MEGAPIXELS_BY_FORMAT: dict[str | None, int] = {"WEBP": 16, "AVIF": 16, "HEIF": 25}
 # Pillow's memory use also grows with the row count, whatever the width.
 MAX_INPUT_SIDE_PIXELS = 65_535
 MAX_OUTPUT_SIDE_PIXELS = 1600
@@ -89,9 +91,11 @@ def _convert_image(
 
 
 def _decode_image(content: bytes) -> Image.Image:
+    max_megapixels = MAX_INPUT_MEGAPIXELS
     try:
         image = Image.open(BytesIO(content), formats=INPUT_FORMATS)
-        _check_dimensions(image)
+        max_megapixels = MAX_MEGAPIXELS_BY_FORMAT.get(image.format, MAX_INPUT_MEGAPIXELS)
+        _check_dimensions(image, max_megapixels)
         # Lets the JPEG decoder skip the resolution that the output does not need.
         image.draft(None, _compute_downscaled_size(image, MAX_OUTPUT_SIDE_PIXELS))
         image.load()
@@ -99,7 +103,7 @@ def _decode_image(content: bytes) -> Image.Image:
         raise ApiError(ErrorCode.INVALID_IMAGE, "media.unsupported_format") from error
     except Image.DecompressionBombError as error:
         raise ApiError(
-            ErrorCode.INVALID_IMAGE, "media.too_many_pixels", megapixels=MAX_INPUT_MEGAPIXELS
+            ErrorCode.INVALID_IMAGE, "media.too_many_pixels", megapixels=max_megapixels
         ) from error
     except Exception as error:
         # Each decoder raises its own exception types on malformed data.
@@ -107,9 +111,9 @@ def _decode_image(content: bytes) -> Image.Image:
     return image
 
 
-def _check_dimensions(image: Image.Image) -> None:
+def _check_dimensions(image: Image.Image, max_megapixels: int) -> None:
     megapixels = image.width * image.height / 1_000_000
-    if megapixels > MAX_INPUT_MEGAPIXELS or max(image.size) > MAX_INPUT_SIDE_PIXELS:
+    if megapixels > max_megapixels or max(image.size) > MAX_INPUT_SIDE_PIXELS:
         raise Image.DecompressionBombError(f"size={image.size} exceeds the input limits")
 
 

@@ -29,7 +29,7 @@ def send_photo_message(
     message = Message(sender=sender, text="", client_message_id=client_message_id)
     append_message(session, conversation, message)
     # Stored last, so that a refused message leaves no file.
-    message.photo = store_image(MediaDirectory.PRIVATE, image)
+    message.photo = store_image(session, MediaDirectory.PRIVATE, image)
     message.photo_width, message.photo_height = image.width, image.height
     return message
 

@@ -17,6 +17,9 @@ from sprava.services.devices import list_active_devices
 
 logger = logging.getLogger(__name__)
 
+# Constant, so that delivery resumes promptly after an outage of any length.
+OUTAGE_RETRY_DELAY = timedelta(seconds=10)
+# The delay of a rejected or malformed entry grows with each attempt.
 RETRY_DELAY_STEP = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=5)
 MAIL_LOCK_NAME = "outbox.mail"
@@ -42,8 +45,6 @@ def deliver_entry(session: Session, entry: OutboxEntry) -> None:
     """Send and delete the locked `entry`, or schedule its retry."""
     if entry.expires_at <= get_current_time() or _try_send_entry(session, entry):
         session.delete(entry)
-    else:
-        _schedule_retry(entry)
 
 
 def _try_acquire_mail_lock(session: Session) -> bool:
@@ -72,7 +73,7 @@ def _try_send_to_devices(session: Session, entry: OutboxEntry) -> bool:
 
 
 def _try_call_sender(entry: OutboxEntry, send_message: Callable[[], None]) -> bool:
-    """Return whether `send_message` succeeded. No exception escapes to stop later entries."""
+    """Return whether `send_message` succeeded. A failure schedules the retry of `entry`."""
     try:
         send_message()
     except Exception as error:
@@ -83,6 +84,7 @@ def _try_call_sender(entry: OutboxEntry, send_message: Callable[[], None]) -> bo
             type(error).__name__,
             "".join(traceback.format_tb(error.__traceback__, limit=-1)).rstrip(),
         )
+        _schedule_retry(entry, error)
         return False
     return True
 
@@ -101,7 +103,10 @@ def _send_push(entry: OutboxEntry, device: Device) -> None:
     get_integrations().push_sender.send_push(message)
 
 
-def _schedule_retry(entry: OutboxEntry) -> None:
-    entry.attempt_count += 1
-    retry_delay = min(RETRY_DELAY_STEP * entry.attempt_count, MAX_RETRY_DELAY)
+def _schedule_retry(entry: OutboxEntry, error: Exception) -> None:
+    if isinstance(error, OSError):
+        retry_delay = OUTAGE_RETRY_DELAY
+    else:
+        entry.attempt_count += 1
+        retry_delay = min(RETRY_DELAY_STEP * entry.attempt_count, MAX_RETRY_DELAY)
     entry.next_attempt_at = min(get_current_time() + retry_delay, entry.expires_at)

@@ -29,7 +29,7 @@ def create_report(
     if snapshot.author.id == reporter.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "moderation.own_report")
 
-    photo_copies = _copy_photos(snapshot)
+    photo_copies = _copy_photos(session, snapshot)
     lock_involved_listings(session, reporter)
     session.execute(
         insert(Report)
@@ -49,10 +49,12 @@ def create_report(
     return fetch_entity(session, statement)
 
 
-def _copy_photos(snapshot: Snapshot) -> list[str]:
+def _copy_photos(session: Session, snapshot: Snapshot) -> list[str]:
     copy_names = []
     for file_name in snapshot.photos:
         # A concurrent account deletion or moderation decision can delete the file.
         with suppress(FileNotFoundError):
-            copy_names.append(copy_to_private_directory(snapshot.photo_directory, file_name))
+            copy_names.append(
+                copy_to_private_directory(session, snapshot.photo_directory, file_name)
+            )
     return copy_names

@@ -17,7 +17,7 @@ DELETION_BATCH_SIZE = 5000
 
 
 def create_upload(session: Session, *, owner: User, image: ProcessedImage) -> Upload:
-    upload = Upload(owner_id=owner.id, file_name=store_image(MediaDirectory.PUBLIC, image))
+    upload = Upload(owner_id=owner.id, file_name=store_image(session, MediaDirectory.PUBLIC, image))
     session.add(upload)
     return upload
 

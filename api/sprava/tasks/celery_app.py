@@ -4,14 +4,20 @@ from datetime import timedelta
 from functools import wraps
 from typing import TypeVar
 
-from celery import Celery
+from celery import Celery, signals
+from celery.app import trace
 from celery.schedules import crontab
 from flask import Flask
 
 from sprava.core.clock import MARKET_TIME_ZONE
+from sprava.core.logs import assign_request_id
 from sprava.core.modules import import_submodules
 from sprava.core.redis import REDIS_TIMEOUT_OPTIONS
 from sprava.core.settings import Settings
+
+WORKER_SOCKET_TIMEOUT_SECONDS = 10
+# Below the broker's visibility timeout of one hour, after which a running task is redelivered.
+TASK_TIME_LIMIT = timedelta(minutes=30)
 
 TaskFunction = Callable[..., None]
 TaskFunctionT = TypeVar("TaskFunctionT", bound=TaskFunction)
@@ -50,7 +56,8 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         # A request must not wait for an unresponsive Redis; the sweeps pick up unpublished work.
         task_publish_retry=False,
         broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
-        broker_connection_max_retries=None,
+        # With the default of 10, requests queue for a connection while Redis is unresponsive.
+        broker_pool_limit=100,
     )
     import_submodules("sprava.tasks")
     for definition in _task_definitions:
@@ -65,9 +72,34 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
     return celery
 
 
+def configure_worker(app: Flask) -> Celery:
+    """Return the Celery app of `app`, configured for a worker or beat process."""
+    celery: Celery = app.extensions["celery"]
+    celery.conf.update(
+        # Celery defaults to the CPU count, but a single process would let mail delay every task.
+        worker_concurrency=4,
+        task_time_limit=TASK_TIME_LIMIT.total_seconds(),
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            **celery.conf.broker_transport_options,
+            # The worker's BRPOP blocks for one second, which is the whole timeout of a request.
+            "socket_timeout": WORKER_SOCKET_TIMEOUT_SECONDS,
+        },
+    )
+    signals.setup_logging.connect(_keep_logging_configuration)
+    # The default format includes the exception's message, which can quote user input.
+    trace.LOG_FAILURE = "Task %(name)s[%(id)s] failed"
+    return celery
+
+
+def _keep_logging_configuration(**_arguments: object) -> None:
+    """Celery replaces the entry point's log handlers unless `setup_logging` has a receiver."""
+
+
 def _bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:
     @wraps(function)
     def run_task(*arguments: str) -> None:
+        assign_request_id()
         with app.app_context():
             function(*arguments)
 

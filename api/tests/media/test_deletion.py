@@ -87,9 +87,9 @@ def test_portfolio_photo_is_kept(owner, file_name):
     assert count_files(file_name) == FILES_PER_UPLOAD
 
 
-def test_private_copy_outlives_upload(file_name):
+def test_private_copy_outlives_upload(session, file_name):
     content = get_file_path(MediaDirectory.PUBLIC, file_name).read_bytes()
-    copy_name = copy_to_private_directory(MediaDirectory.PUBLIC, file_name)
+    copy_name = copy_to_private_directory(session, MediaDirectory.PUBLIC, file_name)
 
     run_cleanup_after(days=30)
 

@@ -145,6 +145,12 @@ def test_image_with_excessive_dimensions_is_rejected(size):
     assert "up to 50 megapixels" in response.json["message"]
 
 
+def test_webp_has_lower_pixel_limit():
+    content = generate_image_file("WEBP", size=(4001, 4000), lossless=True, method=0)
+
+    assert "up to 16 megapixels" in upload_file(content).json["message"]
+
+
 def test_file_of_10_megabytes_is_accepted():
     assert upload_file(generate_image_file().ljust(MAX_IMAGE_BYTES)).status_code == 201
 

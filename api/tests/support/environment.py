@@ -29,6 +29,11 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def recreate_database(database_url: str) -> None:
+    recreate_empty_database(database_url, encoding="UTF8")
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def recreate_empty_database(database_url: str, *, encoding: str) -> None:
     url = parse_database_url(database_url)
     engine = create_engine(
         url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
@@ -38,7 +43,6 @@ def recreate_database(database_url: str) -> None:
         connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
         # The C locale has no case mapping for Cyrillic, so no test can come to depend on one.
         connection.execute(
-            text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
+            text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING '{encoding}' LOCALE 'C'")
         )
         connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
-    command.upgrade(create_alembic_config(database_url), "head")

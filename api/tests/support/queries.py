@@ -1,6 +1,7 @@
 from sqlalchemy import func, select
 
-from sprava.core.database import get_session
+from sprava.core.database import close_session, get_engine, get_session
+from sprava.models.base import Base
 from sprava.models.notification import Notification
 
 
@@ -11,3 +12,10 @@ def count_rows(model, *conditions):
 def get_notification_kinds(user):
     statement = select(Notification.kind).where(Notification.user_id == user.id)
     return get_session().scalars(statement.order_by(Notification.created_at)).all()
+
+
+def delete_all_rows():
+    close_session()
+    with get_engine().begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())

@@ -9,22 +9,25 @@ from sprava.core.settings import Settings
 from tests.support.environment import API_DIRECTORY
 
 
-@contextmanager
-def run_server_process(settings: Settings) -> Iterator[int]:
-    """Run the production entry point in one gunicorn worker, and yield its port."""
+def build_environment(settings: Settings) -> dict[str, str]:
     values = settings.model_dump(mode="json", exclude_none=True)
-    environment = {
+    return {
         **os.environ,
         **{name.upper(): str(value) for name, value in values.items()},
         "SECRET_KEY": settings.secret_key.get_secret_value(),
     }
+
+
+@contextmanager
+def run_server_process(settings: Settings) -> Iterator[int]:
+    """Run the production entry point in one gunicorn worker, and yield its port."""
     # Binding here lets a client connect at once and wait in the backlog for the worker.
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = [f"--bind=fd://{listener.fileno()}", "--workers=1", "--graceful-timeout=0"]
         with subprocess.Popen(
             [sys.executable, "-m", "gunicorn", "--no-control-socket", *options],
             cwd=API_DIRECTORY,
-            env=environment,
+            env=build_environment(settings),
             pass_fds=[listener.fileno()],
         ) as process:
             try:

@@ -7,6 +7,8 @@ from socketio import packet
 from sprava.core.database import get_session
 
 RECEIVE_TIMEOUT_SECONDS = 20
+ENGINE_IO_PING = "2"
+ENGINE_IO_PONG = "3"
 ENGINE_IO_MESSAGE = "4"
 
 
@@ -16,9 +18,12 @@ class SocketClient:
     Flask-SocketIO's test client cannot be used with a message queue.
     """
 
-    def __init__(self, port, auth, headers=None):
+    def __init__(self, port, auth, headers=None, ssl_context=None):
+        scheme = "wss" if ssl_context else "ws"
         self.websocket = Client.connect(
-            f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket", headers=headers
+            f"{scheme}://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket",
+            headers=headers,
+            ssl_context=ssl_context,
         )
         self._packet_ids = itertools.count()
         self._unclaimed_packets = []
@@ -80,6 +85,8 @@ class SocketClient:
             frame = self.websocket.receive(RECEIVE_TIMEOUT_SECONDS)
             if frame is None:
                 raise TimeoutError(f"no matching packet within {RECEIVE_TIMEOUT_SECONDS} s")
+            if frame == ENGINE_IO_PING:
+                self.websocket.send(ENGINE_IO_PONG)
             if frame.startswith(ENGINE_IO_MESSAGE):
                 self._unclaimed_packets.append(packet.Packet(encoded_packet=frame[1:]))
         self._unclaimed_packets.remove(match)

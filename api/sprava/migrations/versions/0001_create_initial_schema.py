@@ -33,7 +33,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "directory",
-            sa.Enum("public", "private", name="mediadirectory", native_enum=False, length=40),
+            sa.Enum(
+                "public", "private", "pending", name="mediadirectory", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("file_name", sa.Text(), nullable=False),

@@ -19,7 +19,6 @@ _ERROR_CODES_BY_STATUS: dict[int | None, ErrorCode] = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
-    500: ErrorCode.INTERNAL_ERROR,
 }
 
 
@@ -29,6 +28,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(sqlalchemy.exc.OperationalError, _handle_database_failure)
     app.register_error_handler(sqlalchemy.exc.TimeoutError, _handle_database_failure)
+    app.register_error_handler(Exception, _handle_unexpected_error)
 
 
 def _handle_api_error(error: ApiError) -> Response:
@@ -56,3 +56,9 @@ def _handle_http_exception(error: HTTPException) -> Response:
 def _handle_database_failure(error: sqlalchemy.exc.SQLAlchemyError) -> Response:
     logger.error("PostgreSQL request failed", exc_info=error)
     return _handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE))
+
+
+def _handle_unexpected_error(error: Exception) -> Response:
+    """Flask's own handler logs the URL, which can hold an unsubscribe signature."""
+    logger.error("Request failed", exc_info=error)
+    return _handle_api_error(ApiError(ErrorCode.INTERNAL_ERROR))

@@ -32,7 +32,7 @@
 </ul>
 
 <h2>How long we keep it</h2>
-<p>Your content stays until you delete your account. A listing that you delete is hidden, but stays in the history of the deals made on it. A photo that nothing uses is erased once it is 30 days old.</p>
+<p>Your content stays until you delete your account. A listing that you delete is hidden, but stays in the history of the deals made on it. A photo that nothing uses is erased once it is 30 days old. Notifications are erased after 180 days.</p>
 <p>A sign-in lasts 90 days. Records of emailed codes and the IP address counters are erased within two hours. The copies that prevent a form from being sent twice are erased after 7 days. Server logs hold no codes or message text.</p>
 <p>The app keeps recent content and unsent drafts on your phone so that it works offline. Signing out erases them.</p>
 

@@ -3,6 +3,7 @@
 The master process imports this file, so it must import no module that gevent has to patch first.
 """
 
+import gc
 import socket
 from contextlib import suppress
 from typing import Any
@@ -39,6 +40,9 @@ control_socket_disable = True
 
 
 def post_worker_init(worker: Worker) -> None:
+    # A collection pauses every socket of the worker, so skip start-up objects and run it rarely.
+    gc.freeze()
+    gc.set_threshold(50_000)
     gevent.spawn(_close_websockets_on_shutdown, worker)
 
 

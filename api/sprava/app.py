@@ -1,4 +1,5 @@
 from flask import Flask
+from sqlalchemy.orm import configure_mappers
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sprava import cli
@@ -18,6 +19,8 @@ from sprava.tasks.celery_app import create_celery_app
 
 def create_app(settings: Settings, integrations: Integrations) -> Flask:
     import_submodules("sprava.models")
+    # SQLAlchemy would otherwise do this during the first request.
+    configure_mappers()
 
     app = Flask("sprava", static_folder=None)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES

@@ -23,6 +23,8 @@ _CONNECTION_SETTINGS = (
     "tcp_keepalives_interval=2",
     # JIT compilation takes longer than any statement that a request runs.
     "jit=off",
+    # Starting a parallel worker takes longer than the statements of a request.
+    "max_parallel_workers_per_gather=0",
     # The default of 4 models a rotating disk and makes the planner avoid indexes.
     "random_page_cost=1.1",
 )

@@ -42,7 +42,7 @@ class Process:
         with self.log_path.open("ab") as log_file:
             self._popen = subprocess.Popen(
                 self._command,
-                stdout=log_file,
+                stdout=subprocess.DEVNULL,
                 stderr=log_file,
                 start_new_session=True,
                 **self._popen_options,

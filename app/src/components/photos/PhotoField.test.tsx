@@ -76,7 +76,7 @@ test('photos beyond the limit are not added', async () => {
 test('each photo shows its own progress', async () => {
   const { server } = await renderEditor({ photoCount: 2, uploadReply: waitForever });
   server.httpClient.interceptors.request.use((config) => {
-    config.onUploadProgress({ progress: 0.4 });
+    config.onUploadProgress?.({ progress: 0.4 });
     return config;
   });
 

@@ -65,8 +65,8 @@ test('a client’s profile is complete without skills and a portfolio', async ()
 test.each([
   ['Published', { services: [buildService()] }],
   ['Paused', { equipment: [buildEquipment({ active: false })] }],
-  ['Cancelled', { events: [buildEvent({ status: 'cancelled' })] }],
-  ['Ended', { events: [buildEvent({ endsAt: Date.UTC(2027, 0, 1) })] }],
+  ['Event cancelled', { events: [buildEvent({ status: 'cancelled' })] }],
+  ['Event ended', { events: [buildEvent({ endsAt: Date.UTC(2027, 0, 1) })] }],
   ['2 applications', { events: [buildEvent({ pendingApplicationCount: 2 })] }],
 ])('a listing shows the status "%s"', async (status, listings) => {
   await renderOwnProfile(listings);

@@ -63,7 +63,9 @@ function BookingRow({ entry: { kind, title, booking } }: { entry: AgendaBookingE
       title={t(`agenda.booking.${isOwner ? 'owner' : 'renter'}.${kind}`, { name: title })}
       subtitle={joinDetails(
         getUserName(isOwner ? booking.renter : booking.owner),
-        kind === 'pick_up' && t('agenda.until', { end: formatDayAndMonth(booking.endDate) }),
+        kind === 'pick_up' &&
+          booking.dayCount > 1 &&
+          t('agenda.until', { end: formatDayAndMonth(booking.endDate) }),
       )}
       hasChevron
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}

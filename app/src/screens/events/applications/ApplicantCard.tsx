@@ -26,37 +26,37 @@ import { spacing } from '../../../theme/tokens';
 
 /** An application as the organizer sees it. */
 export function ApplicantCard({ application }: { application: ApplicationResponse }) {
-  const { t, formatDate } = useTranslation();
+  const { t } = useTranslation();
   const reportItem = useReportMenuItem('application', application.id);
   const { applicant, event, note, role, status } = application;
   const isAwaitingDecision = status === 'pending' && getEventState(event) === 'scheduled';
 
   return (
     <Card style={styles.card}>
-      <Column>
-        <UserRow
-          user={applicant}
-          action={<MessageButton participantId={applicant.id} context={event} />}
-        />
-        <Row gap="sm">
-          <Row fill wrap gap="sm">
-            <Tag label={role ?? t('applications.anyRole')} />
-            {!isAwaitingDecision && <ApplicationStatusTag application={application} />}
+      <UserRow
+        user={applicant}
+        action={
+          <Row style={styles.headerActions}>
+            <MessageButton participantId={applicant.id} context={event} />
+            <MenuButton items={[reportItem]} />
           </Row>
-          <Text variant="caption" color="textMuted">
-            {formatDate(application.createdAt)}
+        }
+      />
+      <Column gap="md">
+        {note !== '' && (
+          <Text variant="small" color="textSecondary">
+            {note}
           </Text>
+        )}
+        <Row wrap gap="sm">
+          <Tag label={role ?? t('applications.anyRole')} />
+          {isAwaitingDecision ? (
+            <DecisionButtons application={application} />
+          ) : (
+            <ApplicationStatusTag application={application} />
+          )}
         </Row>
       </Column>
-      {note !== '' && (
-        <Text variant="small" color="textSecondary">
-          {note}
-        </Text>
-      )}
-      <Row gap="sm">
-        <MenuButton items={[reportItem]} variant="outlined" />
-        {isAwaitingDecision && <DecisionButtons application={application} />}
-      </Row>
     </Card>
   );
 }
@@ -120,5 +120,8 @@ function DecisionButtons({
   );
 }
 
-// UserRow has its own vertical padding.
-const styles = StyleSheet.create({ card: { paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  // UserRow has its own vertical padding.
+  card: { gap: 0, paddingTop: spacing.xs },
+  headerActions: { marginRight: -spacing.sm },
+});

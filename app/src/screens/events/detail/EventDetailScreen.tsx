@@ -101,7 +101,7 @@ function VisitorEventView({ event, onRefresh }: EventViewProps) {
     return (
       <Button
         label={t(application ? 'applications.applyAgain' : 'applications.apply')}
-        isLoading={applicationsQuery.isFetching}
+        isLoading={applicationsQuery.isLoading}
         requiresConnection
         onPress={() => navigation.navigate('NewApplication', { eventId: event.id })}
       />

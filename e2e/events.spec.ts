@@ -174,6 +174,7 @@ test('cancelling an event lists its project and bookings, and leaves them unchan
   await pressButton(page, 'Cancel event');
   await expect(findSheet(page)).toContainText(/Photographer.*Digital mixer.*Stage lights/);
 
+  await pressButton(page, 'Continue');
   await findField(page, 'Reason').fill('Storm warning');
   await pressButton(findSheet(page), 'Cancel event');
 

@@ -105,7 +105,7 @@ captureScreen('event-move-sheet', async (context) => {
 });
 captureScreen('event-cancel-sheet', async (context) => {
   const page = await openPlanMenuItem(context, 'events.cancel.action');
-  await findField(page, context.t('common.reason')).waitFor();
+  await findButton(page, context.t('common.continue')).waitFor();
   return page;
 });
 

@@ -175,7 +175,6 @@ export function PlannedBookingRow({
 }) {
   const { formatDateRange, formatPrice } = useTranslation();
   const navigation = useNavigation();
-  const getUserName = useUserName();
   const { equipment, startDate, endDate } = booking;
 
   return (
@@ -189,7 +188,6 @@ export function PlannedBookingRow({
       }
       title={`${booking.equipmentName} ×\u00A0${booking.quantity}`}
       details={joinDetails(
-        getUserName(booking.owner),
         formatPrice(booking.total),
         isOutsideEvent(event, startDate, endDate) && formatDateRange(startDate, endDate),
       )}

@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 
-import { AffectedItems } from './AffectedItems';
+import { AffectedItems, hasAffectedItems } from './AffectedItems';
 import { getEventState } from './eventSchedule';
 import {
   useCancelEventMutation,
@@ -29,8 +29,7 @@ export function useOrganizerMenuItems(event: EventResponse): MenuItems {
   const [cancelEvent] = useCancelEventMutation();
   const [deleteEvent] = useDeleteEventMutation();
 
-  async function confirmCancellation() {
-    const plan = await fetchPlan({ eventId }).unwrap();
+  function requestCancelReason() {
     openSheet(
       <ReasonSheet
         draftKey={`cancelEvent:${eventId}`}
@@ -39,9 +38,25 @@ export function useOrganizerMenuItems(event: EventResponse): MenuItems {
         message={t('events.cancel.message')}
         confirmLabel={t('events.cancel.action')}
         onConfirm={(reason) => cancelEvent({ eventId, cancelRequest: { reason } }).unwrap()}
+      />,
+    );
+  }
+
+  async function confirmCancellation() {
+    const plan = await fetchPlan({ eventId }).unwrap();
+    if (!hasAffectedItems(plan)) return requestCancelReason();
+    openSheet(
+      <ConfirmSheet
+        icon={CalendarX}
+        isDestructive
+        title={t('events.cancel.title')}
+        message={t('events.cancel.reviewMessage')}
+        confirmLabel={t('common.continue')}
+        dismissLabel={t('common.back')}
+        onConfirm={requestCancelReason}
       >
         <AffectedItems plan={plan} />
-      </ReasonSheet>,
+      </ConfirmSheet>,
     );
   }
 

@@ -35,7 +35,7 @@ export const agenda = {
   asParticipant: 'you are taking part',
   inRole: 'your role: %{role}',
   empty: {
-    title: 'Nothing planned this week',
+    title: 'The rest of this week is free',
     message: 'Your projects, rentals and events appear here by date.',
     next: 'Go to %{date}',
   },

@@ -83,6 +83,7 @@ export const events = {
   cancel: {
     action: 'Cancel event',
     title: 'Cancel this event?',
+    reviewMessage: 'First, see who this affects.',
     message: 'Its page will show your reason. This cannot be undone.',
   },
   delete: {

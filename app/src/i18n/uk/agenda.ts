@@ -40,7 +40,7 @@ export const agenda: Translation<typeof source> = {
   asParticipant: 'ви берете участь',
   inRole: 'ваша роль: %{role}',
   empty: {
-    title: 'На цей тиждень планів немає',
+    title: 'До кінця тижня планів немає',
     message: 'Тут за датами з’являються ваші проєкти, оренда та події.',
     next: 'Перейти до %{date}',
   },

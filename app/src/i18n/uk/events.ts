@@ -86,6 +86,7 @@ export const events: Translation<typeof source> = {
   cancel: {
     action: 'Скасувати подію',
     title: 'Скасувати подію?',
+    reviewMessage: 'Спершу перегляньте, кого це стосується.',
     message: 'На її сторінці буде видно причину. Відновити подію не можна.',
   },
   delete: {

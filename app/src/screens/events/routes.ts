@@ -1,9 +1,9 @@
+import type { RouteTable } from '../routes';
 import { AgendaScreen } from './agenda/AgendaScreen';
 import { NewApplicationScreen } from './applications/NewApplicationScreen';
 import { EventDetailScreen } from './detail/EventDetailScreen';
 import { EditEventScreen, NewEventScreen } from './editor/EventEditorScreens';
 import { OrganizerScreen } from './plan/OrganizerScreen';
-import type { RouteTable } from '../routes';
 
 export type EventParams = {
   NewEvent: undefined;

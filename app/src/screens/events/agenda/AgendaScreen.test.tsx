@@ -92,6 +92,17 @@ test('the list starts on the selected day', async () => {
   expect(screen.getByText('Concert')).toBeOnTheScreen();
 });
 
+test('a week with only earlier entries leads to the next entry', async () => {
+  await renderAgenda([
+    buildAgendaEntry({ startDate: '2027-05-11' }),
+    buildAgendaEntry({ startDate: '2027-05-19' }),
+  ]);
+
+  await pressElement('tab', 'Thursday, May 13');
+
+  expect(await screen.findByRole('button', { name: 'Go to May 19' })).toBeOnTheScreen();
+});
+
 test.each([
   ['Previous week', '2027-05-05'],
   ['Next week', '2027-05-19'],

@@ -31,7 +31,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { BrowseEventsButton } from '../BrowseEventsButton';
 
-// How far past an empty week the screen searches for the next entry.
+// How far past the selected week the screen searches for the next entry.
 const LOOKAHEAD_DAY_COUNT = 365;
 
 export function AgendaScreen() {
@@ -82,9 +82,9 @@ export function AgendaScreen() {
       {/* The key resets the scroll position, so that the selected day is at the top. */}
       <ScrollContent key={selectedDate} onRefresh={agendaQuery.refetch}>
         <QueryState query={agendaQuery} skeleton={<AgendaSkeleton />}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <EmptyWeek weekEnd={weekEnd} onSelectDate={setSelectedDate} />
+          {() =>
+            listedDays.every((day) => day.entries.length === 0) ? (
+              <EmptyRestOfWeek weekEnd={weekEnd} onSelectDate={setSelectedDate} />
             ) : (
               listedDays.map((day) => <DaySection key={day.date} day={day} />)
             )
@@ -124,12 +124,12 @@ function DaySection({ day }: { day: AgendaDay }) {
   );
 }
 
-interface EmptyWeekProps {
+interface EmptyRestOfWeekProps {
   weekEnd: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
 }
 
-function EmptyWeek({ weekEnd, onSelectDate }: EmptyWeekProps) {
+function EmptyRestOfWeek({ weekEnd, onSelectDate }: EmptyRestOfWeekProps) {
   const { t, formatDayAndMonth } = useTranslation();
   const { currentData: laterAgenda } = useAgendaQuery(
     addDays(weekEnd, 1),

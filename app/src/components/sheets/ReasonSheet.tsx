@@ -1,5 +1,3 @@
-import type { PropsWithChildren } from 'react';
-
 import { type Question, QuestionSheet } from './ConfirmSheet';
 import { useCloseSheet } from './SheetProvider';
 import { API_LIMITS } from '../../api/generatedLimits';
@@ -7,12 +5,13 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { TextField } from '../forms/TextField';
 import { useDraftForm } from '../forms/useDraftForm';
 
-type ReasonSheetProps = PropsWithChildren<
-  Question & { draftKey: string; onConfirm: (reason: string) => Promise<unknown> }
->;
+type ReasonSheetProps = Question & {
+  draftKey: string;
+  onConfirm: (reason: string) => Promise<unknown>;
+};
 
 /** Asks before a destructive action that needs a written reason. */
-export function ReasonSheet({ draftKey, onConfirm, children, ...question }: ReasonSheetProps) {
+export function ReasonSheet({ draftKey, onConfirm, ...question }: ReasonSheetProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const form = useDraftForm({ draftKey, defaultValues: { reason: '' } });
@@ -36,7 +35,6 @@ export function ReasonSheet({ draftKey, onConfirm, children, ...question }: Reas
         limits={API_LIMITS.CancelRequest.reason}
         multiline
       />
-      {children}
     </QuestionSheet>
   );
 }

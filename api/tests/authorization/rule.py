@@ -44,7 +44,7 @@ class Rule:
     def send_request(self, actor):
         values = self.scenario()
         method, path = self.operation.split()
-        return create_client(_get_actor_user(actor, values)).open(
+        return create_client(get_actor_user(actor, values)).open(
             path.format_map(values),
             method=method,
             query_string=self.query,
@@ -57,7 +57,7 @@ class Rule:
         return {"json": self.body(values) if callable(self.body) else self.body}
 
 
-def _get_actor_user(actor, values):
+def get_actor_user(actor, values):
     match actor:
         case "anonymous":
             return None

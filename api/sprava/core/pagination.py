@@ -64,7 +64,7 @@ def fetch_page(
         cursor_key = decode_cursor(page_request.cursor, sort_keys)
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
 
-    ordering = [key.desc() if descending else key.asc() for key in sort_keys]
+    ordering = build_ordering(sort_keys, descending=descending)
     statement = statement.add_columns(*sort_keys).order_by(*ordering)
     rows = session.execute(statement.limit(page_request.limit + 1)).all()
 
@@ -74,6 +74,10 @@ def fetch_page(
         items=[row[0] for row in page_rows],
         next_cursor=encode_cursor(page_rows[-1][1:]) if has_next_page else None,
     )
+
+
+def build_ordering(sort_keys: Sequence[SortKey], *, descending: bool) -> list[ColumnElement[Any]]:
+    return [key.desc() if descending else key.asc() for key in sort_keys]
 
 
 def encode_cursor(key_values: Sequence[object]) -> str:

@@ -32,7 +32,7 @@ def has_cyrillic_letter(word: str) -> bool:
     return _CYRILLIC_LETTER.search(word) is not None
 
 
-@lru_cache(maxsize=50_000)
+@lru_cache(maxsize=60_000)
 def stem_word(word: str) -> str:
     """Return the stem of the normalized Ukrainian or English `word`."""
     if not has_cyrillic_letter(word):

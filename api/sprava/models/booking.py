@@ -30,7 +30,15 @@ class Booking(Reservation):
     __table_args__ = (
         *build_reservation_constraints(),
         CheckConstraint("owner_id <> renter_id", name="distinct_parties"),
-        Index(None, "equipment_id", "status", "end_date"),
+        # Covers the availability calculation, which then reads no table row.
+        Index(
+            "ix_bookings_availability",
+            "equipment_id",
+            "status",
+            "end_date",
+            "start_date",
+            "quantity",
+        ),
         Index("ix_bookings_requested", "start_date", postgresql_where=text("status = 'requested'")),
         Index("ix_bookings_approved", "end_date", postgresql_where=text("status = 'approved'")),
     )

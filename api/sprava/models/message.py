@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from sprava.models.base import Entity
@@ -15,6 +15,7 @@ class Message(Entity):
         CheckConstraint("sequence > 0", name="sequence_positive"),
         UniqueConstraint("conversation_id", "sequence"),
         UniqueConstraint("sender_id", "conversation_id", "client_message_id"),
+        Index("ix_messages_photo", "photo", postgresql_where=column("photo").is_not(None)),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id"))

@@ -70,6 +70,7 @@ class Notification(Entity):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "created_at"),
         UniqueConstraint("user_id", "kind", "deduplication_key"),
     )
 

@@ -67,3 +67,17 @@ class User(Entity):
     @property
     def link_path(self) -> str:
         return f"users/{self.id}"
+
+
+# The columns from which the schema `UserSummary` is built.
+USER_SUMMARY_COLUMNS = (
+    User.display_name,
+    User.avatar,
+    User.city,
+    User.rating,
+    User.review_count,
+    User.completed_project_count,
+    User.completed_rental_count,
+    User.deleted_at,
+    User.created_at,
+)

@@ -5,13 +5,15 @@ A transaction takes it before any row lock and never upgrades it, which rules ou
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.orm import Session
+
+_ACQUIRE_SHARED_LOCK = select(func.pg_advisory_xact_lock_shared(bindparam("key", type_=BigInteger)))
 
 
 def acquire_shared_account_lock(session: Session, user_id: UUID) -> None:
     """Wait for a running deletion of the account, and delay one that starts later."""
-    session.execute(select(func.pg_advisory_xact_lock_shared(_compute_lock_key(user_id))))
+    session.execute(_ACQUIRE_SHARED_LOCK, {"key": _compute_lock_key(user_id)})
 
 
 def acquire_deletion_lock(session: Session, user_id: UUID) -> None:

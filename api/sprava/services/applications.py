@@ -14,8 +14,8 @@ from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services.entities import fetch_entity, lock_entity
 from sprava.services.notifications import notify_user, notify_users
-from sprava.services.search_filters import ViewerExpression
 from sprava.services.visibility import (
+    ViewerExpression,
     build_content_filter,
     build_unblocked_filter,
     build_unreported_filter,

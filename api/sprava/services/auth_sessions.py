@@ -1,9 +1,11 @@
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
 from blinker import Signal
-from sqlalchemy import ColumnElement, delete, select
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
@@ -17,6 +19,8 @@ from sprava.services.account_locks import acquire_shared_account_lock
 
 AUTH_SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+_SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 # Sent after commit. The sender is the list of revoked `AuthSession.id` values.
 auth_sessions_revoked = Signal()
@@ -49,7 +53,7 @@ def issue_token(auth_session: AuthSession) -> str:
         "sid": str(auth_session.id),
         "exp": auth_session.expires_at,
     }
-    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, token: str, *, for_write: bool = False) -> AuthSession:
@@ -57,7 +61,7 @@ def authenticate_token(session: Session, token: str, *, for_write: bool = False)
     try:
         claims = jwt.decode(
             token,
-            _load_signing_key(),
+            _load_signing_key(get_settings().secret_key),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
@@ -69,7 +73,7 @@ def authenticate_token(session: Session, token: str, *, for_write: bool = False)
 
 
 def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
-    auth_session = session.get(AuthSession, auth_session_id)
+    auth_session = session.scalar(_SELECT_AUTH_SESSION, {"id": auth_session_id})
     if (
         auth_session is None
         or auth_session.expires_at <= get_current_time()
@@ -87,8 +91,9 @@ def revoke_all_auth_sessions(session: Session, user: User) -> None:
     _revoke_matching_sessions(session, AuthSession.user_id == user.id)
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def _revoke_matching_sessions(session: Session, condition: ColumnElement[bool]) -> None:

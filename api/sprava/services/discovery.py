@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Boolean, column
@@ -7,15 +7,14 @@ from sqlalchemy.orm import Session
 
 from sprava.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
 from sprava.models.event import Event
-from sprava.models.listing import Listing
 from sprava.models.search_document import TITLE_MARKER
 from sprava.models.user import User
-from sprava.services.listings import ListingT, load_listings
+from sprava.services.listings import ListingT
 from sprava.services.search_filters import SearchCriteria
 from sprava.services.search_statements import (
     SortOrder,
     StatementOptions,
-    build_key_statements,
+    build_page_statement,
     get_sort_keys,
 )
 from sprava.services.text_queries import build_text_query
@@ -56,6 +55,8 @@ def search_listings(
     if cursor and not cursor.is_title_match:
         groups = groups[-1:]
 
+    limit = page_request.limit
+    listings: list[ListingT] = []
     keys: list[_ResultKey] = []
     for group in groups:
         parameters = vars(criteria) | {
@@ -63,20 +64,18 @@ def search_listings(
             "city_key": criteria.city_key,
             "owner_id": owner_id,
             "viewer_id": viewer.id,
-            "limit": page_request.limit + 1 - len(keys),
+            "limit": limit + 1 - len(listings),
         }
         if cursor and cursor.is_title_match == group.is_title_match:
             parameters |= {"cursor_value": cursor.sort_value, "cursor_id": cursor.listing_id}
-        rows = _fetch_sort_keys(session, model, sort_order, parameters)
-        keys += [_ResultKey(group.is_title_match, *row) for row in rows]
-        if len(keys) > page_request.limit:
-            break
-
-    page_keys = keys[: page_request.limit]
-    return Page(
-        items=load_listings(session, model, [key.listing_id for key in page_keys]),
-        next_cursor=encode_cursor(page_keys[-1]) if len(keys) > page_request.limit else None,
-    )
+        parameter_names = frozenset(name for name, value in parameters.items() if value is not None)
+        options = StatementOptions(model, sort_order, parameter_names)
+        for listing, sort_value in session.execute(build_page_statement(options), parameters):
+            listings.append(listing)
+            keys.append(_ResultKey(group.is_title_match, sort_value, listing.id))
+        if len(listings) > limit:
+            return Page(listings[:limit], next_cursor=encode_cursor(keys[limit - 1]))
+    return Page(listings, next_cursor=None)
 
 
 def _build_result_groups(
@@ -97,15 +96,3 @@ def _build_result_groups(
 
 def _decode_result_key(cursor: str, sort_order: SortOrder) -> _ResultKey:
     return _ResultKey(*decode_cursor(cursor, (_IS_TITLE_MATCH_KEY, *get_sort_keys(sort_order))))
-
-
-def _fetch_sort_keys(
-    session: Session, model: type[Listing], sort_order: SortOrder, parameters: dict[str, Any]
-) -> list[Any]:
-    parameter_names = frozenset(name for name, value in parameters.items() if value is not None)
-    rows: list[Any] = []
-    for statement in build_key_statements(StatementOptions(model, sort_order, parameter_names)):
-        rows = list(session.execute(statement, parameters))
-        if len(rows) == parameters["limit"]:
-            break
-    return rows

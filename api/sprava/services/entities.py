@@ -15,9 +15,9 @@ EntityT = TypeVar("EntityT", bound=Entity)
 FieldValues = Mapping[str, Any]
 
 
-def fetch_entity(session: Session, statement: Select[EntityT]) -> EntityT:
-    """Return the row that `statement` selects, or raise NOT_FOUND."""
-    entity = session.scalar(statement)
+def fetch_entity(session: Session, statement: Select[EntityT], **parameters: object) -> EntityT:
+    """Return the row that `statement` selects with the bound `parameters`, or raise NOT_FOUND."""
+    entity = session.scalar(statement, parameters)
     if entity is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     return entity

@@ -4,7 +4,7 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Executable, Select, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session, with_polymorphic
 
 from sprava.core.clock import get_current_time
@@ -16,7 +16,7 @@ from sprava.models.saved_search import MatchingJob
 from sprava.models.user import User
 from sprava.services.entities import fetch_entity, lock_entity
 from sprava.services.uploads import require_own_uploads
-from sprava.services.visibility import build_readable_listing_filter
+from sprava.services.visibility import BOUND_VIEWER, build_readable_listing_filter
 
 MATCH_SAVED_SEARCHES_TASK = "saved_searches.match"
 
@@ -26,9 +26,8 @@ ListingT = TypeVar("ListingT", bound=Listing)
 def get_listing(
     session: Session, model: type[ListingT], *, listing_id: UUID, viewer: User
 ) -> ListingT:
-    return fetch_entity(
-        session, select(model).where(model.id == listing_id, build_readable_listing_filter(viewer))
-    )
+    statement: Select[ListingT] = _select_readable_listing(model)
+    return fetch_entity(session, statement, listing_id=listing_id, viewer_id=viewer.id)
 
 
 def lock_listing(
@@ -104,6 +103,13 @@ def require_own_event(session: Session, *, event_id: UUID | None, owner: User) -
     )
     if session.scalar(statement) is None:
         raise InvalidFieldError("eventId", "validation.event_not_own")
+
+
+@cache
+def _select_readable_listing(model: type[ListingT]) -> Select[ListingT]:
+    return select(model).where(
+        model.id == bindparam("listing_id"), build_readable_listing_filter(BOUND_VIEWER)
+    )
 
 
 @cache

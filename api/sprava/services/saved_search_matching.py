@@ -11,8 +11,8 @@ from sprava.models.notification import Notification, NotificationKind
 from sprava.models.saved_search import MatchingJob, SavedSearch
 from sprava.models.user import User
 from sprava.services.notifications import notify_users
-from sprava.services.search_filters import ViewerExpression, build_search_filters
-from sprava.services.visibility import build_discoverable_listing_filter
+from sprava.services.search_filters import build_search_filters
+from sprava.services.visibility import ViewerExpression, build_discoverable_listing_filter
 
 RECIPIENT_BATCH_SIZE = 1000
 

@@ -9,7 +9,6 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, cast, func, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
@@ -46,13 +45,6 @@ class SearchCriteria:
     @property
     def city_key(self) -> str | None:
         return build_city_key(self.city) if self.city else None
-
-
-@dataclass(frozen=True)
-class ViewerExpression:
-    """A viewer whose id is known only to the database."""
-
-    id: SQLColumnExpression[UUID]
 
 
 def build_search_filters(

@@ -5,18 +5,38 @@ from enum import StrEnum
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, Integer, Select, bindparam, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Integer,
+    Select,
+    SelectBase,
+    bindparam,
+    func,
+    select,
+    tuple_,
+    union_all,
+)
+from sqlalchemy.orm import joinedload
 
 from sprava.core.clock import get_current_time
-from sprava.core.pagination import SortKey
+from sprava.core.pagination import SortKey, build_ordering
 from sprava.models.listing import Listing, ListingType, Visibility
-from sprava.services.search_filters import ViewerExpression, build_search_filters
-from sprava.services.visibility import build_discoverable_listing_filter
+from sprava.models.user import USER_SUMMARY_COLUMNS
+from sprava.services.search_filters import build_search_filters
+from sprava.services.visibility import (
+    BOUND_VIEWER,
+    build_discoverable_listing_filter,
+)
 
-# The number of listings that a text search reads in sort order before it uses the GIN index.
-WINDOW_SIZE = 1000
-_INDEXED_FILTER_NAMES = {"city_key", "owner_id"}
+# A text search reads up to WINDOW_SIZE listings in sort order if the first SAMPLE_SIZE of them
+# contain at least MIN_SAMPLE_MATCH_COUNT matches.
+WINDOW_SIZE = 3000
+SAMPLE_SIZE = 300
+MIN_SAMPLE_MATCH_COUNT = 2
+_INDEXED_FILTER_NAMES = {"category", "city_key", "owner_id"}
 _SUBTYPE_FILTER_NAMES = {"start_date", "end_date", "is_opportunity"}
+_LIMIT = bindparam("limit", type_=Integer)
 
 
 class SortOrder(StrEnum):
@@ -58,39 +78,66 @@ def get_sort_keys(sort_order: SortOrder) -> tuple[SortKey, SortKey]:
 
 
 @cache
-def build_key_statements(options: StatementOptions) -> tuple[Executable, ...]:
-    """Return statements that select the sort keys of a page, to be tried until one fills it.
+def build_page_statement(options: StatementOptions) -> Executable:
+    """Select each listing of the page with its sort value."""
+    page_keys = _select_page_keys(options).subquery("page_keys")
+    sort_value, listing_id = page_keys.columns
+    return (
+        select(options.model, sort_value)
+        .join(page_keys, Listing.id == listing_id)
+        .options(joinedload(Listing.owner).load_only(*USER_SUMMARY_COLUMNS))
+        .order_by(*build_ordering([sort_value, listing_id], descending=options.is_descending))
+    )
+
+
+def _select_page_keys(options: StatementOptions) -> SelectBase:
+    """Select the sort keys of the page.
 
     For a text query the planner cannot choose between the sort index and the GIN index: the first
     reads every listing if matches are rare, the second sorts most of them if matches are common.
-    So one statement reads a bounded window of the sort index, and the next sorts all matches.
+    So the statement reads a bounded window of the sort index if a sample suggests that matches are
+    common, and sorts all matches unless that fills the page.
     """
-    sort_keys = get_sort_keys(options.sort_order)
     matches = _select_sort_keys(options, options.parameter_names).where(
-        build_discoverable_listing_filter(ViewerExpression(bindparam("viewer_id")))
+        build_discoverable_listing_filter(BOUND_VIEWER)
     )
-    limit = bindparam("limit", type_=Integer)
     if "text_query" not in options.parameter_names:
-        return (_apply_order(matches, options).limit(limit),)
+        return _apply_order(matches, options).limit(_LIMIT)
 
-    window_end = _select_window_end(options).scalar_subquery()
-    window_filter = (
-        sort_keys[0] >= window_end if options.is_descending else sort_keys[0] <= window_end
+    sample = _select_window_matches(options, SAMPLE_SIZE, _build_filters(options)["text_query"])
+    are_matches_common = sample.offset(MIN_SAMPLE_MATCH_COUNT - 1).exists()
+    assert matches.whereclause is not None
+    window = _select_window_matches(options, WINDOW_SIZE, matches.whereclause)
+    window_page = window.where(are_matches_common).limit(_LIMIT).cte("window_page")
+    is_page_full = select(func.count()).select_from(window_page).scalar_subquery() == _LIMIT
+    all_matches = matches.cte("all_matches").prefix_with("MATERIALIZED")
+    return union_all(
+        select(window_page).where(is_page_full),
+        _apply_order(select(all_matches), options).where(~is_page_full).limit(_LIMIT),
     )
-    sort_value, listing_id = matches.cte("matches").prefix_with("MATERIALIZED").columns
-    return (
-        _apply_order(matches.where(window_filter), options).limit(limit),
-        _apply_order(select(sort_value, listing_id), options).limit(limit),
+
+
+def _select_window_matches(
+    options: StatementOptions, window_size: int, condition: ColumnElement[bool]
+) -> Select[Any, Any]:
+    """Select those of the next `window_size` listings in sort order that satisfy `condition`."""
+    sort_keys = _select_sort_keys(options, options.parameter_names & _INDEXED_FILTER_NAMES)
+    sort_value, listing_id, is_match = (
+        _apply_order(sort_keys, options)
+        .add_columns(condition.label("is_match"))
+        .where(Listing.visibility == Visibility.PUBLIC)
+        .limit(window_size)
+        .subquery()
+        .columns
     )
+    return _apply_order(select(sort_value, listing_id), options).where(is_match)
 
 
 def _select_sort_keys(options: StatementOptions, filter_names: frozenset[str]) -> Select[Any, Any]:
     """Select the listings that follow the cursor and pass the filters `filter_names`."""
-    filters = build_search_filters(options.listing_type, bindparam)
-    filters["owner_id"] = Listing.owner_id == bindparam("owner_id")
     statement = select(*get_sort_keys(options.sort_order)).where(
         Listing.listing_type == options.listing_type,
-        *(condition for name, condition in filters.items() if name in filter_names),
+        *(condition for name, condition in _build_filters(options).items() if name in filter_names),
     )
     if options.listing_type is ListingType.EVENT:
         # Unlike the visibility filter, which allows NULL, this skips past events inside the index.
@@ -99,22 +146,14 @@ def _select_sort_keys(options: StatementOptions, filter_names: frozenset[str]) -
         )
     if "cursor_id" in options.parameter_names:
         statement = statement.where(_build_cursor_filter(options))
-    if filter_names & _SUBTYPE_FILTER_NAMES:
+    if options.parameter_names & _SUBTYPE_FILTER_NAMES:
         statement = statement.select_from(options.model)
     return statement
 
 
-def _select_window_end(options: StatementOptions) -> Select[Any]:
-    """Select the sort value of the window's last listing; no row if fewer listings remain."""
-    sort_keys = _select_sort_keys(options, options.parameter_names & _INDEXED_FILTER_NAMES)
-    return (
-        _apply_order(sort_keys, options)
-        .with_only_columns(_SORT_COLUMNS[options.sort_order])
-        .where(Listing.visibility == Visibility.PUBLIC)
-        .offset(WINDOW_SIZE - 1)
-        .limit(1)
-        .correlate(None)
-    )
+def _build_filters(options: StatementOptions) -> dict[str, ColumnElement[bool]]:
+    filters = build_search_filters(options.listing_type, bindparam)
+    return filters | {"owner_id": Listing.owner_id == bindparam("owner_id")}
 
 
 def _build_cursor_filter(options: StatementOptions) -> ColumnElement[bool]:
@@ -128,5 +167,5 @@ def _build_cursor_filter(options: StatementOptions) -> ColumnElement[bool]:
 
 
 def _apply_order(statement: Select[Any, Any], options: StatementOptions) -> Select[Any, Any]:
-    columns = statement.selected_columns
-    return statement.order_by(*(key.desc() if options.is_descending else key for key in columns))
+    sort_keys = list(statement.selected_columns)
+    return statement.order_by(*build_ordering(sort_keys, descending=options.is_descending))

@@ -1,5 +1,6 @@
 """The single definition of what a viewer may see."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 from uuid import UUID
@@ -7,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
+    Uuid,
     and_,
     bindparam,
     exists,
@@ -27,10 +29,21 @@ _SuspendedUser = aliased(User, name="suspended_users")
 
 
 class Viewer(Protocol):
-    """A User, or a stand-in whose `id` is a column or a bound parameter."""
+    """A User or a ViewerExpression."""
 
     @property
     def id(self) -> UUID | SQLColumnExpression[UUID]: ...
+
+
+@dataclass(frozen=True)
+class ViewerExpression:
+    """A viewer whose id is known only to the database."""
+
+    id: SQLColumnExpression[UUID]
+
+
+# For a statement that is built once and executed with the parameter `viewer_id`.
+BOUND_VIEWER = ViewerExpression(bindparam("viewer_id", type_=Uuid))
 
 
 def build_unreported_filter(

@@ -14,9 +14,9 @@ from tests.support.search import fetch_all_ids, get_ids, search_ids
 def window_size(request, monkeypatch):
     """Runs a test with a window that is smaller, and one that is larger, than its data."""
     monkeypatch.setattr(search_statements, "WINDOW_SIZE", request.param)
-    search_statements.build_key_statements.cache_clear()
+    search_statements.build_page_statement.cache_clear()
     yield
-    search_statements.build_key_statements.cache_clear()
+    search_statements.build_page_statement.cache_clear()
 
 
 def test_default_order_is_newest_first():

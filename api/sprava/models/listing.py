@@ -97,9 +97,6 @@ class Listing(Entity):
         _define_sort_index("ascending_price", "ascending_price"),
         _define_sort_index("descending_price", "descending_price"),
         _define_sort_index("soonest", "scheduled_at", condition="listing_type = 'event'"),
-        # For a price filter that few listings pass.
-        Index(None, "listing_type", "price_min", postgresql_where=text("visibility = 'public'")),
-        Index(None, "listing_type", "price_max", postgresql_where=text("visibility = 'public'")),
         *map(_define_text_index, ListingType),
     )
 

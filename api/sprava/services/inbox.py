@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ScalarSelect, func, select
 from sqlalchemy.orm import Session, immediateload, selectinload
 
 from sprava.core.pagination import Page, PageRequest, fetch_page
@@ -58,14 +58,8 @@ def build_inbox_entry(session: Session, conversation: Conversation, *, viewer: U
 
 
 def count_unread_messages(session: Session, *, user: User) -> int:
-    # A subquery per conversation is an index range scan; for a join, PostgreSQL may scan the table.
-    unread_count = (
-        select(func.count(Message.id))
-        .where(build_unread_message_filter(user))
-        .correlate(Participant)
-        .scalar_subquery()
-    )
-    total = session.scalar(select(func.sum(unread_count)).where(Participant.user_id == user.id))
+    total_count = func.sum(_select_unread_count(user))
+    total = session.scalar(select(total_count).where(Participant.user_id == user.id))
     return int(total or 0)
 
 
@@ -92,7 +86,7 @@ def _build_inbox_entries(
             last_sequence=conversation.last_sequence,
             read_sequence=conversation.get_participant(viewer).read_sequence,
             participant_read_sequence=other.read_sequence,
-            unread_count=unread_counts.get(conversation.id, 0),
+            unread_count=unread_counts[conversation.id],
             send_restriction=restrictions.get(other.user_id),
         )
         for conversation, other in zip(conversations, others, strict=True)
@@ -123,9 +117,17 @@ def _fetch_last_messages(
 def _fetch_unread_counts(
     session: Session, conversation_ids: list[UUID], viewer: User
 ) -> dict[UUID, int]:
-    statement = (
-        select(Message.conversation_id, func.count())
-        .where(Message.conversation_id.in_(conversation_ids), build_unread_message_filter(viewer))
-        .group_by(Message.conversation_id)
+    statement = select(Participant.conversation_id, _select_unread_count(viewer)).where(
+        Participant.conversation_id.in_(conversation_ids), Participant.user_id == viewer.id
     )
     return dict(session.execute(statement).all())
+
+
+def _select_unread_count(user: User) -> ScalarSelect[int]:
+    """A subquery per Participant is an index range scan; a join may read all messages."""
+    return (
+        select(func.count(Message.id))
+        .where(build_unread_message_filter(user))
+        .correlate(Participant)
+        .scalar_subquery()
+    )

@@ -57,14 +57,27 @@ def build_search_filters(
     }
     if listing_type is ListingType.EVENT:
         return filters | _build_event_filters(get_value)
-    filters |= {
-        "category": Listing.category == get_value("category"),
-        "price_min": or_(Listing.price_max.is_(None), Listing.price_max >= get_value("price_min")),
-        "price_max": or_(Listing.price_min.is_(None), Listing.price_min <= get_value("price_max")),
-    }
+    filters["category"] = Listing.category == get_value("category")
+    filters |= _build_price_filters(listing_type, get_value)
     if listing_type is ListingType.EQUIPMENT:
         filters |= _build_equipment_filters(get_value)
     return filters
+
+
+def _build_price_filters(
+    listing_type: ListingType, get_value: ValueGetter
+) -> dict[str, ColumnElement[bool]]:
+    price_min, price_max = get_value("price_min"), get_value("price_max")
+    if listing_type is ListingType.ORDER:
+        return {
+            "price_min": or_(Listing.price_max.is_(None), Listing.price_max >= price_min),
+            "price_max": or_(Listing.price_min.is_(None), Listing.price_min <= price_max),
+        }
+    # The other types have one price. It equals `descending_price`, which has an index.
+    return {
+        "price_min": Listing.descending_price >= price_min,
+        "price_max": Listing.descending_price <= price_max,
+    }
 
 
 def _build_event_filters(get_value: ValueGetter) -> dict[str, ColumnElement[bool]]:

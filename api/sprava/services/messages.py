@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from blinker import Signal
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session, with_expression
 
 from sprava.core.clock import get_current_time
@@ -23,6 +23,12 @@ from sprava.services.entities import fetch_entity
 from sprava.services.image_files import delete_images
 from sprava.services.notifications import notify_message_recipient
 from sprava.services.visibility import build_unreported_filter
+
+_SELECT_SENT_MESSAGE = select(Message).where(
+    Message.conversation_id == bindparam("conversation_id"),
+    Message.sender_id == bindparam("sender_id"),
+    Message.client_message_id == bindparam("client_message_id"),
+)
 
 # Sent after commit. The sender is the Message.
 message_created = Signal()
@@ -56,8 +62,10 @@ def list_messages(
     """
     conversation = get_conversation(session, conversation_id=conversation_id, viewer=viewer)
     is_reported = ~build_unreported_filter(viewer, Message.id)
-    statement = _select_messages(conversation).options(
-        with_expression(Message.is_reported, is_reported)
+    statement = (
+        select(Message)
+        .where(Message.conversation_id == conversation.id)
+        .options(with_expression(Message.is_reported, is_reported))
     )
     if after is not None:
         statement = statement.where(Message.sequence > after)
@@ -91,11 +99,12 @@ def find_sent_message(
     """Return the message that an earlier attempt with `client_message_id` stored."""
     if client_message_id is None:
         return None
-    return session.scalar(
-        _select_messages(conversation).where(
-            Message.sender_id == sender.id, Message.client_message_id == client_message_id
-        )
-    )
+    parameters = {
+        "conversation_id": conversation.id,
+        "sender_id": sender.id,
+        "client_message_id": client_message_id,
+    }
+    return session.scalar(_SELECT_SENT_MESSAGE, parameters)
 
 
 def append_message(session: Session, conversation: Conversation, message: Message) -> None:
@@ -140,7 +149,3 @@ def remove_message(session: Session, message: Message) -> None:
     message.text = ""
     message.photo = message.photo_width = message.photo_height = None
     message.removed_at = get_current_time()
-
-
-def _select_messages(conversation: Conversation) -> Select[Message]:
-    return select(Message).where(Message.conversation_id == conversation.id)

@@ -1,13 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sprava.models.notification_preferences import NotificationPreferences
 from sprava.models.user import User
 from sprava.services.entities import FieldValues, apply_changes
+
+_SELECT_PREFERENCES = select(NotificationPreferences).where(
+    NotificationPreferences.user_id.in_(bindparam("user_ids"))
+)
 
 
 def get_preferences(session: Session, *, user: User) -> NotificationPreferences:
@@ -18,8 +22,8 @@ def get_preferences_by_user_id(
     session: Session, user_ids: Sequence[UUID]
 ) -> dict[UUID, NotificationPreferences]:
     """Return the stored preferences of each user, or unsaved defaults."""
-    statement = select(NotificationPreferences).where(NotificationPreferences.user_id.in_(user_ids))
-    stored_rows = {row.user_id: row for row in session.scalars(statement)}
+    rows = session.scalars(_SELECT_PREFERENCES, {"user_ids": user_ids})
+    stored_rows = {row.user_id: row for row in rows}
     return {
         user_id: stored_rows.get(user_id) or _build_default_preferences(user_id)
         for user_id in user_ids

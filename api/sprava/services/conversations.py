@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.models.application import Application
@@ -19,7 +20,21 @@ from sprava.models.offer import Offer
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.entities import fetch_entity
-from sprava.services.visibility import build_readable_listing_filter, build_unreported_filter
+from sprava.services.visibility import (
+    BOUND_VIEWER,
+    Viewer,
+    build_readable_listing_filter,
+    build_unreported_filter,
+)
+
+_SENDER_ID = bindparam("sender_id", type_=Uuid)
+_RECIPIENT_IDS = bindparam("recipient_ids", type_=Uuid, expanding=True)
+_SELECT_BLOCKS = select(Block.blocker_id, Block.blocked_id).where(
+    or_(
+        and_(Block.blocker_id == _SENDER_ID, Block.blocked_id.in_(_RECIPIENT_IDS)),
+        and_(Block.blocked_id == _SENDER_ID, Block.blocker_id.in_(_RECIPIENT_IDS)),
+    )
+)
 
 
 class SendRestriction(StrEnum):
@@ -32,24 +47,18 @@ class SendRestriction(StrEnum):
     UNAVAILABLE = "unavailable"
 
 
-def select_own_conversations(viewer: User) -> Select[Conversation]:
+def select_own_conversations(viewer: Viewer) -> Select[Conversation]:
     return select(Conversation).join(Participant).where(Participant.user_id == viewer.id)
 
 
 def get_conversation(session: Session, *, conversation_id: UUID, viewer: User) -> Conversation:
-    return fetch_entity(
-        session, select_own_conversations(viewer).where(Conversation.id == conversation_id)
-    )
+    statement = _select_conversation()
+    return fetch_entity(session, statement, conversation_id=conversation_id, viewer_id=viewer.id)
 
 
 def lock_conversation(session: Session, *, conversation_id: UUID, viewer: User) -> Conversation:
-    statement = (
-        select_own_conversations(viewer)
-        .where(Conversation.id == conversation_id)
-        .with_for_update(of=Conversation, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return fetch_entity(session, statement)
+    statement = _select_conversation_for_update()
+    return fetch_entity(session, statement, conversation_id=conversation_id, viewer_id=viewer.id)
 
 
 def open_conversation(
@@ -96,13 +105,9 @@ def get_send_restrictions(
     """Return, by user id, the restriction of each recipient whom `sender` cannot write to."""
     recipient_ids = [recipient.id for recipient in recipients]
     blocks = session.execute(
-        select(Block.blocker_id, Block.blocked_id).where(
-            or_(
-                and_(Block.blocker_id == sender.id, Block.blocked_id.in_(recipient_ids)),
-                and_(Block.blocked_id == sender.id, Block.blocker_id.in_(recipient_ids)),
-            )
-        )
+        _SELECT_BLOCKS, {"sender_id": sender.id, "recipient_ids": recipient_ids}
     ).all()
+
     restrictions = {}
     for recipient in recipients:
         if recipient.is_deleted:
@@ -134,6 +139,21 @@ def build_unread_message_filter(user: User) -> ColumnElement[bool]:
         Message.sender_id != user.id,
         build_visible_message_filter(user),
     )
+
+
+@cache
+def _select_conversation() -> Select[Conversation]:
+    return (
+        select_own_conversations(BOUND_VIEWER)
+        .where(Conversation.id == bindparam("conversation_id"))
+        .options(joinedload(Conversation.participants, innerjoin=True))
+    )
+
+
+@cache
+def _select_conversation_for_update() -> Select[Conversation]:
+    statement = _select_conversation().with_for_update(of=Conversation, key_share=True)
+    return statement.execution_options(populate_existing=True)
 
 
 def _get_context(

@@ -695,6 +695,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
         "ix_notifications_unread",
         "notifications",
         ["user_id"],
@@ -840,9 +843,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
-        op.f("ix_bookings_equipment_id_status_end_date"),
+        "ix_bookings_availability",
         "bookings",
-        ["equipment_id", "status", "end_date"],
+        ["equipment_id", "status", "end_date", "start_date", "quantity"],
         unique=False,
     )
     op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
@@ -931,6 +934,13 @@ def upgrade() -> None:
             "client_message_id",
             name=op.f("uq_messages_sender_id_conversation_id_client_message_id"),
         ),
+    )
+    op.create_index(
+        "ix_messages_photo",
+        "messages",
+        ["photo"],
+        unique=False,
+        postgresql_where=sa.text("photo IS NOT NULL"),
     )
     op.create_table(
         "offers",
@@ -1147,6 +1157,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_offers_performer_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_order_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(
+        "ix_messages_photo", table_name="messages", postgresql_where=sa.text("photo IS NOT NULL")
+    )
     op.drop_table("messages")
     op.drop_index(op.f("ix_downtimes_equipment_id_end_date"), table_name="downtimes")
     op.drop_table("downtimes")
@@ -1162,7 +1175,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_renter_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_owner_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
-    op.drop_index(op.f("ix_bookings_equipment_id_status_end_date"), table_name="bookings")
+    op.drop_index("ix_bookings_availability", table_name="bookings")
     op.drop_index(
         "ix_bookings_approved",
         table_name="bookings",
@@ -1186,6 +1199,7 @@ def downgrade() -> None:
         table_name="notifications",
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("matching_jobs")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")

@@ -13,6 +13,7 @@ import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
+import { extendStackRouter } from './stackRouter';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -37,6 +38,7 @@ export function RootNavigator(props: Pick<NavigationContainerProps, 'initialStat
         {isSignedIn && <SessionEffects />}
         {/* `lastUnhandled` opens a link that arrived before sign-in once its screen exists. */}
         <Stack.Navigator
+          UNSTABLE_router={extendStackRouter}
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           screenOptions={{ headerShown: false }}
         >

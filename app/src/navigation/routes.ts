@@ -62,3 +62,10 @@ export const marketplaceRoutes = {
   ...serviceRoutes,
   ...settingsRoutes,
 };
+
+/** Returns the id of the resource that a route shows, which is the first parameter of its path. */
+export function getResourceId({ name, params }: { name: string; params?: object }): unknown {
+  const path = marketplaceRoutes[name as keyof typeof marketplaceRoutes]?.path;
+  const parameterName = path?.match(/:(\w+)/)?.[1];
+  return parameterName && params?.[parameterName as keyof typeof params];
+}

@@ -2,11 +2,7 @@ import { getPathFromState, useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { linking } from './linking';
-import { marketplaceRoutes } from './routes';
-
-const SUBJECT_ROUTE_NAMES = Object.entries(marketplaceRoutes)
-  .filter(([, { path }]) => path?.includes(':'))
-  .map(([name]) => name);
+import { getResourceId } from './routes';
 
 /** Returns the link path of the current screen if it shows one resource, such as `orders/ID`. */
 export function useCurrentSubjectPath(): string | undefined {
@@ -18,7 +14,7 @@ export function useCurrentSubjectPath(): string | undefined {
 
   return useSyncExternalStore(subscribe, () => {
     const route = navigation.getState()?.routes.at(-1);
-    if (!route || !SUBJECT_ROUTE_NAMES.includes(route.name)) return undefined;
+    if (!route || !getResourceId(route)) return undefined;
     const routes = [{ name: route.name, params: route.params }];
     return getPathFromState({ routes }, linking.config).replace(/^\/|\?.*/g, '');
   });

@@ -1,7 +1,7 @@
 import {
+  CommonActions,
   getStateFromPath,
   LinkingContext,
-  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import { use } from 'react';
@@ -15,7 +15,6 @@ export function useOpenLink() {
 
   return function openLink(link: string): void {
     const route = getStateFromPath(link.replace(LINK_PREFIX, ''), options?.config)?.routes.at(-1);
-    // `navigate` would replace the parameters of a current screen that has the same name.
-    if (route) navigation.dispatch(StackActions.push(route.name, route.params));
+    if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
   };
 }

@@ -21,8 +21,7 @@ export function ConversationScreen({ route }: RootScreenProps<'Conversation'>) {
   const query = useListItemFallback(useGetConversationQuery({ conversationId }), conversationId);
 
   return (
-    // A link to another conversation reuses this screen with new parameters.
-    <ScreenFrame key={conversationId}>
+    <ScreenFrame>
       <ConversationHeader conversation={getVisibleData(query)} />
       <QueryState query={query} skeleton={<MessageListSkeleton />}>
         {(conversation) => (

@@ -17,10 +17,19 @@ export interface PushService {
   onReceive(listener: (notification: PushNotification) => void): () => void;
 }
 
+// Android 13 and later report the status `denied` before the first request too.
+function convertPermission({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 /** Handles the system permission. No push vendor is wired, so there is no token and no delivery. */
 export const devicePushService: PushService = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+  getPermission: () => Notifications.getPermissionsAsync().then(convertPermission),
+  requestPermission: () => Notifications.requestPermissionsAsync().then(convertPermission),
   register: async () => null,
   onReceive: () => () => {},
 };

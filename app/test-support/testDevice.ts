@@ -56,6 +56,7 @@ export async function createTestDevice({
     httpClient: server.httpClient,
     socket: createFakeSocket(),
     tokenStorage: createTokenStorage(),
+    revocationStorage: createTokenStorage(),
     connectivityMonitor: createConnectivityMonitor(),
     dateTimePicker: { presentation: 'inline', Picker: () => null },
     photoService: { eraseLocalPhotos: async () => {} },

@@ -7,14 +7,15 @@ import type { TokenStorage } from '@sprava/app/src/services/tokenStorage';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
-const TOKEN_KEY = 'sessionToken';
 const PUSH_PERMISSION_KEY = 'pushPermission';
 
-const tokenStorage: TokenStorage = {
-  loadToken: async () => localStorage.getItem(TOKEN_KEY),
-  saveToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    loadToken: async () => localStorage.getItem(key),
+    saveToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
 const connectivityMonitor: ConnectivityMonitor = {
   subscribe(listener) {
@@ -52,7 +53,8 @@ export function createPreviewServices(apiUrl: string): AppServices {
   const deviceServices = createDeviceServices(apiUrl);
   return {
     ...deviceServices,
-    tokenStorage,
+    tokenStorage: createTokenStorage('sessionToken'),
+    revocationStorage: createTokenStorage('tokenToRevoke'),
     connectivityMonitor,
     fileSharer,
     dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },

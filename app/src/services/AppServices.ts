@@ -16,6 +16,8 @@ export interface AppServices {
   /** Disconnected until a session connects it with its token. */
   socket: Socket;
   tokenStorage: TokenStorage;
+  /** Holds the token of a signed-out session until the server has revoked it. */
+  revocationStorage: TokenStorage;
   connectivityMonitor: ConnectivityMonitor;
   pushService: PushService;
   photoService: PhotoService;

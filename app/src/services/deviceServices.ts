@@ -8,7 +8,7 @@ import { deviceFileSharer } from './fileSharer';
 import { devicePhotoService } from './photoService';
 import { devicePushService } from './pushService';
 import { createSocket } from './socket';
-import { deviceTokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
 
@@ -23,7 +23,8 @@ export function createDeviceServices(serverUrl: string): AppServices {
       timeout: REQUEST_TIMEOUT_MILLISECONDS,
     }),
     socket: createSocket(apiUrl),
-    tokenStorage: deviceTokenStorage,
+    tokenStorage: createTokenStorage('sessionToken'),
+    revocationStorage: createTokenStorage('tokenToRevoke'),
     connectivityMonitor: createConnectivityMonitor(apiUrl),
     pushService: devicePushService,
     photoService: devicePhotoService,

@@ -6,11 +6,11 @@ export interface TokenStorage {
   deleteToken(): Promise<void>;
 }
 
-const TOKEN_KEY = 'sessionToken';
-
-export const deviceTokenStorage: TokenStorage = {
-  // A keystore that cannot decrypt rejects; the user then signs in again.
-  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY).catch(() => null),
-  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-};
+export function createTokenStorage(key: string): TokenStorage {
+  return {
+    // A keystore that cannot decrypt rejects; the user then signs in again.
+    loadToken: () => SecureStore.getItemAsync(key).catch(() => null),
+    saveToken: (token) => SecureStore.setItemAsync(key, token),
+    deleteToken: () => SecureStore.deleteItemAsync(key),
+  };
+}

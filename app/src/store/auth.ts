@@ -1,16 +1,18 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { userDataErased } from './actions';
 import { accountApi } from '../api/account';
 import { sessionExpired } from '../api/client';
 import type { AccountResponse, SignInResponse } from '../api/generated';
 
-export interface AuthState {
+interface AuthState {
   /** Stored in TokenStorage, never by redux-persist. */
   token: string | null;
   account: AccountResponse | null;
   /** The user whose drafts and unsent messages are on this device. It outlives their token. */
   dataOwnerId: string | null;
+  /** The `getAccount` request that started after the last update, and so cannot undo it. */
+  accountRequestId?: string;
 }
 
 const initialState: AuthState = { token: null, account: null, dataOwnerId: null };
@@ -34,12 +36,16 @@ export const authSlice = createSlice({
     builder
       .addCase(userDataErased, () => initialState)
       .addCase(sessionExpired, ({ dataOwnerId }) => ({ ...initialState, dataOwnerId }))
-      .addMatcher(
-        isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
-        (state, { payload: account }) => {
-          state.account = account;
-        },
-      ),
+      .addMatcher(getAccount.matchPending, (state, { meta }) => {
+        state.accountRequestId = meta.requestId;
+      })
+      .addMatcher(getAccount.matchFulfilled, (state, { meta, payload: account }) => {
+        if (meta.requestId === state.accountRequestId) state.account = account;
+      })
+      .addMatcher(updateAccount.matchFulfilled, (state, { payload: account }) => {
+        state.account = account;
+        state.accountRequestId = undefined;
+      }),
 });
 
 export const { tokenRestored, signedIn } = authSlice.actions;

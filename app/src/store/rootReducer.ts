@@ -14,7 +14,7 @@ import type { AppServices } from '../services/AppServices';
 export function createRootReducer() {
   return combineReducers({
     api: createCacheReducer(),
-    auth: persistSlice(authSlice, { version: 1, blacklist: ['token'] }),
+    auth: persistSlice(authSlice, { version: 1, whitelist: ['account', 'dataOwnerId'] }),
     connectivity: connectivitySlice.reducer,
     drafts: persistSlice(draftsSlice, { version: 1 }),
     preferences: persistSlice(preferencesSlice, { version: 1 }),

@@ -7,6 +7,7 @@ import { buildUser, VIEWER } from '../../test-support/factories';
 import { buildErrorReply, NETWORK_FAILURE } from '../../test-support/fakeServer';
 import { createTestDevice, flushStorage } from '../../test-support/testDevice';
 import { accountApi } from '../api/account';
+import { baseApi } from '../api/baseApi';
 
 const DRAFT = { values: { title: 'Unsent title' } };
 
@@ -91,4 +92,72 @@ test('a slow response for the previous user is discarded', async () => {
   slowResponse.resolve(VIEWER);
 
   expect(await readStorage()).not.toContain(VIEWER.email);
+});
+
+test('local photos are erased when another user signs in after a 401', async () => {
+  const { services, store } = await expireSessionWithDraft();
+  services.photoService.eraseLocalPhotos = jest.fn();
+
+  await store.dispatch(startSession({ token: 'new-token', user: buildUser() }));
+
+  expect(services.photoService.eraseLocalPhotos).toHaveBeenCalled();
+});
+
+test('a slow fetch of the account does not undo a later update', async () => {
+  const slowResponse = Promise.withResolvers();
+  const { store } = await createTestDevice({ routes: { 'GET /me': () => slowResponse.promise } });
+  const accountRequest = store.dispatch(accountApi.endpoints.getAccount.initiate());
+  await store.dispatch(
+    accountApi.endpoints.updateAccount.initiate({ accountUpdateRequest: { bio: 'Updated' } }),
+  );
+
+  slowResponse.resolve(VIEWER);
+  await accountRequest;
+
+  expect(store.getState().auth.account.bio).toBe('Updated');
+});
+
+describe('the session of an offline sign-out', () => {
+  /** Signs out without a network; `revokedTokens` then collects what the server receives. */
+  async function signOutOffline() {
+    const device = await createTestDevice({ routes: { 'DELETE /auth/session': NETWORK_FAILURE } });
+    await device.store.dispatch(signOut());
+    await flushStorage();
+    const revokedTokens = [];
+    device.server.routes['DELETE /auth/session'] = ({ headers }) =>
+      revokedTokens.push(headers.Authorization);
+    return { ...device, revokedTokens };
+  }
+
+  async function restoreConnection(store) {
+    store.dispatch(baseApi.internalActions.onOnline());
+    await flushStorage();
+  }
+
+  test('is revoked once over two reconnections', async () => {
+    const { store, revokedTokens } = await signOutOffline();
+
+    await restoreConnection(store);
+    await restoreConnection(store);
+
+    expect(revokedTokens).toEqual(['Bearer token']);
+  });
+
+  test('is revoked after a restart', async () => {
+    const { services, revokedTokens } = await signOutOffline();
+
+    await loadStore(services);
+    await flushStorage();
+
+    expect(revokedTokens).toEqual(['Bearer token']);
+  });
+
+  test('is revoked with its own token while the next user is signed in', async () => {
+    const { store, revokedTokens } = await signOutOffline();
+    await store.dispatch(startSession({ token: 'other-token', user: buildUser() }));
+
+    await restoreConnection(store);
+
+    expect(revokedTokens).toEqual(['Bearer token']);
+  });
 });

@@ -1,7 +1,6 @@
 import { userDataErased } from './actions';
 import { signedIn, tokenRestored } from './auth';
 import type { AppThunk } from './rootReducer';
-import { accountApi } from '../api/account';
 import { baseApi } from '../api/baseApi';
 import type { SignInResponse } from '../api/generated';
 
@@ -15,8 +14,12 @@ export function restoreSession(): AppThunk {
 }
 
 export function startSession(response: SignInResponse): AppThunk {
-  return async (dispatch, getState, { tokenStorage }) => {
-    if (getState().auth.dataOwnerId !== response.user.id) dispatch(userDataErased());
+  return async (dispatch, getState, { photoService, tokenStorage }) => {
+    const { dataOwnerId } = getState().auth;
+    if (dataOwnerId !== response.user.id) {
+      dispatch(userDataErased());
+      if (dataOwnerId) await photoService.eraseLocalPhotos();
+    }
     await tokenStorage.saveToken(response.token);
     dispatch(baseApi.util.resetApiState());
     dispatch(signedIn(response));
@@ -40,9 +43,26 @@ export function eraseLocalData(): AppThunk {
 }
 
 export function signOut(): AppThunk {
-  return async (dispatch) => {
-    // The result is ignored: signing out must also work offline.
-    await dispatch(accountApi.endpoints.revokeAuthSession.initiate());
+  return async (dispatch, getState, { revocationStorage }) => {
+    const { token } = getState().auth;
+    if (token) await revocationStorage.saveToken(token);
     await dispatch(eraseLocalData());
+    await dispatch(revokeSignedOutSession());
+  };
+}
+
+/** Ends the session on the server, which stops its pushes. A failure keeps the token for a retry. */
+export function revokeSignedOutSession(): AppThunk {
+  return async (_dispatch, _getState, { httpClient, revocationStorage }) => {
+    const token = await revocationStorage.loadToken();
+    if (!token) return;
+    // `sendRequest` would send the token of the current session instead.
+    const response = await httpClient
+      .delete('/auth/session', {
+        headers: { Authorization: `Bearer ${token}` },
+        validateStatus: (status) => status < 300 || status === 401,
+      })
+      .catch(() => null);
+    if (response) await revocationStorage.deleteToken();
   };
 }

@@ -1,6 +1,7 @@
 import {
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -9,7 +10,7 @@ import { persistStore } from 'redux-persist';
 import { retainUnusedQueries } from './cacheRetention';
 import { conversationsChanged, refetchConversations } from './messageSync';
 import { createRootReducer, type RootState } from './rootReducer';
-import { discardSession, restoreSession } from './session';
+import { discardSession, restoreSession, revokeSignedOutSession } from './session';
 import { baseApi } from '../api/baseApi';
 import { sessionExpired } from '../api/client';
 import type { AppServices } from '../services/AppServices';
@@ -22,6 +23,10 @@ function createStore(services: AppServices) {
   listener.startListening({
     actionCreator: sessionExpired,
     effect: (_action, { dispatch }) => dispatch(discardSession()),
+  });
+  listener.startListening({
+    matcher: isAnyOf(baseApi.internalActions.onOnline, baseApi.internalActions.onFocus),
+    effect: (_action, { dispatch }) => dispatch(revokeSignedOutSession()),
   });
   listener.startListening({ actionCreator: conversationsChanged, effect: refetchConversations });
 
@@ -42,5 +47,6 @@ export async function loadStore(services: AppServices): Promise<AppStore> {
   const store = createStore(services);
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
   await store.dispatch(restoreSession());
+  void store.dispatch(revokeSignedOutSession());
   return store;
 }

@@ -11,6 +11,7 @@ import { radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 // Clears the tab bar and the action bar.
 const BOTTOM_OFFSET = 88;
@@ -24,8 +25,15 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works only on iOS, and would cover the action bar there.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+    />
   );
 }
 

@@ -8,7 +8,6 @@ import { showToast } from '../../components/feedback/toast';
 import { useErrorToast } from '../../components/feedback/useErrorToast';
 import { FieldError } from '../../components/forms/FieldFrame';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Column, Row } from '../../components/primitives/Flex';
 import { IconTile } from '../../components/primitives/IconTile';
 import { Text } from '../../components/primitives/Text';
@@ -19,10 +18,18 @@ import type { RootScreenProps } from '../routes';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { getInlineError } from './inlineError';
 import { formatCountdown, useCountdown } from './useCountdown';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING, size, spacing } from '../../theme/tokens';
+
+// Keeps the error and the resend button below the input above the keyboard.
+const KEYBOARD_OFFSET = 2 * size.button;
 
 export function CodeScreen({ route, navigation }: RootScreenProps<'Code'>) {
   const { email, resendAfterSeconds } = route.params;
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const showErrorToast = useErrorToast();
   const [code, setCode] = useState('');
@@ -53,7 +60,11 @@ export function CodeScreen({ route, navigation }: RootScreenProps<'Code'>) {
 
   return (
     <Screen>
-      <ScrollContent>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <IconTile icon={MailOpen} size={64} />
         <Text role="heading" variant="title">
           {t('auth.code.title')}
@@ -82,7 +93,11 @@ export function CodeScreen({ route, navigation }: RootScreenProps<'Code'>) {
             onPress={() => submitCode(code)}
           />
         )}
-      </ScrollContent>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xs },
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
+import { useCalendars } from 'expo-localization';
 
 import { buildAgenda, buildAgendaEntry } from '../../../../test-support/eventFactories';
 import { buildUser, VIEWER } from '../../../../test-support/factories';
@@ -7,6 +7,15 @@ import { buildEvent } from '../../../../test-support/listingFactories';
 import { buildProject } from '../../../../test-support/orderFactories';
 import { pressButton, pressElement, renderApp } from '../../../../test-support/renderApp';
 import { buildBooking } from '../../../../test-support/rentalFactories';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: jest.fn(),
+}));
+
+beforeEach(() => {
+  useCalendars.mockReturnValue([{ timeZone: 'America/Los_Angeles' }]);
+});
 
 function renderAgenda(entries, conflictDates = []) {
   const getAgenda = ({ params }) =>
@@ -25,8 +34,16 @@ test('the current week is requested in the time zone of the device', async () =>
   expect(server.getRequests('GET /me/agenda')[0].params).toEqual({
     startDate: '2027-05-10',
     endDate: '2027-05-16',
-    timeZone: getCalendars()[0].timeZone,
+    timeZone: 'America/Los_Angeles',
   });
+});
+
+test('a time zone without an IANA name is sent as its UTC offset', async () => {
+  useCalendars.mockReturnValue([{ timeZone: 'GMT-07:00' }]);
+
+  const { server } = await renderAgenda([]);
+
+  expect(server.getRequests('GET /me/agenda')[0].params.timeZone).toBe('Etc/GMT+7');
 });
 
 test('an event of three days is listed on each of them', async () => {

@@ -28,3 +28,13 @@ test.each([
 ])('formats %d in %s as "%s"', (price, language, expectedText) => {
   expect(createPriceFormatters(language).formatPrice(price)).toBe(expectedText);
 });
+
+test.each([
+  [1500, 'en', 'uk'],
+  [1250.5, 'en', 'uk'],
+  [1250.5, 'uk', 'en'],
+])('a field filled with %d in %s parses in %s', (price, draftLanguage, language) => {
+  const text = createPriceFormatters(draftLanguage).formatPriceInput(price);
+
+  expect(parsePrice(text, language)).toBe(price);
+});

@@ -1,6 +1,7 @@
 import { type Language, LOCALES } from './language';
 
 const CURRENCY_AND_SPACES = /\s|₴|грн\.?|uah/gi;
+const GROUP_SEPARATORS = /\D(?=\d{3})/g;
 const PLAIN_PRICE = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
 const COMMA_GROUPED_PRICE = /^[1-9]\d{0,2}(,\d{3})+(\.\d{1,2})?$/;
 
@@ -35,9 +36,9 @@ export function createPriceFormatters(language: Language) {
     formatPrice: (amount: number) => addCurrencySign(formatAmount(amount)),
     formatPriceRange: (minimum: number, maximum: number) =>
       addCurrencySign(`${formatAmount(minimum)}–${formatAmount(maximum)}`),
-    /** Formats the initial text of a price field. */
+    /** Formats the initial text of a price field. Ungrouped, it parses after a change of language. */
     formatPriceInput: (amount: number | null | undefined) =>
-      amount == null ? '' : formatAmount(amount),
+      amount == null ? '' : formatAmount(amount).replace(GROUP_SEPARATORS, ''),
     /** Parses the text of a validated price field; an empty field gives null. */
     parsePriceInput: (text: string) => parsePrice(text, language) ?? null,
   };

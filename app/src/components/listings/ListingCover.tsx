@@ -26,14 +26,14 @@ export function ListingCover({
   iconSize = 48,
   style,
 }: ListingCoverProps) {
-  if (url) return <Photo url={url} size={photoSize} style={style} />;
-
   const { icon, tone } = getCategoryAppearance(category);
-  return (
+  const categoryCover = (
     <TintedCover tone={tone} style={style}>
       <Icon icon={icon} size={iconSize} color={tones[tone].foreground} />
     </TintedCover>
   );
+  if (!url) return categoryCover;
+  return <Photo url={url} size={photoSize} fallback={categoryCover} style={style} />;
 }
 
 export function ListingThumbnail({ size = 64, ...source }: CoverSource & { size?: number }) {

@@ -1,8 +1,12 @@
 import { Image, type ImageProps } from 'expo-image';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { duration } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
+import { Column } from '../primitives/Flex';
+import { Icon } from '../primitives/Icon';
 
 /** `small` suits up to half of the screen's width, `medium` a full-width card. */
 export type PhotoSize = 'small' | 'medium' | 'full';
@@ -12,7 +16,7 @@ export function isRemoteUrl(uri: string): boolean {
   return /^https?:/.test(uri);
 }
 
-export function getPhotoUrl(url: string, size: PhotoSize): string {
+function getPhotoUrl(url: string, size: PhotoSize): string {
   return size === 'full' || !isRemoteUrl(url) ? url : url.replace(/\.jpg$/, `.${size}.webp`);
 }
 
@@ -21,15 +25,31 @@ interface PhotoProps extends ImageProps {
   size: PhotoSize;
   /** Sends the session token, which the photos of chats and reports require. */
   isPrivate?: boolean;
+  /** Replaces a photo that fails to load, instead of the default icon. */
+  fallback?: ReactElement;
 }
 
-export function Photo({ url, size, isPrivate, style, ...imageProps }: PhotoProps) {
+export function Photo({ url, size, isPrivate, fallback, style, ...imageProps }: PhotoProps) {
   const backgroundColor = useColors().surfaceMuted;
   const token = useAppSelector((state) =>
     isPrivate && isRemoteUrl(url) ? state.auth.token : null,
   );
+  // A recycled row or a restored connection changes the key, which starts a new attempt.
+  const attemptKey = `${url}:${useIsOnline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+
+  if (attemptKey === failedAttemptKey) {
+    return (
+      fallback ?? (
+        <Column align="center" justify="center" style={[{ backgroundColor }, style]}>
+          <Icon icon={ImageOff} color="textMuted" />
+        </Column>
+      )
+    );
+  }
   return (
     <Image
+      testID="photo"
       source={{
         uri: getPhotoUrl(url, size),
         headers: token ? { Authorization: `Bearer ${token}` } : undefined,
@@ -38,6 +58,7 @@ export function Photo({ url, size, isPrivate, style, ...imageProps }: PhotoProps
       // The disk cache would keep a private photo after sign-out.
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
       transition={duration.medium}
+      onError={() => setFailedAttemptKey(attemptKey)}
       style={[{ backgroundColor }, style]}
       {...imageProps}
     />

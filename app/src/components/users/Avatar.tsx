@@ -19,11 +19,9 @@ interface AvatarProps {
 export function Avatar({ user, size = sizes.touchTarget }: AvatarProps) {
   const colors = useColors();
   const shape = { width: size, height: size, borderRadius: radius.pill };
-  if (user.avatarUrl) return <Photo url={user.avatarUrl} size="small" style={shape} />;
-
   const initials = user.isDeleted ? '' : getInitials(user.displayName);
   const { background, foreground } = tones[user.isDeleted ? 'neutral' : selectTone(user.id)];
-  return (
+  const placeholder = (
     <Column
       aria-hidden
       align="center"
@@ -44,6 +42,8 @@ export function Avatar({ user, size = sizes.touchTarget }: AvatarProps) {
       )}
     </Column>
   );
+  if (!user.avatarUrl) return placeholder;
+  return <Photo url={user.avatarUrl} size="small" fallback={placeholder} style={shape} />;
 }
 
 function getInitials(displayName: string): string {

@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
 
 import {
@@ -19,7 +18,7 @@ import {
 import { LinkedText } from './LinkedText';
 import { MessageMenu } from './MessageMenu';
 import { Photo } from '../../components/photos/Photo';
-import { Column, Row } from '../../components/primitives/Flex';
+import { Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
 import { IconLabel } from '../../components/primitives/IconLabel';
 import { Text } from '../../components/primitives/Text';
@@ -91,7 +90,12 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
       style={[bubbleStyle, photoUrl !== null && styles.photoBubble]}
     >
       {photoUrl ? (
-        <MessagePhoto url={photoUrl} aspectRatio={getPhotoAspectRatio(message)} />
+        <Photo
+          url={photoUrl}
+          size="full"
+          isPrivate
+          style={{ aspectRatio: getPhotoAspectRatio(message) }}
+        />
       ) : (
         <LinkedText
           text={message.text}
@@ -106,16 +110,6 @@ export function MessageBubble({ message, status }: MessageBubbleProps) {
         {statusIcon && <Icon icon={statusIcon} size={size.iconTiny} color={footerColor} />}
       </Row>
     </Touchable>
-  );
-}
-
-/** The icon shows until the photo has loaded, and offline, because private photos are not stored. */
-function MessagePhoto({ url, aspectRatio }: { url: string; aspectRatio: number }) {
-  return (
-    <Column align="center" justify="center" style={{ aspectRatio }}>
-      <Icon icon={ImageIcon} size={size.chip} color="borderStrong" />
-      <Photo url={url} size="full" isPrivate style={useStyles().photo} />
-    </Column>
   );
 }
 
@@ -152,7 +146,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 0,
     backgroundColor: colors.surfaceMuted,
   },
-  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   textFooter: { alignSelf: 'flex-end', opacity: 0.8 },
   photoFooter: {
     position: 'absolute',

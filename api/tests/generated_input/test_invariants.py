@@ -181,7 +181,7 @@ class Marketplace(RuleBasedStateMachine):
             send_request(client, "POST", f"{resource.path}/{action}", bodies.REASON)
 
     @invariant()
-    def check_invariants(self):
+    def assert_no_violations(self):
         violated_rules = [
             description
             for description, query in VIOLATION_QUERIES.items()

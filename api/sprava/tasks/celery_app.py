@@ -5,7 +5,8 @@ from functools import wraps
 from typing import TypeVar
 
 from celery import Celery, signals
-from celery.app import trace
+from celery.exceptions import TaskError
+from celery.utils.log import get_multiprocessing_logger
 from celery.schedules import crontab
 from flask import Flask
 
@@ -87,8 +88,8 @@ def configure_worker(app: Flask) -> Celery:
         },
     )
     signals.setup_logging.connect(_keep_logging_configuration)
-    # The default format includes the exception's message, which can quote user input.
-    trace.LOG_FAILURE = "Task %(name)s[%(id)s] failed"
+    # The logger of the process pool bypasses the entry point's handlers by default.
+    get_multiprocessing_logger().propagate = True
     return celery
 
 
@@ -101,6 +102,10 @@ def _bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:
     def run_task(*arguments: str) -> None:
         assign_request_id()
         with app.app_context():
-            function(*arguments)
+            try:
+                function(*arguments)
+            except Exception as error:
+                # Celery logs the exception's message, which can quote user input.
+                raise TaskError(type(error).__name__) from error
 
     return run_task

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from sprava.core.logs import JsonFormatter
+from sprava.services.outbox import DELIVER_ENTRIES_TASK
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
 
@@ -57,4 +58,11 @@ def test_database_error_is_logged_without_row_values(caplog):
     logging.error("Failed", exc_info=raised.value)
 
     assert "UniqueViolation" in caplog.text
+    assert "maria" not in caplog.text
+
+
+def test_failed_task_is_logged_without_exception_message(app, caplog):
+    app.extensions["celery"].tasks[DELIVER_ENTRIES_TASK].apply(["maria"])
+
+    assert "builtins.ValueError" in caplog.text
     assert "maria" not in caplog.text

@@ -14,6 +14,8 @@ def _get_rate_limit_key() -> str:
 limiter = Limiter(
     _get_rate_limit_key,
     in_memory_fallback_enabled=True,
+    # Only the first failing request switches to the fallback; concurrent ones would raise.
+    swallow_errors=True,
 )
 
 

@@ -26,6 +26,7 @@ SOCKET_CLOSED = "socket_closed"
 
 @dataclass(frozen=True)
 class Attempt:
+    protocol: str
     start_time: float
     end_time: float
     error_code: str | None
@@ -105,7 +106,7 @@ class Traffic:
             "text": "Confidential text",
             "clientMessageId": str(uuid4()),
         }
-        message = self._retry_until_acknowledged(partial(self._emit_message, payload))
+        message = self._retry_until_acknowledged(partial(self._emit_message, payload), "socket")
         self.acknowledged_ids["messages"].append(message["id"])
 
     def _emit_message(self, payload):
@@ -148,11 +149,13 @@ class Traffic:
             lambda: user.send_request("POST", path, idempotency_key=key, **options).json()
         )
 
-    def _retry_until_acknowledged(self, send_write):
+    def _retry_until_acknowledged(self, send_write, protocol="HTTP"):
         def attempt_write():
             start_time = time.monotonic()
             result = send_write()
-            self.attempts.append(Attempt(start_time, time.monotonic(), result.get("code")))
+            self.attempts.append(
+                Attempt(protocol, start_time, time.monotonic(), result.get("code"))
+            )
             if "code" not in result:
                 return result
             time.sleep(RETRY_DELAY_SECONDS)

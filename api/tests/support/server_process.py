@@ -4,6 +4,7 @@ import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import IO
 
 from sprava.core.settings import Settings
 from tests.support.environment import API_DIRECTORY
@@ -19,7 +20,7 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 
 @contextmanager
-def run_server_process(settings: Settings) -> Iterator[int]:
+def run_server_process(settings: Settings, *, log_file: IO[bytes] | None = None) -> Iterator[int]:
     """Run the production entry point in one gunicorn worker, and yield its port."""
     # Binding here lets a client connect at once and wait in the backlog for the worker.
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -28,6 +29,7 @@ def run_server_process(settings: Settings) -> Iterator[int]:
             [sys.executable, "-m", "gunicorn", "--no-control-socket", *options],
             cwd=API_DIRECTORY,
             env=build_environment(settings),
+            stderr=log_file,
             pass_fds=[listener.fileno()],
         ) as process:
             try:

@@ -29,7 +29,7 @@ export function validateText(
 }
 
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  InputProps & { limits: TextLimits };
+  InputProps & { limits: TextLimits; hint?: string };
 
 /** Text over the limit gets an error instead of being cut, so a long paste loses nothing. */
 export function TextField<Values extends FieldValues>({
@@ -37,6 +37,7 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   limits,
+  hint,
   ...inputProps
 }: TextFieldProps<Values>) {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function TextField<Values extends FieldValues>({
   return (
     <FieldFrame
       label={label}
-      hint={isNearLimit ? `${length} / ${limits.maxLength}` : undefined}
+      hint={isNearLimit ? `${length} / ${limits.maxLength}` : hint}
       error={error?.message}
     >
       <Input

@@ -15,7 +15,7 @@ export const applications = {
   status: {
     pending: 'Awaiting an answer',
     accepted: 'Accepted',
-    rejected: 'Rejected',
+    rejected: 'Declined',
     withdrawn: 'Withdrawn',
   },
   editor: {
@@ -35,8 +35,7 @@ export const applications = {
     done: 'Added to your plan',
   },
   reject: {
-    action: 'Reject',
-    title: 'Reject this application?',
+    title: 'Decline this application?',
     message: '%{name} will be notified and cannot apply to this event again.',
   },
   withdraw: {

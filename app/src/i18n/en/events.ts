@@ -14,7 +14,7 @@ export const events = {
     newTitle: 'New event',
     editTitle: 'Edit event',
     title: 'Event name',
-    titlePlaceholder: 'Riverside summer festival',
+    titlePlaceholder: 'For example, a summer festival',
     startsAt: {
       label: 'Starts',
       date: 'Start date',
@@ -31,9 +31,9 @@ export const events = {
     timeInPast: 'This time has already passed.',
     endBeforeStart: 'The end must be after the start.',
     venue: 'Venue',
-    venuePlaceholder: 'Name or address (optional)',
+    venuePlaceholder: 'Name or address',
     description: 'Description',
-    descriptionPlaceholder: 'The programme, and who it is for',
+    descriptionPlaceholder: 'The program, and who it is for',
     cover: 'Cover',
     opportunityHint: 'Performers can apply to take part',
     roles: 'Roles',
@@ -57,7 +57,7 @@ export const events = {
     findEquipment: 'Find equipment',
     noEquipment: {
       title: 'No equipment yet',
-      message: 'See what is free in the city on the event’s days.',
+      message: 'See what is available in the city on the event’s days.',
     },
     empty: {
       title: 'Nothing in this plan',

@@ -16,7 +16,7 @@ export const offers = {
   },
   sort: {
     price: 'Lowest price',
-    rating: 'Best rating',
+    rating: 'Top rated',
   },
   highlight: {
     price: 'Lowest price',
@@ -35,7 +35,7 @@ export const offers = {
   },
   decline: {
     title: 'Decline this offer?',
-    message: '%{name} will be told, and can send you a new one.',
+    message: '%{name} will be notified and can send you a new one.',
   },
   withdraw: {
     title: 'Withdraw your offer?',

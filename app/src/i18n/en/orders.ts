@@ -38,7 +38,7 @@ export const orders = {
   },
   decline: {
     title: 'Decline this request?',
-    message: 'The order will be closed, and we will tell the client.',
+    message: 'The order will be closed, and the client will be notified.',
   },
   delete: {
     title: 'Delete this order?',

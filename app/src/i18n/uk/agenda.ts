@@ -30,7 +30,7 @@ export const agenda: Translation<typeof source> = {
     },
     owner: {
       pick_up: 'Видати: %{name}',
-      return: 'Прийняти: %{name}',
+      return: 'Прийняти назад: %{name}',
     },
   },
   projectWith: 'Проєкт · %{name}',

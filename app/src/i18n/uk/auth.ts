@@ -29,7 +29,7 @@ export const auth: Translation<typeof source> = {
     progress: 'Крок %{position} з %{total}',
     profile: {
       title: 'Познайомимося?',
-      subtitle: 'Ваше ім’я та місто бачитимуть у замовленнях, пропозиціях і повідомленнях.',
+      subtitle: 'Інші бачитимуть ваше ім’я та місто в замовленнях, пропозиціях і повідомленнях.',
     },
     roles: {
       title: 'Що плануєте робити?',

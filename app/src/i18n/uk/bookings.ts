@@ -5,9 +5,9 @@ export const bookings: Translation<typeof source> = {
   title: 'Бронювання',
   request: 'Забронювати',
   requestTitle: 'Запит на бронювання',
-  requestSent: 'Запит надіслано власнику',
+  requestSent: 'Запит надіслано власникові',
   total: 'Разом',
-  deposit: 'Застава, яку буде повернуто',
+  deposit: 'Застава (повертається)',
   unitCount: {
     one: '%{count} одиниця',
     few: '%{count} одиниці',
@@ -41,7 +41,7 @@ export const bookings: Translation<typeof source> = {
     available: 'Вільно на ці дати: %{quantity}',
   },
   shortage: {
-    noUnitsLeft: 'На %{date} недоступно: вільних одиниць немає.',
+    noUnitsLeft: 'На %{date} вільних одиниць немає.',
     unitsLeft: {
       one: 'На %{date} залишилася лише %{count} одиниця.',
       few: 'На %{date} залишилося лише %{count} одиниці.',
@@ -49,7 +49,7 @@ export const bookings: Translation<typeof source> = {
     },
   },
   status: {
-    requested: 'Очікує відповіді',
+    requested: 'Чекає відповіді',
     expired: 'Без відповіді',
     approved: 'Підтверджено',
     started: 'В оренді',
@@ -63,25 +63,25 @@ export const bookings: Translation<typeof source> = {
     requested: 'Запит надіслано',
     approval: {
       owner: 'Підтвердьте або відхиліть',
-      renter: 'Очікуємо відповіді власника',
+      renter: 'Чекаємо на відповідь власника',
     },
     approvalHint: 'Після %{date} запит буде відхилено автоматично',
     approved: 'Бронювання підтверджено',
     pickUp: 'Отримання',
     return: 'Повернення',
     returned: 'Обладнання повернуто',
-    declined: 'Відхилено власником',
+    declined: 'Запит відхилено',
     expired: 'Відповідь не надійшла вчасно',
     cancelledBy: {
-      owner: 'Скасовано власником',
-      renter: 'Скасовано орендарем',
+      owner: 'Скасовано з боку власника',
+      renter: 'Скасовано з боку орендаря',
     },
   },
   approve: {
     action: 'Підтвердити',
   },
   decline: {
-    title: 'Відхилити цей запит?',
+    title: 'Відхилити запит?',
     message: '%{name} отримає сповіщення. Цю дію не можна скасувати.',
     done: 'Запит відхилено',
   },
@@ -92,21 +92,21 @@ export const bookings: Translation<typeof source> = {
   },
   cancelRequest: {
     action: 'Скасувати запит',
-    title: 'Скасувати цей запит?',
+    title: 'Скасувати запит?',
     message: 'Власник отримає сповіщення. Згодом можна надіслати новий запит.',
   },
   cancel: {
     action: 'Скасувати бронювання',
-    title: 'Скасувати це бронювання?',
+    title: 'Скасувати бронювання?',
     message: 'Інша сторона побачить причину, а дати знову стануть вільними.',
   },
   noIncoming: {
-    title: 'Запитів ще немає',
+    title: 'Запитів поки немає',
     message: 'Додайте своє обладнання, і запити на бронювання з’являться тут.',
     action: 'Додати обладнання',
   },
   noOutgoing: {
-    title: 'Бронювань ще немає',
+    title: 'Бронювань поки немає',
     message: 'Орендуйте камеру, колонки чи інструменти лише на потрібні дні.',
     action: 'Знайти обладнання',
   },

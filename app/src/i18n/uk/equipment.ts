@@ -8,7 +8,7 @@ export const equipment: Translation<typeof source> = {
   noDeposit: 'Немає',
   units: 'Кількість',
   availability: 'Вільні дати',
-  paused: 'Прокат цього обладнання призупинено.',
+  paused: 'Призупинено. Забронювати це обладнання поки не можна.',
   published: 'Обладнання опубліковано',
   editor: {
     newTitle: 'Нове обладнання',

@@ -11,7 +11,7 @@ export const offers: Translation<typeof source> = {
   sent: 'Пропозицію надіслано',
   sentOn: 'Надіслано %{date}',
   status: {
-    pending: 'Чекає на відповідь',
+    pending: 'Чекає відповіді',
     accepted: 'Прийнято',
     declined: 'Відхилено',
     withdrawn: 'Відкликано',
@@ -22,8 +22,8 @@ export const offers: Translation<typeof source> = {
     rating: 'За рейтингом',
   },
   highlight: {
-    price: 'Найдешевша',
-    rating: 'Топ рейтингу',
+    price: 'Найнижча ціна',
+    rating: 'Найвищий рейтинг',
   },
   editor: {
     price: 'Ваша ціна',

@@ -21,7 +21,7 @@ async function renderList(routes) {
 
 test.each([
   ['pending', {}, 'Awaiting an answer'],
-  ['rejected', {}, 'Rejected'],
+  ['rejected', {}, 'Declined'],
   ['rejected', { status: 'cancelled' }, 'Event cancelled'],
   ['pending', { startsAt: Date.UTC(2027, 3, 1), endsAt: Date.UTC(2027, 3, 2) }, 'Event ended'],
 ])('a %s application to an event with %j reads "%s"', async (status, eventFields, expectedText) => {

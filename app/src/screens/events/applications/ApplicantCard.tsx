@@ -94,7 +94,7 @@ function DecisionButtons({
         isDestructive
         title={t('applications.reject.title')}
         message={t('applications.reject.message', { name })}
-        confirmLabel={t('applications.reject.action')}
+        confirmLabel={t('common.decline')}
         onConfirm={() => rejectApplication({ applicationId }).unwrap()}
       />,
     );
@@ -103,7 +103,7 @@ function DecisionButtons({
   return (
     <CardActions>
       <Button
-        label={t('applications.reject.action')}
+        label={t('common.decline')}
         variant="secondary"
         isCompact
         requiresConnection

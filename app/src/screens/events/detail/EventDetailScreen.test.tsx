@@ -120,7 +120,7 @@ test('after a withdrawal the applicant can apply again', async () => {
 test('a rejected applicant has no action', async () => {
   await renderOwnApplication('rejected');
 
-  expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Apply|Withdraw/ })).toBeNull();
 });
 

@@ -38,6 +38,7 @@ export function EventFields({ control, savedEvent }: EventFieldsProps) {
         control={control}
         name="venue"
         label={t('events.editor.venue')}
+        hint={t('common.form.optional')}
         placeholder={t('events.editor.venuePlaceholder')}
         limits={LIMITS.venue}
       />

@@ -154,7 +154,7 @@ test('deleting the event returns to Home', async () => {
 
 test.each([
   ['Accept', 'Accept application', 'accept'],
-  ['Reject', 'Reject', 'reject'],
+  ['Decline', 'Decline', 'reject'],
 ])('"%s" sends the decision after a confirmation', async (buttonName, confirmName, action) => {
   const application = buildApplication({ event: EVENT });
   const route = `POST /applications/${application.id}/${action}`;

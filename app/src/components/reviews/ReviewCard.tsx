@@ -23,22 +23,14 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
   const reportItem = useReportMenuItem('review', review.id);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md" align="flex-start">
         <Avatar user={review.author} size={size.chip} />
-        <Column fill>
-          <Row wrap justify="space-between" style={styles.titleRow}>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {isAuthor ? t('common.user.you') : getUserName(review.author)}
-            </Text>
-            <Stars rating={review.rating} />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {joinDetails(
-              t(`reviews.authorRoleBySubjectRole.${review.subjectRole}`),
-              formatDate(review.createdAt),
-            )}
+        <Column fill gap="xxs">
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {isAuthor ? t('common.user.you') : getUserName(review.author)}
           </Text>
+          <Stars rating={review.rating} />
         </Column>
         {!isAuthor && (
           <View style={styles.menu}>
@@ -51,13 +43,19 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
           {review.text}
         </Text>
       )}
+      <Text variant="caption" color="textMuted">
+        {joinDetails(
+          t(`reviews.authorRoleBySubjectRole.${review.subjectRole}`),
+          formatDate(review.createdAt),
+        )}
+      </Text>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { columnGap: spacing.sm },
+  card: { gap: spacing.sm },
   menu: {
     marginHorizontal: -spacing.sm,
     marginVertical: (typography.bodyStrong.lineHeight - size.touchTarget) / 2,

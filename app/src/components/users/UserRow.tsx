@@ -54,7 +54,7 @@ export function Reputation({ user }: { user: UserSummary }) {
 
   return (
     <Row wrap style={{ columnGap: spacing.sm }}>
-      <Rating user={user} />
+      {(user.rating !== null || counts.length === 0) && <Rating user={user} />}
       {counts.length > 0 && (
         <Text variant="caption" color="textMuted">
           {counts.join(' · ')}

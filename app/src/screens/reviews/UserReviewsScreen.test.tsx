@@ -13,9 +13,15 @@ function renderList(reviews) {
   return renderApp({
     screenName: 'UserReviews',
     params: { userId: SUBJECT.id },
-    routes: { [LIST_ROUTE]: buildPage(reviews) },
+    routes: { [`GET /users/${SUBJECT.id}`]: SUBJECT, [LIST_ROUTE]: buildPage(reviews) },
   });
 }
+
+test('the list starts with the average rating', async () => {
+  await renderList([buildReview()]);
+
+  expect(await screen.findByText('5.0')).toBeOnTheScreen();
+});
 
 test('a review shows its rating', async () => {
   await renderList([buildReview({ rating: 3 })]);

@@ -1,4 +1,6 @@
+import { RatingSummary } from './RatingSummary';
 import type { ReviewResponse } from '../../api/generated';
+import { useGetProfileQuery } from '../../api/profiles';
 import { useUserReviewsInfiniteQuery } from '../../api/reviews';
 import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
@@ -11,13 +13,16 @@ import type { RootScreenProps } from '../routes';
 const renderReview = (review: ReviewResponse) => <ReviewCard review={review} />;
 
 export function UserReviewsScreen({ route }: RootScreenProps<'UserReviews'>) {
+  const { userId } = route.params;
   const { t } = useTranslation();
-  const reviewsQuery = useUserReviewsInfiniteQuery({ userId: route.params.userId });
+  const reviewsQuery = useUserReviewsInfiniteQuery({ userId });
+  const { currentData: profile } = useGetProfileQuery({ userId });
 
   return (
     <Screen title={t('reviews.title')}>
       <PagedList
         query={reviewsQuery}
+        header={profile?.reviewCount ? <RatingSummary user={profile} /> : undefined}
         renderItem={renderReview}
         skeleton={<CardListSkeleton />}
         emptyState={<NoReviews />}

@@ -1,13 +1,15 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { CountBadge } from '../primitives/CountBadge';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
 const TRACK_PADDING = 3;
+const DOT_SIZE = 8;
 
 interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string; badgeCount?: number }[];
@@ -59,11 +61,22 @@ export function SegmentedControl<Value extends string>({
             <Text variant="smallStrong" color={isSelected ? 'textInverse' : 'textSecondary'}>
               {segment.label}
             </Text>
-            <CountBadge count={segment.badgeCount ?? 0} />
+            <SegmentBadge count={segment.badgeCount ?? 0} />
           </Touchable>
         );
       })}
     </ScrollView>
+  );
+}
+
+/** A narrow window has no room for `count` beside the label, and shows a dot above it instead. */
+function SegmentBadge({ count }: { count: number }) {
+  const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
+  return isNarrowWindow && count > 0 ? (
+    <View role="img" aria-label={String(count)} style={styles.dot} />
+  ) : (
+    <CountBadge count={count} />
   );
 }
 
@@ -82,8 +95,17 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: size.touchTarget - 2 * TRACK_PADDING,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.field - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.text },
+  dot: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -4,7 +4,6 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { getKyivEventDates } from './eventSchedule';
 import { ApplicationStatusTag } from './StatusTags';
@@ -22,6 +21,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { getBookingStage } from '../bookings/bookingStage';
 import { BookingStatusTag } from '../bookings/BookingStatusTag';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { getCategoryAppearance } from '../listings/categories';
 import { ListingThumbnail } from '../listings/ListingCover';
 import { Column } from '../primitives/Flex';
@@ -33,8 +33,6 @@ import { Avatar } from '../users/Avatar';
 import { useUserName } from '../users/useUserName';
 
 const LEADING_SIZE = 40;
-// The narrowest window, at normal text size, that has room for a status beside a title.
-const MIN_INLINE_STATUS_WIDTH = 360;
 
 interface PlanRowProps {
   leading: ReactNode;
@@ -45,8 +43,7 @@ interface PlanRowProps {
 }
 
 function PlanRow({ details, status, ...rowProps }: PlanRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStatusInline = width / fontScale >= MIN_INLINE_STATUS_WIDTH;
+  const isStatusInline = !useIsNarrowWindow();
 
   return (
     <ListRow

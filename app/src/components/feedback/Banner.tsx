@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Tone, tones } from '../../theme/colors';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -20,19 +20,26 @@ export function Banner({ icon, message, tone = 'info', action }: BannerProps) {
   const backgroundColor = useColors()[background];
 
   return (
-    <Row wrap justify="flex-end" style={[styles.banner, { backgroundColor }]}>
-      <Row gap="md" style={styles.message}>
-        <Icon icon={icon} size={size.iconMedium} color={foreground} />
-        <Text variant="small" color={foreground} fill>
+    <Row gap="md" style={[styles.banner, { backgroundColor }]}>
+      <Icon icon={icon} size={size.iconMedium} color={foreground} />
+      <Row fill wrap style={styles.content}>
+        <Text variant="small" color={foreground} style={styles.message}>
           {message}
         </Text>
+        {action && (
+          <View style={styles.action}>
+            <TextButton color={foreground} {...action} />
+          </View>
+        )}
       </Row>
-      {action && <TextButton color={foreground} {...action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { columnGap: spacing.md, paddingHorizontal: spacing.lg, borderRadius: radius.field },
-  message: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.md },
+  banner: { paddingHorizontal: spacing.lg, borderRadius: radius.field },
+  content: { columnGap: spacing.md, rowGap: spacing.xs, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: 140 },
+  // The button's touch target overlaps the padding instead of adding to the height.
+  action: { marginVertical: -spacing.md },
 });

@@ -23,7 +23,7 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
-  const flexStyle = fill ? { flex: 1 } : { flexShrink: 1 };
+  const flexStyle = fill ? { flex: 1, minWidth: 0 } : { flexShrink: 1, minWidth: 0 };
 
   return (
     <NativeText

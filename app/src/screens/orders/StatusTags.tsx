@@ -32,7 +32,7 @@ const PROJECT_APPEARANCES = {
   done_pending: { icon: Clock, tone: 'neutral' },
   awaiting_viewer: { icon: Clock, tone: 'accent' },
   completed: { icon: Check, tone: 'success' },
-  cancelled: { icon: X, tone: 'danger' },
+  cancelled: { icon: X, tone: 'neutral' },
 } as const;
 
 export function OrderStatusTag({ status }: { status: OrderStatus }) {

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import Star from 'lucide-react-native/icons/star';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet } from 'react-native';
 
 import type { OfferResponse, OfferSort } from '../../../api/generated';
@@ -15,7 +17,10 @@ import { spacing } from '../../../theme/tokens';
 import { OfferStatusTag } from '../StatusTags';
 import { hasOfferActions, OfferActions } from './OfferActions';
 
-const HIGHLIGHT_TONES = { price: 'success', rating: 'accent' } as const;
+const HIGHLIGHT_APPEARANCES = {
+  price: { icon: Wallet, tone: 'success' },
+  rating: { icon: Star, tone: 'accent' },
+} as const;
 
 export function OfferCard({ offer, highlight }: { offer: OfferResponse; highlight?: OfferSort }) {
   const { t, formatDate, formatPrice } = useTranslation();
@@ -28,6 +33,9 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
         style={styles.summary}
         onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
       >
+        {highlight && (
+          <Tag label={t(`offers.highlight.${highlight}`)} {...HIGHLIGHT_APPEARANCES[highlight]} />
+        )}
         <Row gap="md" align="flex-start">
           <Avatar user={offer.performer} />
           <Column fill gap="xxs">
@@ -52,9 +60,6 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
         )}
       </Touchable>
       <Row wrap gap="sm">
-        {highlight && (
-          <Tag label={t(`offers.highlight.${highlight}`)} tone={HIGHLIGHT_TONES[highlight]} />
-        )}
         {offer.status !== 'pending' && <OfferStatusTag offer={offer} />}
         {hasOfferActions(offer) && (
           <CardActions>

@@ -39,6 +39,13 @@ captureScreen('code-incorrect', async (context) => {
 });
 
 captureScreen('onboarding-profile', openOnboarding);
+
+captureState('onboarding-profile-invalid', async (context) => {
+  const page = await openOnboarding(context);
+  await pressButton(page, 'Continue');
+  return page;
+});
+
 captureScreen('city-sheet', openCitySheet);
 captureScreen('onboarding-roles', openRolesStep);
 

@@ -38,6 +38,12 @@ async function openOtherOrder({ openApp }) {
   return openApp({ user: await createUser(), path: `orders/${order.id}` });
 }
 
+async function openOfferEditor(context) {
+  const page = await openOtherOrder(context);
+  await pressButton(page, context.t('offers.send'));
+  return page;
+}
+
 async function openEditor({ openApp, t }) {
   const page = await openApp({ user: await createUser(), path: 'activity' });
   await pressButton(page, t('orders.editor.newTitle'));
@@ -90,6 +96,28 @@ captureState('order-editor-invalid', async (context) => {
 captureQueryScreen('order-owner', openOwnOrder);
 captureScreen('order-performer', openOtherOrder);
 
+for (const status of ['draft', 'open']) {
+  captureState(`order-${status}-no-offers`, async ({ openApp }) => {
+    const client = await createUser();
+    const order = await createOrder(client, { ...ORDER_FIELDS, status });
+    return openApp({ user: client, path: `orders/${order.id}` });
+  });
+}
+
+captureState('order-own-offer', async ({ openApp }) => {
+  const { performer, order } = await createOrderWithOffers();
+  return openApp({ user: performer, path: `orders/${order.id}` });
+});
+
+captureState('order-private', async ({ openApp }) => {
+  const performer = await createUser();
+  const order = await createOrder(await createUser({ displayName: 'Maria H.' }), {
+    ...ORDER_FIELDS,
+    targetPerformerId: performer.id,
+  });
+  return openApp({ user: performer, path: `orders/${order.id}` });
+});
+
 captureScreen('order-longest-text', async ({ openApp }) => {
   const client = await createUser({ city: 'Ш'.repeat(80) });
   const order = await createOrder(client, {
@@ -107,10 +135,24 @@ captureScreen('offer-accept-sheet', async (context) => {
   return page;
 });
 
-captureScreen('offer-editor', async (context) => {
-  const page = await openOtherOrder(context);
-  await pressButton(page, context.t('offers.send'));
+captureScreen('offer-editor', openOfferEditor);
+
+captureState('offer-editor-invalid', async (context) => {
+  const page = await openOfferEditor(context);
+  await findField(page, 'Your price').fill('1,2,3');
+  await pressButton(page, 'Send offer');
   return page;
+});
+
+captureScreen('offer-longest-text', async ({ openApp }) => {
+  const client = await createUser();
+  const order = await createOrder(client, { title: 'Band', city: 'Uzhhorod' });
+  await createOffer(await createUser({ displayName: 'Ж'.repeat(50) }), order, {
+    price: 9999999.99,
+    proposedDate: getFutureDate(30),
+    message: 'Довгий опис. '.repeat(76),
+  });
+  return openApp({ user: client, path: `orders/${order.id}` });
 });
 
 captureQueryScreen('offer', async ({ openApp }) => {
@@ -120,6 +162,12 @@ captureQueryScreen('offer', async ({ openApp }) => {
 
 captureQueryScreen('project', openProject);
 captureState('project-deleted-user', (context) => openProject(context, () => 'DELETE /me'));
+
+captureState('project-active', async ({ openApp }) => {
+  const performer = await createUser();
+  const project = await createProject(await createUser({ displayName: 'Maria H.' }), performer);
+  return openApp({ user: performer, path: `projects/${project.id}` });
+});
 
 captureScreen('project-cancel-sheet', async (context) => {
   const page = await openProject(context);

@@ -6,7 +6,7 @@ export const chat = {
   hiddenMessage: 'Message hidden',
   list: {
     emptyTitle: 'No messages yet',
-    emptyMessage: 'Tap Message on a listing or profile to start a conversation.',
+    emptyMessage: 'Tap “Message” on a listing or profile to start a conversation.',
     browse: 'Browse listings',
     ownPreview: 'You: %{text}',
     unreadCount: {

@@ -26,7 +26,7 @@ export const discover = {
     any: 'Any dates',
     weekend: 'This weekend',
     event: 'Dates',
-    equipment: 'Free on these dates',
+    equipment: 'Rental dates',
     hint: 'Tap the first day, then the last.',
   },
   sort: {
@@ -40,7 +40,7 @@ export const discover = {
     title: 'Nothing found — try fewer filters.',
     service: 'Or post an order and let performers come to you.',
     order: 'New orders appear here as soon as clients post them.',
-    event: 'Or announce an event of your own and find people for it.',
+    event: 'Or create your own event and find people for it.',
     equipment: 'Or post an order and describe what you need.',
     showAll: 'Show all',
     createEvent: 'Create an event',
@@ -53,7 +53,7 @@ export const discover = {
   favorites: {
     title: 'Favorites',
     emptyTitle: 'No favorites yet',
-    emptyMessage: 'Tap the heart on a service, order, event or equipment to keep it here.',
+    emptyMessage: 'Tap the heart on any listing to keep it here.',
     paused: 'Paused',
     cancelled: 'Cancelled',
     ended: 'Ended',
@@ -70,14 +70,14 @@ export const discover = {
     notifyAbout: 'Notify about “%{name}”',
     deleteNamed: 'Delete “%{name}”',
     deleteTitle: 'Delete this search?',
-    deleteMessage: 'You will no longer be told about new matches for “%{name}”.',
+    deleteMessage: 'You will no longer be notified of new matches for “%{name}”.',
     emptyTitle: 'No saved searches',
     emptyMessage:
       'Search or pick a filter in Discover and tap “Save”. We will tell you when something new matches.',
   },
   orderAlert: {
     title: 'Hear about new orders first',
-    message: 'We will tell you when a client posts an order in %{category}, %{city}.',
+    message: 'We will tell you when a client posts an order in “%{category}” (%{city}).',
     dismiss: 'Not now',
   },
 };

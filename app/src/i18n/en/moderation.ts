@@ -5,7 +5,7 @@ export const moderation = {
   dismiss: 'Dismiss',
   forbidden: {
     title: 'For moderators only',
-    message: 'To flag a listing or a person, choose Report in their menu.',
+    message: 'To report a listing or a profile, choose “Report” in its menu.',
   },
   open: {
     segment: 'Open',
@@ -42,9 +42,10 @@ export const moderation = {
   remove: {
     action: 'Remove content',
     title: 'Remove this content?',
-    message: 'It will disappear for everyone, and its author will be told. This cannot be undone.',
+    message:
+      'It will disappear for everyone, and its author will be notified. This cannot be undone.',
     profileMessage:
-      'The profile’s bio, skills and photos will be erased, and its owner will be told. This cannot be undone.',
+      'The profile’s bio, skills and photos will be erased, and its owner will be notified. This cannot be undone.',
   },
   suspend: {
     action: 'Suspend user',

@@ -29,8 +29,8 @@ export const profile = {
     published: 'Published',
     paused: 'Paused',
     newApplications: {
-      one: '%{count} application',
-      other: '%{count} applications',
+      one: '%{count} new application',
+      other: '%{count} new applications',
     },
   },
   stats: {

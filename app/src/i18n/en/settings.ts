@@ -91,7 +91,7 @@ export const settings = {
       },
     },
     outcomes: {
-      cancelled: 'Will be cancelled, and the other party told',
+      cancelled: 'Will be cancelled and the other party notified',
       withdrawn: 'Will be withdrawn',
       removed: 'Will be removed',
     },

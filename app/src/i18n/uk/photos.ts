@@ -6,7 +6,7 @@ export const photos: Translation<typeof source> = {
   count: '%{current} з %{total}',
   addOne: 'Додати фото',
   addSeveral: 'Додати фото',
-  library: 'Вибрати з галереї',
+  library: 'Обрати з галереї',
   camera: 'Зробити фото',
   pickFailed: 'Не вдалося отримати фото. Спробуйте ще раз.',
   cover: 'Головне',
@@ -27,7 +27,7 @@ export const photos: Translation<typeof source> = {
   permission: {
     title: 'Дозвольте доступ до камери',
     message:
-      'Sprava не має доступу до камери. Надайте його в налаштуваннях телефона або виберіть фото з галереї.',
+      'Sprava не має доступу до камери. Надайте його в налаштуваннях телефона або оберіть фото з галереї.',
     openSettings: 'Відкрити налаштування',
   },
 };

@@ -21,7 +21,7 @@ export const profile: Translation<typeof source> = {
   editor: {
     title: 'Редагування профілю',
     changePhoto: 'Змінити',
-    bioPlaceholder: 'Кілька слів про вас і ваш досвід',
+    bioPlaceholder: 'Кілька слів про себе та свій досвід',
     skillsPlaceholder: 'Перелічіть через кому',
   },
   empty: {
@@ -75,7 +75,7 @@ export const profile: Translation<typeof source> = {
       title: 'Мої послуги',
       add: 'Додати послугу',
       emptyTitle: 'Послуг поки немає',
-      emptyMessage: 'Розкажіть, що ви робите, і клієнти з вашого міста знайдуть вас.',
+      emptyMessage: 'Розкажіть, що ви вмієте, і замовники з вашого міста знайдуть вас.',
     },
     event: {
       title: 'Мої події',

@@ -11,14 +11,14 @@ export const safety: Translation<typeof source> = {
     reasons: {
       spam: 'Спам',
       scam: 'Шахрайство',
-      offensive: 'Образи',
+      offensive: 'Образливий вміст',
       misleading: 'Неправдива інформація',
       other: 'Інше',
     },
   },
   block: {
     action: 'Заблокувати',
-    title: 'Заблокувати «%{name}»?',
+    title: 'Заблокувати користувача %{name}?',
     message:
       'Ви не бачитимете оголошень одне одного й не зможете листуватися. Розблокувати можна в налаштуваннях.',
   },

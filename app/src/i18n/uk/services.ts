@@ -5,7 +5,7 @@ export const services: Translation<typeof source> = {
   edit: 'Редагувати',
   requestOrder: 'Замовити',
   published: 'Послугу опубліковано',
-  paused: 'Призупинено. Клієнти не бачать цієї послуги.',
+  paused: 'Призупинено. Замовники не бачать цієї послуги.',
   memberSince: 'У Sprava з %{year} року',
   experience: {
     one: '%{count} виконаний проєкт · з\u00A0%{year}\u00A0року',

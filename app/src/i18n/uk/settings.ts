@@ -14,15 +14,15 @@ export const settings: Translation<typeof source> = {
     offers: 'Пропозиції та проєкти',
     bookings: 'Бронювання',
     events: 'Події',
-    email: 'Підсумок на пошту',
+    email: 'Дайджест на пошту',
     emailDescription: 'Про непрочитане, не частіше ніж раз на годину',
   },
   blocked: {
     title: 'Заблоковані',
     emptyTitle: 'Заблокованих немає',
-    emptyMessage: 'Заблокувати людину можна в її профілі або у вашому листуванні.',
+    emptyMessage: 'Заблокувати людину можна в її профілі або в розмові з нею.',
     unblock: 'Розблокувати',
-    unblockTitle: 'Розблокувати «%{name}»?',
+    unblockTitle: 'Розблокувати користувача %{name}?',
     unblockMessage: 'Ви знову бачитимете оголошення одне одного та зможете листуватися.',
   },
   help: {
@@ -30,7 +30,7 @@ export const settings: Translation<typeof source> = {
     supportTitle: 'Підтримка Sprava',
     supportMessage: 'Поставте запитання, розкажіть про проблему або оскаржте рішення модератора.',
     contact: 'Написати нам',
-    addressCopied: 'Адресу скопійовано. Вставте її у своїй пошті.',
+    addressCopied: 'Адресу скопійовано. Вставте її в поштовий застосунок.',
     version: 'Sprava %{version}',
     pages: {
       support: 'Сторінка підтримки',
@@ -51,14 +51,14 @@ export const settings: Translation<typeof source> = {
     erased: {
       title: 'Що буде стерто',
       description:
-        'Ваша електронна адреса, профіль, оголошення, фото й усі дані Sprava на цьому телефоні.',
+        'Вашу електронну адресу, профіль, оголошення, фото й усі дані Sprava на цьому телефоні.',
     },
     kept: {
       title: 'Що залишиться',
       description:
         'Надіслані повідомлення й минулі угоди з підписом «Видалений користувач». Модератори зберігають копії вмісту, на який надходили скарги.',
     },
-    effectsTitle: 'Що завершиться',
+    effectsTitle: 'Що буде припинено',
     counts: {
       projectCount: {
         one: '%{count} поточний проєкт',
@@ -102,7 +102,7 @@ export const settings: Translation<typeof source> = {
       },
     },
     outcomes: {
-      cancelled: 'Буде скасовано, інша сторона отримає сповіщення',
+      cancelled: 'Буде скасовано зі сповіщенням учасників',
       withdrawn: 'Буде відкликано',
       removed: 'Буде видалено',
     },

@@ -67,7 +67,7 @@ test.each([
   ['Paused', { equipment: [buildEquipment({ active: false })] }],
   ['Event cancelled', { events: [buildEvent({ status: 'cancelled' })] }],
   ['Event ended', { events: [buildEvent({ endsAt: Date.UTC(2027, 0, 1) })] }],
-  ['2 applications', { events: [buildEvent({ pendingApplicationCount: 2 })] }],
+  ['2 new applications', { events: [buildEvent({ pendingApplicationCount: 2 })] }],
 ])('a listing shows the status "%s"', async (status, listings) => {
   await renderOwnProfile(listings);
 

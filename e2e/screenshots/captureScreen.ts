@@ -7,7 +7,7 @@ import { expect, test } from '../support/fixtures';
 const SETTLE_MILLISECONDS = 600;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-async function waitForContent(page) {
+export async function waitForContent(page) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
   await page.waitForTimeout(SETTLE_MILLISECONDS);
@@ -16,6 +16,7 @@ async function waitForContent(page) {
 function saveScreenshot(page, name) {
   return page.screenshot({
     path: `${ROOT_DIRECTORY}screenshots/${name}.${test.info().project.name}.png`,
+    animations: 'disabled',
   });
 }
 

@@ -113,3 +113,10 @@ captureState('conversation-message-menu', async (context) => {
   await page.getByRole('article', { name: 'Hello!' }).click({ delay: 800 });
   return page;
 });
+
+captureScreen('block-sheet', async (context) => {
+  const page = await openChat(context);
+  await pressButton(page, context.t('common.moreActions'));
+  await pressButton(page, context.t('safety.block.action'));
+  return page;
+});

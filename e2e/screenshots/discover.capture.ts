@@ -114,3 +114,13 @@ captureQueryScreen('saved-searches', async ({ openApp }) => {
 for (const path of ['favorites', 'saved-searches']) {
   captureState(`${path}-empty`, async ({ openApp }) => openApp({ user: await createUser(), path }));
 }
+
+captureState('favorites-paused-no-photo', async ({ openApp }) => {
+  const user = await createUser();
+  const owner = await createUser({ city: 'Uzhhorod' });
+  const service = await createService(owner);
+  const order = await createOrder(owner, { budgetMin: 9000, budgetMax: 14000 });
+  for (const { id } of [service, order]) await callApi(user, `PUT /me/favorites/${id}`);
+  await callApi(owner, `PATCH /services/${service.id}`, { active: false });
+  return openApp({ user, path: 'favorites' });
+});

@@ -95,3 +95,7 @@ captureState('moderation-photos', async (context) => {
   await selectSegment(page, 'Decided');
   return page;
 });
+
+captureState('moderation-forbidden', async ({ openApp }) =>
+  openApp({ user: await createUser(), path: 'moderation' }),
+);

@@ -1,5 +1,5 @@
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
-import { createUser, signInByApi } from '../support/api';
+import { callApi, createUser, signInByApi } from '../support/api';
 import { findField, findText, pressButton } from '../support/screen';
 
 const LONGEST_PROFILE = {
@@ -89,4 +89,10 @@ captureState('portfolio', async (context) => {
   const page = await openPerformerProfile(context);
   await findText(page, 'All 6').first().click();
   return page;
+});
+
+captureState('public-profile-deleted-user', async (context) => {
+  const user = await createUser();
+  await callApi(user, 'DELETE /me');
+  return openPublicProfile(context, user);
 });

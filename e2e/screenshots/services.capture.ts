@@ -84,3 +84,17 @@ captureScreen('service-editor-invalid', async ({ openApp, t }) => {
   await pressButton(page, t('common.publish'));
   return page;
 });
+
+captureState('photo-menu', async (context) => {
+  const page = await openEditor(context);
+  await addPhoto(page, context.t, 'teal');
+  await findText(page, 'Cover').click({ force: true });
+  return page;
+});
+
+captureScreen('service-delete-sheet', async (context) => {
+  const page = await openOwnService(context);
+  await pressButton(page, context.t('common.moreActions'));
+  await pressButton(page, context.t('common.delete'));
+  return page;
+});

@@ -16,6 +16,9 @@ async function openSheet(context, path, buttonKey) {
 }
 
 captureQueryScreen('settings', (context) => openAsPerformer(context, 'settings'));
+captureScreen('settings-language-sheet', (context) =>
+  openSheet(context, 'settings', 'account.language'),
+);
 captureScreen('settings-roles-sheet', (context) =>
   openSheet(context, 'settings', 'settings.roles.title'),
 );

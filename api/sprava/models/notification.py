@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -63,6 +64,14 @@ class NotificationKind(StrEnum):
         return self.value.partition("_")[0]
 
 
+@dataclass(frozen=True)
+class NotificationSource:
+    """The offer, application or review that a notification announces, and its author."""
+
+    actor_id: UUID
+    content_id: UUID
+
+
 class Notification(Entity):
     """Holds no text: it is rendered from `kind` in the reader's language."""
 
@@ -79,9 +88,12 @@ class Notification(Entity):
     # The path of the `sprava://` link that opens the subject.
     link_path: Mapped[str]
     listing_id: Mapped[UUID | None] = mapped_column(ForeignKey("listings.id"))
+    # The NotificationSource. The notification is hidden from a user who cannot see it.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    content_id: Mapped[UUID | None]
     amount: Mapped[Decimal | None]
     deduplication_key: Mapped[str | None]
     read_at: Mapped[datetime | None]
 
-    user: Mapped[User] = relationship()
+    user: Mapped[User] = relationship(foreign_keys=user_id)
     listing: Mapped[Listing | None] = relationship(lazy="joined")

@@ -28,6 +28,9 @@ class Order(Listing):
     event_id: Mapped[UUID | None] = mapped_column(ForeignKey("listings.id"), index=True)
     # Excludes withdrawn offers.
     offer_count: Mapped[int] = mapped_column(default=0)
+    # These two also exclude the offers hidden from the owner. `offer_count` keeps them, because
+    # a drop would tell a performer that the owner has reported them.
+    owner_offer_count: Mapped[int] = mapped_column(default=0)
     pending_offer_count: Mapped[int] = mapped_column(default=0)
 
     budget_min: Mapped[Decimal | None] = synonym("price_min")

@@ -83,12 +83,16 @@ class EventResponse(ListingResponse):
     cancel_reason: str | None
     application_count: int | None
     pending_application_count: int | None
+    is_scheduled: bool = Field(exclude=True)
 
     @model_validator(mode="after")
-    def redact_organizer_fields(self, info: ValidationInfo) -> Self:
+    def resolve_organizer_fields(self, info: ValidationInfo) -> Self:
         if not is_viewer(self.organizer_id, info):
             self.application_count = None
             self.pending_application_count = None
+        elif not self.is_scheduled:
+            # The remaining applications can no longer be accepted.
+            self.pending_application_count = 0
         return self
 
 

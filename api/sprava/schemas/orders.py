@@ -57,13 +57,16 @@ class OrderResponse(ListingResponse):
     target_performer: UserSummary | None
     status: OrderStatus
     offer_count: int
+    owner_offer_count: int = Field(exclude=True)
     pending_offer_count: int | None
     event_id: UUID | None
     updated_at: Instant
 
     @model_validator(mode="after")
-    def redact_owner_fields(self, info: ValidationInfo) -> Self:
-        if not is_viewer(self.owner_id, info):
+    def resolve_owner_fields(self, info: ValidationInfo) -> Self:
+        if is_viewer(self.owner_id, info):
+            self.offer_count = self.owner_offer_count
+        else:
             self.event_id = None
             self.pending_offer_count = None
         return self

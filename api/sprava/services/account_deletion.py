@@ -16,7 +16,7 @@ from sprava.models.offer import Offer, OfferStatus
 from sprava.models.project import ONGOING_PROJECT_STATUSES, Project
 from sprava.models.user import User
 from sprava.services import data_erasure
-from sprava.services.account_locks import acquire_deletion_lock
+from sprava.services.account_locks import acquire_exclusive_account_lock
 from sprava.services.application_cleanup import withdraw_user_applications
 from sprava.services.auth_sessions import find_user_by_email
 from sprava.services.booking_queries import select_own_bookings
@@ -25,7 +25,7 @@ from sprava.services.content_removal import remove_listing
 from sprava.services.entities import lock_entity
 from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.projects import cancel_project, select_own_projects
-from sprava.services.proposals import end_pending_proposals
+from sprava.services.proposal_cleanup import end_pending_proposals
 
 
 @dataclass(frozen=True)
@@ -69,7 +69,7 @@ def get_deletion_summary(session: Session, user: User) -> DeletionSummary:
 
 def delete_account(session: Session, user_id: UUID) -> None:
     """Delete the account if it still exists. `session` must not hold its shared account lock."""
-    acquire_deletion_lock(session, user_id)
+    acquire_exclusive_account_lock(session, user_id)
     user = session.get_one(User, user_id, populate_existing=True)
     if user.is_deleted:
         return

@@ -12,15 +12,15 @@ _ACQUIRE_SHARED_LOCK = select(func.pg_advisory_xact_lock_shared(bindparam("key",
 
 
 def acquire_shared_account_lock(session: Session, user_id: UUID) -> None:
-    """Wait for a running deletion of the account, and delay one that starts later."""
+    """Wait for a running deletion or suspension of the account, and delay a later one."""
     session.execute(_ACQUIRE_SHARED_LOCK, {"key": _compute_lock_key(user_id)})
 
 
-def acquire_deletion_lock(session: Session, user_id: UUID) -> None:
+def acquire_exclusive_account_lock(session: Session, user_id: UUID) -> None:
     """Wait for the running writes of the account, and delay those that start later."""
     session.execute(select(func.pg_advisory_xact_lock(_compute_lock_key(user_id))))
-    # Deletions run one at a time: two of them can reach the same rows in different orders.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("deletion", 0))))
+    # Holders run one at a time: two of them can reach the same rows in different orders.
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("accounts", 0))))
 
 
 def _compute_lock_key(user_id: UUID) -> int:

@@ -1,31 +1,39 @@
-"""Changes to applications that account deletion, blocking and moderation make unchecked."""
+"""What a block, report, moderation decision or account deletion does to applications."""
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
-from sprava.models.application import ACTIVE_APPLICATION_STATUSES, Application
+from sprava.models.application import ACTIVE_APPLICATION_STATUSES, Application, ApplicationStatus
 from sprava.models.event import Event
 from sprava.models.user import User
 from sprava.services import applications as application_service
-from sprava.services.entities import lock_entity
+from sprava.services.listing_locks import build_involved_listing_filter
+from sprava.services.visibility import build_readable_listing_filter
 
 
 def withdraw_user_applications(session: Session, applicant: User) -> None:
-    for application in _lock_active_applications(session, Application.applicant_id == applicant.id):
-        application_service.mark_application_withdrawn(session, application)
+    _end_applications(session, applicant, Application.applicant_id == applicant.id)
 
 
 def end_applications_between(session: Session, *, blocker: User, blocked_user: User) -> None:
-    """Withdraw what `blocker` sent to `blocked_user`, and reject what `blocker` received."""
     user_ids = (blocker.id, blocked_user.id)
-    applications = _lock_active_applications(
-        session, Application.applicant_id.in_(user_ids), Event.owner_id.in_(user_ids)
+    _end_applications(
+        session, blocker, Application.applicant_id.in_(user_ids), Event.owner_id.in_(user_ids)
     )
-    for application in applications:
-        if application.applicant_id == blocker.id:
-            application_service.mark_application_withdrawn(session, application)
-        else:
-            application_service.mark_application_rejected(session, application)
+
+
+def end_hidden_applications(session: Session, user: User) -> None:
+    """End the pending applications that `user` can no longer open."""
+    _end_applications(
+        session,
+        user,
+        Application.status == ApplicationStatus.PENDING,
+        or_(Application.applicant_id == user.id, Event.owner_id == user.id),
+        or_(
+            ~build_readable_listing_filter(user),
+            ~application_service.build_unhidden_application_filter(user),
+        ),
+    )
 
 
 def remove_application(session: Session, application: Application) -> None:
@@ -36,18 +44,14 @@ def remove_application(session: Session, application: Application) -> None:
         application_service.mark_application_withdrawn(session, application)
 
 
-def refresh_application_counts(session: Session, user: User) -> None:
-    """Recount the applications that `user` sent or received, after their visibility changed."""
-    event_ids = (
-        select(Application.event_id)
-        .join(Application.event)
-        .where(Event.owner_id == user.id)
-        .union(select(Application.event_id).where(Application.applicant_id == user.id))
-    )
-    statement = select(Event).where(Event.id.in_(event_ids)).order_by(Event.id)
-    for event in session.scalars(statement).all():
-        lock_entity(session, event)
-        application_service.update_application_counts(session, event)
+def _end_applications(session: Session, user: User, *conditions: ColumnElement[bool]) -> None:
+    """Withdraw the matching applications that `user` sent, and reject those they received."""
+    is_involved = build_involved_listing_filter(user.id)
+    for application in _lock_active_applications(session, is_involved, *conditions):
+        if application.applicant_id == user.id:
+            application_service.mark_application_withdrawn(session, application)
+        else:
+            application_service.mark_application_rejected(session, application)
 
 
 def _lock_active_applications(

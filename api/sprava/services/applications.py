@@ -9,16 +9,15 @@ from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.application import ACTIVE_APPLICATION_STATUSES, Application, ApplicationStatus
 from sprava.models.event import Event, EventStatus
-from sprava.models.notification import NotificationKind
+from sprava.models.notification import NotificationKind, NotificationSource
 from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services.entities import fetch_entity, lock_entity
+from sprava.services.notification_list import build_announced_listing_filter
 from sprava.services.notifications import notify_user, notify_users
 from sprava.services.visibility import (
     ViewerExpression,
     build_content_filter,
-    build_unblocked_filter,
-    build_unreported_filter,
 )
 
 
@@ -65,8 +64,14 @@ def select_visible_applications(viewer: User) -> Select[Application]:
         .join(Application.event)
         .where(
             or_(Application.applicant_id == viewer.id, Event.owner_id == viewer.id),
-            _build_unhidden_filter(viewer),
+            build_unhidden_application_filter(viewer),
         )
+    )
+
+
+def build_unhidden_application_filter(viewer: User) -> ColumnElement[bool]:
+    return build_content_filter(
+        viewer, content_id=Application.id, author_id=Application.applicant_id
     )
 
 
@@ -77,7 +82,7 @@ def build_awaiting_decision_filter(organizer: User) -> ColumnElement[bool]:
         Application.event_id.in_(
             select(Event.id).where(Event.owner_id == organizer.id, Event.is_scheduled)
         ),
-        _build_unhidden_filter(organizer),
+        build_unhidden_application_filter(organizer),
     )
 
 
@@ -97,7 +102,8 @@ def create_application(
     application = Application(event=event, applicant=applicant, note=note, role=role)
     session.add(application)
     update_application_counts(session, event)
-    _notify_organizer(session, event, NotificationKind.APPLICATION_RECEIVED)
+    source = NotificationSource(actor_id=applicant.id, content_id=application.id)
+    _notify_organizer(session, event, NotificationKind.APPLICATION_RECEIVED, source=source)
     return application
 
 
@@ -166,22 +172,20 @@ def update_application_counts(session: Session, event: Event) -> None:
         select(
             func.count().filter(Application.status != ApplicationStatus.WITHDRAWN),
             func.count().filter(Application.status == ApplicationStatus.PENDING),
-        ).where(Application.event_id == event.id, _build_unhidden_filter(event.owner))
+        ).where(Application.event_id == event.id, build_unhidden_application_filter(event.owner))
     ).one()
 
 
 def notify_active_applicants(session: Session, event: Event, kind: NotificationKind) -> None:
-    """Notify the pending and accepted applicants, except those who reported or blocked."""
-    applicant = ViewerExpression(User.id)
+    """Notify the pending and accepted applicants, unless `kind` is hidden from them."""
     applicants = session.scalars(
         select(User)
         .join(Application)
+        .join(Application.event)
         .where(
             Application.event_id == event.id,
             Application.status.in_(ACTIVE_APPLICATION_STATUSES),
-            build_unreported_filter(applicant, literal(event.id)),
-            build_unreported_filter(applicant, literal(event.owner_id)),
-            build_unblocked_filter(applicant, literal(event.owner_id)),
+            build_announced_listing_filter(ViewerExpression(User.id), literal(kind.value)),
         )
     ).all()
     notify_users(session, applicants, kind, link_path=event.link_path, listing=event)
@@ -192,15 +196,15 @@ def _notify_applicant(session: Session, application: Application, kind: Notifica
     notify_user(session, application.applicant, kind, link_path=event.link_path, listing=event)
 
 
-def _notify_organizer(session: Session, event: Event, kind: NotificationKind) -> None:
+def _notify_organizer(
+    session: Session,
+    event: Event,
+    kind: NotificationKind,
+    *,
+    source: NotificationSource | None = None,
+) -> None:
     link_path = f"{event.link_path}/applications"
-    notify_user(session, event.owner, kind, link_path=link_path, listing=event)
-
-
-def _build_unhidden_filter(viewer: User) -> ColumnElement[bool]:
-    return build_content_filter(
-        viewer, content_id=Application.id, author_id=Application.applicant_id
-    )
+    notify_user(session, event.owner, kind, link_path=link_path, listing=event, source=source)
 
 
 def _get_application(session: Session, application_id: UUID, viewer: User) -> Application:

@@ -9,10 +9,10 @@ from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.block import Block
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
-from sprava.services.application_cleanup import end_applications_between, refresh_application_counts
+from sprava.services.application_cleanup import end_applications_between
 from sprava.services.entities import fetch_entity
 from sprava.services.listing_locks import lock_involved_listings
-from sprava.services.proposals import end_pending_proposals
+from sprava.services.proposal_cleanup import end_pending_proposals, refresh_proposal_counts
 
 
 def list_blocks(session: Session, *, blocker: User, page_request: PageRequest) -> Page[Block]:
@@ -38,7 +38,7 @@ def block_user(session: Session, *, user_id: UUID, blocker: User) -> None:
     )
     end_pending_proposals(session, blocker, other_user=blocked_user)
     end_applications_between(session, blocker=blocker, blocked_user=blocked_user)
-    refresh_application_counts(session, blocker)
+    refresh_proposal_counts(session, blocker.id, user_id)
 
 
 def unblock_user(session: Session, *, user_id: UUID, blocker: User) -> None:
@@ -46,4 +46,4 @@ def unblock_user(session: Session, *, user_id: UUID, blocker: User) -> None:
     session.execute(
         delete(Block).where(Block.blocker_id == blocker.id, Block.blocked_id == user_id)
     )
-    refresh_application_counts(session, blocker)
+    refresh_proposal_counts(session, blocker.id, user_id)

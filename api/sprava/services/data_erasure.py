@@ -86,6 +86,7 @@ def erase_account(session: Session, user: User) -> None:
         session.execute(delete(model).filter_by(user_id=user.id))
     for statement in (
         delete(Block).where(or_(Block.blocker_id == user.id, Block.blocked_id == user.id)),
+        update(Notification).filter_by(actor_id=user.id).values(actor_id=None),
         # A queued one-time code has no `user_id`.
         delete(OutboxEntry).where(OutboxEntry.payload["recipient"].astext == email),
         # The stored responses of other users embed this user's name and photos.

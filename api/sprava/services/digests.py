@@ -23,7 +23,7 @@ from sprava.services.notification_content import (
     render_notification,
     render_unread_conversation,
 )
-from sprava.services.notification_inbox import select_unread_notifications
+from sprava.services.notification_list import select_unread_notifications
 from sprava.services.notification_preferences import lock_preferences
 from sprava.services.outbox import enqueue_mail
 from sprava.services.visibility import build_author_filter

@@ -125,6 +125,14 @@ def notify_suppliers(
             )
 
 
+def detach_plan_items(session: Session, event: Event) -> None:
+    """Clear the references to `event`. The caller holds `lock_involved_listings` for its owner."""
+    for order in session.scalars(select(Order).where(Order.event_id == event.id)).all():
+        order.event_id = None
+    for booking in _list_planned_bookings(session, event):
+        booking.event_id = None
+
+
 def _list_planned_orders(session: Session, event: Event) -> list[PlannedOrder]:
     orders = session.scalars(
         select(Order).where(Order.event_id == event.id).order_by(Order.created_at)

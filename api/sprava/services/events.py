@@ -14,7 +14,8 @@ from sprava.models.user import Role, User
 from sprava.services import applications as application_service
 from sprava.services import listings as listing_service
 from sprava.services.entities import FieldValues, apply_changes
-from sprava.services.event_plans import notify_suppliers
+from sprava.services.event_plans import detach_plan_items, notify_suppliers
+from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.uploads import require_own_upload
 from sprava.services.users import require_role
 
@@ -87,15 +88,20 @@ def cancel_event(session: Session, *, event_id: UUID, organizer: User, reason: s
 
 
 def delete_event(session: Session, *, event_id: UUID, organizer: User) -> None:
+    lock_involved_listings(session, organizer)
     event = listing_service.lock_own_listing(session, Event, listing_id=event_id, owner=organizer)
     remove_event(session, event)
 
 
 def remove_event(session: Session, event: Event) -> None:
-    """Soft-delete the locked `event` without checking permissions, cancelling it if scheduled."""
+    """Soft-delete `event` without checking permissions, cancelling it if scheduled.
+
+    The caller holds `lock_involved_listings` for its owner.
+    """
     if event.is_scheduled:
         _mark_event_cancelled(session, event)
     application_service.reject_pending_applications(session, event)
+    detach_plan_items(session, event)
     listing_service.mark_listing_deleted(event)
 
 

@@ -1,4 +1,6 @@
-from sqlalchemy import select, union_all
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, union_all
 from sqlalchemy.orm import Session
 
 from sprava.models.application import Application
@@ -14,7 +16,21 @@ def lock_involved_listings(session: Session, *users: User) -> None:
     A transaction that changes several listings calls this first: one ascending lock order rules
     out deadlocks.
     """
-    user_ids = [user.id for user in users]
+    session.execute(
+        select(Listing.id)
+        .where(build_involved_listing_filter(*(user.id for user in users)))
+        .order_by(Listing.id)
+        .with_for_update(key_share=True)
+    )
+    # Entities loaded before the lock may be stale.
+    session.expire_all()
+
+
+def build_involved_listing_filter(*user_ids: UUID) -> ColumnElement[bool]:
+    """Match the listings that one of `user_ids` owns, received or responded to.
+
+    Unlike an OR across these tables, the union uses their indexes.
+    """
     listing_ids = union_all(
         select(Listing.id).where(Listing.owner_id.in_(user_ids)),
         select(Listing.id).where(Listing.target_user_id.in_(user_ids)),
@@ -22,11 +38,4 @@ def lock_involved_listings(session: Session, *users: User) -> None:
         select(Application.event_id).where(Application.applicant_id.in_(user_ids)),
         select(Booking.equipment_id).where(Booking.renter_id.in_(user_ids)),
     )
-    session.execute(
-        select(Listing.id)
-        .where(Listing.id.in_(listing_ids))
-        .order_by(Listing.id)
-        .with_for_update(key_share=True)
-    )
-    # Entities loaded before the lock may be stale.
-    session.expire_all()
+    return Listing.id.in_(listing_ids)

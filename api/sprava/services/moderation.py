@@ -14,7 +14,10 @@ from sprava.models.listing import Listing
 from sprava.models.notification import NotificationKind
 from sprava.models.report import Report, ReportDecision
 from sprava.models.user import User
-from sprava.services.account_locks import acquire_shared_account_lock
+from sprava.services.account_locks import (
+    acquire_exclusive_account_lock,
+    acquire_shared_account_lock,
+)
 from sprava.services.content_removal import remove_report_target
 from sprava.services.entities import fetch_entity
 from sprava.services.listing_locks import lock_involved_listings
@@ -70,6 +73,12 @@ def remove_reported_content(session: Session, *, report_id: UUID, moderator: Use
 def suspend_reported_user(
     session: Session, *, report_id: UUID, moderator: User, reason: str
 ) -> Report:
+    author = _get_report(session, report_id, moderator).author
+    # Checked before the lock, for which two moderators could otherwise wait on each other.
+    if author.is_moderator:
+        raise ApiError(ErrorCode.INVALID_STATUS, "moderation.author_is_moderator")
+    acquire_exclusive_account_lock(session, author.id)
+
     report = _record_decision(
         session, report_id, moderator, ReportDecision.USER_SUSPENDED, suspension_reason=reason
     )

@@ -1,4 +1,4 @@
-"""The one way to tell users about a change. `notification_inbox` reads the result."""
+"""The one way to tell users about a change. `notification_list` reads the result."""
 
 from collections.abc import Sequence
 from decimal import Decimal
@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 from sprava.core.database import run_after_commit
 from sprava.models.digest_trigger import DigestTrigger
 from sprava.models.listing import Listing
-from sprava.models.notification import Notification, NotificationKind
+from sprava.models.notification import Notification, NotificationKind, NotificationSource
 from sprava.models.user import User
-from sprava.services.notification_inbox import is_notification_visible
+from sprava.services.notification_list import is_notification_visible
 from sprava.services.push import enqueue_message_push, enqueue_notification_pushes
 
 # Sent after commit. The sender is the Notification.
@@ -27,17 +27,21 @@ def notify_user(
     *,
     link_path: str,
     listing: Listing | None,
+    source: NotificationSource | None = None,
     amount: Decimal | None = None,
     deduplication_key: str | None = None,
 ) -> None:
-    """Call `notify_users` for `recipient`, unless a block or report hides `listing` from them."""
-    if is_notification_visible(session, recipient=recipient, kind=kind, listing=listing):
+    """Call `notify_users` for `recipient`, unless `listing` or `source` is hidden from them."""
+    if is_notification_visible(
+        session, recipient=recipient, kind=kind, listing=listing, source=source
+    ):
         notify_users(
             session,
             [recipient],
             kind,
             link_path=link_path,
             listing=listing,
+            source=source,
             amount=amount,
             deduplication_key=deduplication_key,
         )
@@ -50,18 +54,21 @@ def notify_users(
     *,
     link_path: str,
     listing: Listing | None,
+    source: NotificationSource | None = None,
     amount: Decimal | None = None,
     deduplication_key: str | None = None,
 ) -> None:
     """Give each recipient a list row, a socket event, a push and a digest trigger.
 
     A recipient is notified at most once per `kind` and non-null `deduplication_key`. The caller
-    must have checked that every recipient may see `listing`.
+    must have checked that every recipient may see `listing` and `source`.
     """
     shared_values = {
         "kind": kind,
         "link_path": link_path,
         "listing_id": listing.id if listing else None,
+        "actor_id": source.actor_id if source else None,
+        "content_id": source.content_id if source else None,
         "amount": amount,
         "deduplication_key": deduplication_key,
     }

@@ -1,16 +1,18 @@
 """Offers. Every change to an offer holds the lock of its order."""
 
 from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, case, func, or_, select
 from sqlalchemy.orm import Session
 
+from sprava.core.clock import get_current_date
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.pagination import Page, PageRequest, SortKey, fetch_page
-from sprava.models.notification import NotificationKind
+from sprava.models.notification import NotificationKind, NotificationSource
 from sprava.models.offer import Offer, OfferStatus
 from sprava.models.order import Order, OrderStatus
 from sprava.models.project import Project, ProjectStatus
@@ -76,7 +78,7 @@ def create_offer(
     offer = Offer(order=order, performer=performer, project=None, **values)
     reject_past_date(offer.proposed_date, field="proposedDate")
     session.add(offer)
-    _update_offer_counts(session, order)
+    update_offer_counts(session, order)
     _notify_about_offer(session, order.owner, NotificationKind.OFFER_RECEIVED, offer)
     return offer
 
@@ -117,6 +119,7 @@ def accept_offer(
     require_open_order(order)
     if offer.price != expected_price:
         raise ApiError(ErrorCode.PRICE_CHANGED, price=offer.price)
+    project_date = _get_project_date(offer)
 
     offer.status = OfferStatus.ACCEPTED
     offer.project = Project(
@@ -124,7 +127,7 @@ def accept_offer(
         client=client,
         performer=offer.performer,
         price=offer.price,
-        date=offer.proposed_date or order.needed_date,
+        date=project_date,
     )
     order.status = OrderStatus.IN_PROGRESS
     session.flush()
@@ -148,7 +151,7 @@ def require_open_order(order: Order) -> None:
 def mark_offer_withdrawn(session: Session, offer: Offer) -> None:
     """Withdraw the pending `offer` of a locked order."""
     offer.status = OfferStatus.WITHDRAWN
-    _update_offer_counts(session, offer.order)
+    update_offer_counts(session, offer.order)
     _notify_about_offer(session, offer.client, NotificationKind.OFFER_WITHDRAWN, offer)
 
 
@@ -157,7 +160,7 @@ def mark_offers_declined(session: Session, order: Order, offers: Sequence[Offer]
     for offer in offers:
         offer.status = OfferStatus.DECLINED
         _notify_about_offer(session, offer.performer, NotificationKind.OFFER_DECLINED, offer)
-    _update_offer_counts(session, order)
+    update_offer_counts(session, order)
 
 
 def decline_pending_offers(session: Session, order: Order) -> None:
@@ -169,13 +172,29 @@ def notify_pending_performers(session: Session, order: Order, kind: Notification
         _notify_about_offer(session, offer.performer, kind, offer)
 
 
+def update_offer_counts(session: Session, order: Order) -> None:
+    """Recount the offers of the locked `order`."""
+    is_unhidden = build_unhidden_offer_filter(order.owner)
+    order.offer_count, order.owner_offer_count, order.pending_offer_count = session.execute(
+        select(
+            func.count().filter(Offer.status != OfferStatus.WITHDRAWN),
+            func.count().filter(Offer.status != OfferStatus.WITHDRAWN, is_unhidden),
+            func.count().filter(Offer.status == OfferStatus.PENDING, is_unhidden),
+        ).where(Offer.order_id == order.id)
+    ).one()
+
+
+def build_unhidden_offer_filter(viewer: User) -> ColumnElement[bool]:
+    return build_content_filter(viewer, content_id=Offer.id, author_id=Offer.performer_id)
+
+
 def _select_visible_offers(viewer: User) -> Select[Offer]:
     return (
         select(Offer)
         .join(Offer.order)
         .where(
             or_(Offer.performer_id == viewer.id, Order.owner_id == viewer.id),
-            build_content_filter(viewer, content_id=Offer.id, author_id=Offer.performer_id),
+            build_unhidden_offer_filter(viewer),
         )
     )
 
@@ -193,18 +212,26 @@ def _lock_pending_offer(session: Session, offer: Offer, *, actor: User, allowed_
         raise ApiError(ErrorCode.INVALID_STATUS, f"orders.offer_{offer.status}")
 
 
-def _update_offer_counts(session: Session, order: Order) -> None:
-    order.offer_count, order.pending_offer_count = session.execute(
-        select(
-            func.count().filter(Offer.status != OfferStatus.WITHDRAWN),
-            func.count().filter(Offer.status == OfferStatus.PENDING),
-        ).where(Offer.order_id == order.id)
-    ).one()
+def _get_project_date(offer: Offer) -> date | None:
+    """Return the date that accepting `offer` agrees on, or raise INVALID_STATUS if it is past."""
+    project_date = offer.proposed_date or offer.order.needed_date
+    if project_date and project_date < get_current_date():
+        message_key = (
+            "orders.proposed_date_passed" if offer.proposed_date else "orders.needed_date_passed"
+        )
+        raise ApiError(ErrorCode.INVALID_STATUS, message_key, date=project_date)
+    return project_date
 
 
 def _notify_about_offer(
     session: Session, recipient: User, kind: NotificationKind, offer: Offer
 ) -> None:
     notify_user(
-        session, recipient, kind, link_path=offer.link_path, listing=offer.order, amount=offer.price
+        session,
+        recipient,
+        kind,
+        link_path=offer.link_path,
+        listing=offer.order,
+        source=NotificationSource(actor_id=offer.performer_id, content_id=offer.id),
+        amount=offer.price,
     )

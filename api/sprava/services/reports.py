@@ -8,11 +8,10 @@ from sqlalchemy.orm import Session
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.models.report import Report, ReportTargetType
 from sprava.models.user import User
-from sprava.services.application_cleanup import refresh_application_counts
 from sprava.services.entities import fetch_entity
 from sprava.services.image_files import copy_to_private_directory
 from sprava.services.listing_locks import lock_involved_listings
-from sprava.services.proposals import decline_hidden_offers
+from sprava.services.proposal_cleanup import end_hidden_proposals, refresh_proposal_counts
 from sprava.services.report_snapshots import Snapshot, take_snapshot
 
 
@@ -44,8 +43,8 @@ def create_report(
         )
         .on_conflict_do_nothing()
     )
-    decline_hidden_offers(session, reporter)
-    refresh_application_counts(session, reporter)
+    end_hidden_proposals(session, reporter)
+    refresh_proposal_counts(session, reporter.id, snapshot.author.id)
     return fetch_entity(session, statement)
 
 

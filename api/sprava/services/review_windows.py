@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.pagination import Page, PageRequest, fetch_page
-from sprava.models.notification import Notification, NotificationKind
+from sprava.models.notification import Notification, NotificationKind, NotificationSource
 from sprava.models.review import Review
 from sprava.models.review_window import REVIEW_WINDOW_DURATION, EngagementType, ReviewWindow
 from sprava.models.user import User
@@ -57,13 +57,20 @@ def send_review_reminder(session: Session, window: ReviewWindow) -> None:
     notify_window_author(session, window, _REMINDER_KINDS[window.engagement_type])
 
 
-def notify_window_author(session: Session, window: ReviewWindow, kind: NotificationKind) -> None:
+def notify_window_author(
+    session: Session,
+    window: ReviewWindow,
+    kind: NotificationKind,
+    *,
+    source: NotificationSource | None = None,
+) -> None:
     notify_user(
         session,
         window.author,
         kind,
         link_path=window.link_path,
         listing=window.listing,
+        source=source,
         deduplication_key=str(window.engagement_id),
     )
 

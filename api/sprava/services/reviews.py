@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.pagination import Page, PageRequest, fetch_page
-from sprava.models.notification import NotificationKind
+from sprava.models.notification import NotificationKind, NotificationSource
 from sprava.models.review import Review
 from sprava.models.review_window import EngagementType, ReviewWindow
 from sprava.models.user import User
@@ -106,16 +106,39 @@ def publish_review(session: Session, review: Review) -> None:
     if review.published_at is not None:
         return
     review.published_at = get_current_time()
-    _update_rating(session, review.subject)
+    update_rating(session, review.subject)
     subject_window = session.get_one(ReviewWindow, (review.engagement_id, review.subject_id))
-    notify_window_author(session, subject_window, _RECEIVED_KINDS[subject_window.engagement_type])
+    notify_window_author(
+        session,
+        subject_window,
+        _RECEIVED_KINDS[subject_window.engagement_type],
+        source=NotificationSource(actor_id=review.author_id, content_id=review.id),
+    )
 
 
 def remove_review(session: Session, review: Review) -> None:
     """Hide `review` and exclude it from its subject's rating, without checking permissions."""
     _lock_review(session, review)
     review.removed_at = get_current_time()
-    _update_rating(session, review.subject)
+    update_rating(session, review.subject)
+
+
+def lock_reviewed_users(session: Session, *, author: User) -> Sequence[User]:
+    """Lock `author` and the subjects of their reviews, and return the subjects."""
+    subject_ids = select(Review.subject_id).where(Review.author_id == author.id)
+    subjects = session.scalars(select(User).where(User.id.in_(subject_ids))).all()
+    _lock_users(session, author, *subjects)
+    return subjects
+
+
+def update_rating(session: Session, subject: User) -> None:
+    """Recompute the rating of the locked `subject` from the reviews on their profile."""
+    if subject.is_deleted:
+        return
+    statement = select(func.round(func.avg(Review.rating), 2), func.count()).where(
+        Review.subject_id == subject.id, _IS_PUBLIC, Review.author.has(User.suspended_at.is_(None))
+    )
+    subject.rating, subject.review_count = session.execute(statement).one()
 
 
 def _select_visible_reviews(viewer: User) -> Select[Review]:
@@ -152,12 +175,3 @@ def _lock_users(session: Session, *users: User) -> None:
     # The fixed order prevents a deadlock between two users who review each other.
     for user in sorted(users, key=lambda user: user.id):
         lock_entity(session, user)
-
-
-def _update_rating(session: Session, subject: User) -> None:
-    if subject.is_deleted:
-        return
-    statement = select(func.round(func.avg(Review.rating), 2), func.count()).where(
-        Review.subject_id == subject.id, _IS_PUBLIC
-    )
-    subject.rating, subject.review_count = session.execute(statement).one()

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from flask import render_template
@@ -14,14 +15,14 @@ from sprava.models.report import Report, ReportDecision
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.application_cleanup import (
-    refresh_application_counts,
     withdraw_user_applications,
 )
 from sprava.services.auth_sessions import revoke_all_auth_sessions
 from sprava.services.entities import fetch_entity
 from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.outbox import enqueue_mail
-from sprava.services.proposals import end_pending_proposals
+from sprava.services.proposal_cleanup import end_pending_proposals, refresh_proposal_counts
+from sprava.services.reviews import lock_reviewed_users, update_rating
 
 
 def list_suspended_users(session: Session, *, page_request: PageRequest) -> Page[User]:
@@ -32,19 +33,15 @@ def list_suspended_users(session: Session, *, page_request: PageRequest) -> Page
 
 
 def suspend_user(session: Session, user: User, *, reason: str) -> None:
-    """Suspend `user`, whose listings are locked. Projects and approved bookings remain."""
+    """Suspend `user`, whose account and listings are locked. Projects and rentals remain."""
     if user.is_deleted:
         raise ApiError(ErrorCode.INVALID_STATUS, "moderation.author_deleted")
-    if user.is_moderator:
-        raise ApiError(ErrorCode.INVALID_STATUS, "moderation.author_is_moderator")
     if user.suspended_at is not None:
         return
 
     end_pending_proposals(session, user)
     withdraw_user_applications(session, user)
-    user.suspended_at = get_current_time()
-    user.suspension_reason = reason
-    refresh_application_counts(session, user)
+    _set_suspension(session, user, suspended_at=get_current_time(), reason=reason)
     revoke_all_auth_sessions(session, user)
     _enqueue_notice(session, user, "moderation.suspended_subject", "errors.account_suspended")
 
@@ -62,10 +59,20 @@ def lift_suspension(session: Session, *, user_id: UUID, moderator: User) -> None
         )
         .values(suspension_lifted_at=get_current_time(), suspension_lifted_by_id=moderator.id)
     )
-    user.suspended_at = None
-    user.suspension_reason = None
-    refresh_application_counts(session, user)
+    _set_suspension(session, user, suspended_at=None, reason=None)
     _enqueue_notice(session, user, "moderation.reinstated_subject", "moderation.reinstated_text")
+
+
+def _set_suspension(
+    session: Session, user: User, *, suspended_at: datetime | None, reason: str | None
+) -> None:
+    """Also update the counts and ratings, which exclude the content of suspended users."""
+    reviewed_users = lock_reviewed_users(session, author=user)
+    user.suspended_at = suspended_at
+    user.suspension_reason = reason
+    refresh_proposal_counts(session, user.id)
+    for reviewed_user in reviewed_users:
+        update_rating(session, reviewed_user)
 
 
 def _select_suspended_users() -> Select[User]:

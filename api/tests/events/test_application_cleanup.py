@@ -4,10 +4,10 @@ from sprava.core.clock import get_current_time
 from sprava.models.application import ApplicationStatus
 from sprava.services.application_cleanup import (
     end_applications_between,
-    refresh_application_counts,
     remove_application,
     withdraw_user_applications,
 )
+from sprava.services.proposal_cleanup import refresh_proposal_counts
 from tests.factories.events import ApplicationFactory
 from tests.factories.users import UserFactory
 
@@ -70,9 +70,9 @@ def test_remove_application_keeps_rejection(session):
 
 
 @pytest.mark.parametrize("party", ["applicant", "organizer"])
-def test_refresh_application_counts_excludes_hidden_application(session, event, party):
+def test_refresh_proposal_counts_excludes_hidden_application(session, event, party):
     application = ApplicationFactory(event=event, applicant__suspended_at=get_current_time())
 
-    refresh_application_counts(session, getattr(application, party))
+    refresh_proposal_counts(session, getattr(application, party).id)
 
     assert (event.application_count, event.pending_application_count) == (0, 0)

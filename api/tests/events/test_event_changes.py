@@ -8,6 +8,7 @@ from sprava.models.application import Application, ApplicationStatus
 from sprava.models.booking import BookingStatus
 from sprava.models.event import EventStatus
 from sprava.models.notification import NotificationKind
+from sprava.models.order import OrderStatus
 from sprava.models.project import ProjectStatus
 from tests.factories.events import (
     ApplicationFactory,
@@ -122,7 +123,7 @@ def test_supplier_notifications_do_not_reveal_event(change_event):
     assert event.title not in response.text
 
 
-@pytest.mark.parametrize("change_event", [move_event, cancel_event, delete_event])
+@pytest.mark.parametrize("change_event", [move_event, cancel_event])
 @pytest.mark.parametrize("create_plan_item", [create_planned_project, create_planned_booking])
 def test_change_leaves_project_and_booking_unchanged(event, change_event, create_plan_item):
     client, path = create_client(event.owner), f"/{create_plan_item(event).link_path}"
@@ -184,6 +185,22 @@ def test_applications_concurrent_with_cancellation_do_not_stay_pending(event):
     run_concurrently([cancel_call, *application_calls])
 
     assert count_rows(Application, Application.status == ApplicationStatus.PENDING) == 0
+
+
+def test_deletion_detaches_order_in_progress(event):
+    order = create_planned_project(event).order
+
+    delete_event(event)
+
+    assert (order.event_id, order.status) == (None, OrderStatus.IN_PROGRESS)
+
+
+def test_deletion_detaches_approved_booking(event):
+    booking = create_planned_booking(event, status=BookingStatus.APPROVED)
+
+    delete_event(event)
+
+    assert (booking.event_id, booking.status) == (None, BookingStatus.APPROVED)
 
 
 def test_deleted_event_is_not_found(event):

@@ -175,6 +175,14 @@ def test_organizer_sees_application_counts():
     assert (body["applicationCount"], body["pendingApplicationCount"]) == (1, 1)
 
 
+def test_ended_event_has_no_pending_application_count():
+    event = ApplicationFactory(event__ended=True).event
+
+    body = create_client(event.owner).get(f"/events/{event.id}").json
+
+    assert (body["applicationCount"], body["pendingApplicationCount"]) == (1, 0)
+
+
 def test_applicant_does_not_see_application_counts():
     application = ApplicationFactory()
 

@@ -32,6 +32,7 @@ class OfferFactory(ModelFactory):
     @factory.post_generation
     def update_order_counts(self, _create, _extracted):
         self.order.offer_count += self.status is not OfferStatus.WITHDRAWN
+        self.order.owner_offer_count = self.order.offer_count
         self.order.pending_offer_count += self.status is OfferStatus.PENDING
 
 

@@ -132,6 +132,20 @@ def test_accept_offer_with_outdated_price_names_current_price():
     assert "₴1,200" in response.json["message"]
 
 
+@pytest.mark.parametrize("date_field", ["proposed_date", "order__needed_date"])
+def test_accept_offer_for_past_date_names_the_date(date_field):
+    response = accept_offer(OfferFactory(**{date_field: date(2020, 6, 12)}))
+
+    assert get_error(response) == (409, "invalid_status")
+    assert "June 12, 2020" in response.json["message"]
+
+
+def test_future_proposed_date_overrides_past_needed_date():
+    offer = OfferFactory(proposed_date=date(2090, 6, 12), order__needed_date=date(2020, 6, 12))
+
+    assert accept_offer(offer).status_code == 200
+
+
 def test_accept_withdrawn_offer_is_refused():
     response = accept_offer(OfferFactory(status=OfferStatus.WITHDRAWN))
 
@@ -158,6 +172,33 @@ def test_update_offer_keeps_omitted_fields():
     response = create_client(offer.performer).patch(f"/offers/{offer.id}", json={"price": 99.5})
 
     assert (response.json["price"], response.json["message"]) == (99.5, "Full day")
+
+
+def test_update_offer_notifies_client():
+    offer = OfferFactory()
+
+    create_client(offer.performer).patch(f"/offers/{offer.id}", json={"price": 900})
+
+    assert get_notification_kinds(offer.client) == [NotificationKind.OFFER_UPDATED]
+
+
+def test_withdraw_offer_notifies_client():
+    offer = OfferFactory()
+
+    create_client(offer.performer).post(f"/offers/{offer.id}/withdraw")
+
+    assert get_notification_kinds(offer.client) == [NotificationKind.OFFER_WITHDRAWN]
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("PATCH", ""), ("POST", "/withdraw")])
+def test_accepted_offer_cannot_change(method, suffix):
+    offer = OfferFactory(status=OfferStatus.ACCEPTED)
+
+    response = create_client(offer.performer).open(
+        f"/offers/{offer.id}{suffix}", method=method, json={"price": 900}
+    )
+
+    assert get_error(response) == (409, "invalid_status")
 
 
 def test_withdraw_offer_decrements_offer_count():

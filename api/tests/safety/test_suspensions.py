@@ -1,14 +1,19 @@
+from functools import partial
+
 import pytest
 
 from sprava.core.i18n import Language
 from sprava.models.project import ProjectStatus
+from sprava.services.moderation import suspend_reported_user
 from sprava.tasks.outbox import sweep_outbox
 from tests.factories.orders import OrderFactory, ProjectFactory
+from tests.factories.reviews import ReviewFactory
 from tests.factories.safety import ReportFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.proposals import PROPOSAL_TYPES
 from tests.support.reports import create_moderator_client, decide_report
+from tests.support.transactions import send_before_commit
 
 
 @pytest.fixture
@@ -48,6 +53,24 @@ def test_suspension_withdraws_sent_proposal(proposal_type, user):
     suspend_user(user)
 
     assert proposal.status == proposal_type.withdrawn_status
+
+
+def test_offer_during_suspension_is_refused(session, user):
+    path = f"/orders/{OrderFactory().id}/offers"
+    post_offer = partial(create_client(user).post, path, json={"price": 900})
+    report, moderator = ReportFactory(author=user), UserFactory(is_moderator=True)
+
+    suspend_reported_user(session, report_id=report.id, moderator=moderator, reason="Fraud")
+
+    assert send_before_commit(post_offer).status_code == 401
+
+
+def test_suspension_removes_review_from_rating(user):
+    review = ReviewFactory(author=user, rating=1, subject__rating=1, subject__review_count=1)
+
+    suspend_user(user)
+
+    assert (review.subject.rating, review.subject.review_count) == (None, 0)
 
 
 def test_suspension_keeps_project(user):
@@ -114,6 +137,15 @@ def test_lifting_restores_listings(user):
     lift_suspension(user)
 
     assert get_item_ids(create_client(UserFactory()).get("/orders")) == [str(order.id)]
+
+
+def test_lifting_restores_review_to_rating(user):
+    review = ReviewFactory(author=user, rating=4)
+    suspend_user(user)
+
+    lift_suspension(user)
+
+    assert (review.subject.rating, review.subject.review_count) == (4, 1)
 
 
 def test_lifting_mails_user(user, mail_sender):

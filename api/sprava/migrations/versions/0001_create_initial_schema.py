@@ -678,10 +678,13 @@ def upgrade() -> None:
         ),
         sa.Column("link_path", sa.Text(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("content_id", sa.Uuid(), nullable=True),
         sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("deduplication_key", sa.Text(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(
             ["listing_id"], ["listings.id"], name=op.f("fk_notifications_listing_id")
         ),
@@ -729,6 +732,7 @@ def upgrade() -> None:
         sa.Column("needed_date", sa.Date(), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("offer_count", sa.Integer(), nullable=False),
+        sa.Column("owner_offer_count", sa.Integer(), nullable=False),
         sa.Column("pending_offer_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["event_id"], ["listings.id"], name=op.f("fk_orders_event_id")),
         sa.ForeignKeyConstraint(["id"], ["listings.id"], name=op.f("fk_orders_id")),

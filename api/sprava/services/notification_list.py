@@ -7,12 +7,14 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     SQLColumnExpression,
+    Uuid,
     and_,
     exists,
     func,
     literal,
     or_,
     select,
+    type_coerce,
     update,
 )
 from sqlalchemy.orm import Session, contains_eager
@@ -20,9 +22,12 @@ from sqlalchemy.orm import Session, contains_eager
 from sprava.core.clock import get_current_time
 from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.listing import Listing
-from sprava.models.notification import Notification, NotificationKind
+from sprava.models.notification import Notification, NotificationKind, NotificationSource
 from sprava.models.user import User
 from sprava.services.visibility import (
+    Viewer,
+    build_author_filter,
+    build_content_filter,
     build_readable_listing_filter,
     build_unblocked_filter,
     build_unreported_filter,
@@ -32,6 +37,7 @@ from sprava.services.visibility import (
 _ALWAYS_VISIBLE_KINDS = (
     *(kind for kind in NotificationKind if kind.prefix in ("project", "booking")),
     NotificationKind.OFFER_ACCEPTED,
+    NotificationKind.APPLICATION_REJECTED,
     NotificationKind.EVENT_CANCELLED,
 )
 # These only invite the user to open a listing, so they disappear with it.
@@ -45,15 +51,46 @@ _RECEIVED_OFFER_KINDS = (
 
 
 def is_notification_visible(
-    session: Session, *, recipient: User, kind: NotificationKind, listing: Listing | None
+    session: Session,
+    *,
+    recipient: User,
+    kind: NotificationKind,
+    listing: Listing | None,
+    source: NotificationSource | None,
 ) -> bool:
     if listing is None:
         return True
-    visibility_filter = _build_visibility_filter(recipient, literal(kind.value))
-    return bool(session.scalar(select(exists().where(Listing.id == listing.id, visibility_filter))))
+    is_visible = exists().where(
+        Listing.id == listing.id, build_announced_listing_filter(recipient, literal(kind.value))
+    )
+    if source is not None:
+        is_visible = is_visible.where(
+            build_content_filter(
+                recipient, content_id=literal(source.content_id), author_id=literal(source.actor_id)
+            )
+        )
+    return bool(session.scalar(select(is_visible)))
+
+
+def build_announced_listing_filter(
+    user: Viewer, kind: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    """Match the listings about which `user` may see a notification of `kind`."""
+    return or_(
+        kind.in_(_ALWAYS_VISIBLE_KINDS),
+        and_(kind.in_(_INVITATION_KINDS), build_readable_listing_filter(user)),
+        and_(
+            kind.not_in(_INVITATION_KINDS),
+            build_unblocked_filter(user, Listing.owner_id),
+            build_unreported_filter(user, Listing.owner_id),
+            build_unreported_filter(user, Listing.id),
+        ),
+    )
 
 
 def select_visible_notifications(user: User) -> Select[Notification]:
+    actor_id = type_coerce(Notification.actor_id, Uuid())
+    content_id = type_coerce(Notification.content_id, Uuid())
     return (
         select(Notification)
         .outerjoin(Notification.listing)
@@ -61,7 +98,9 @@ def select_visible_notifications(user: User) -> Select[Notification]:
         .options(contains_eager(Notification.listing).lazyload(Listing.owner))
         .where(
             Notification.user_id == user.id,
-            or_(Listing.id.is_(None), _build_visibility_filter(user, Notification.kind)),
+            or_(Listing.id.is_(None), build_announced_listing_filter(user, Notification.kind)),
+            or_(actor_id.is_(None), build_author_filter(user, actor_id)),
+            or_(content_id.is_(None), build_unreported_filter(user, content_id)),
         )
     )
 
@@ -108,19 +147,5 @@ def _build_subject_filter(link_path: str) -> ColumnElement[bool]:
         and_(
             Notification.kind.in_(_RECEIVED_OFFER_KINDS),
             func.concat("orders/", Notification.listing_id) == link_path,
-        ),
-    )
-
-
-def _build_visibility_filter(user: User, kind: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    """Match the listings about which `user` may see a notification of `kind`."""
-    return or_(
-        kind.in_(_ALWAYS_VISIBLE_KINDS),
-        and_(kind.in_(_INVITATION_KINDS), build_readable_listing_filter(user)),
-        and_(
-            kind.not_in(_INVITATION_KINDS),
-            build_unblocked_filter(user, Listing.owner_id),
-            build_unreported_filter(user, Listing.owner_id),
-            build_unreported_filter(user, Listing.id),
         ),
     )

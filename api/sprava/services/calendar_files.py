@@ -12,6 +12,7 @@ from sprava.core.i18n import Language, translate_text
 from sprava.models.booking import Booking, BookingStatus
 from sprava.models.event import Event, EventStatus
 from sprava.models.project import Project, ProjectStatus
+from sprava.services.notification_content import build_deep_link
 
 _PRODUCT_ID = "-//Sprava//Sprava//EN"
 # RFC 5545 forbids these in text, and icalendar does not remove them.
@@ -96,7 +97,7 @@ def _build_calendar_file(
     status: icalendar.STATUS,
 ) -> CalendarFile:
     """`start` and the exclusive `end` are dates for an all-day entry, datetimes otherwise."""
-    link = f"sprava://{subject.link_path}"
+    link = build_deep_link(subject.link_path)
     component = icalendar.Event.new(
         # With a stable UID and an increasing SEQUENCE, a second import updates the first.
         uid=subject.id,

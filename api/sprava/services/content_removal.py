@@ -23,12 +23,12 @@ from sprava.models.user import User
 from sprava.services.application_cleanup import remove_application
 from sprava.services.equipment import remove_equipment
 from sprava.services.events import remove_event
+from sprava.services.listings import mark_listing_deleted
 from sprava.services.messages import remove_message
 from sprava.services.offers import mark_offer_withdrawn
 from sprava.services.orders import remove_order
 from sprava.services.report_snapshots import list_profile_photos
 from sprava.services.reviews import remove_review
-from sprava.services.service_listings import remove_service
 from sprava.services.uploads import delete_uploads
 
 
@@ -55,7 +55,7 @@ def remove_listing(session: Session, listing: Listing) -> None:
         return
     match listing:
         case Service():
-            remove_service(session, listing)
+            mark_listing_deleted(listing)
         case Order():
             remove_order(session, listing)
         case Event():

@@ -29,9 +29,4 @@ def update_service(
 
 def delete_service(session: Session, *, service_id: UUID, owner: User) -> None:
     service = listing_service.lock_own_listing(session, Service, listing_id=service_id, owner=owner)
-    remove_service(session, service)
-
-
-def remove_service(_session: Session, service: Service) -> None:
-    """Soft-delete the locked `service` without checking permissions."""
     listing_service.mark_listing_deleted(service)

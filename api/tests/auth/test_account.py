@@ -56,3 +56,14 @@ def test_moderator_flag_cannot_be_set_through_api():
     response = create_client(UserFactory()).patch("/me", json={"isModerator": True})
 
     assert response.json["isModerator"] is False
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("displayName", "a" * 51), ("bio", "a" * 1001), ("skills", ["a"] * 21), ("language", "de")],
+    ids=["long name", "long bio", "21 skills", "unknown language"],
+)
+def test_update_account_names_invalid_field(field, value):
+    response = create_client(UserFactory()).patch("/me", json={field: value})
+
+    assert list(response.json["fields"]) == [field]

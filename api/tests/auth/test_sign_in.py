@@ -71,6 +71,16 @@ def test_invalid_address_is_rejected(email):
     assert list(request_code(email).json["fields"]) == ["email"]
 
 
+def test_known_and_unknown_addresses_get_same_reply():
+    UserFactory(email=EMAIL)
+
+    assert request_code().json == request_code("other@example.com").json
+
+
+def test_code_is_valid_only_for_its_address(code):
+    assert get_error(verify_code(code, "other@example.com")) == (400, "code_expired")
+
+
 def test_code_is_valid_once(code):
     verify_code(code)
 

@@ -13,16 +13,12 @@ from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error
 from tests.support.concurrency import run_concurrently
-
-
-def encode_photo():
-    buffer = BytesIO()
-    Image.new("RGB", (40, 30)).save(buffer, "PNG")
-    return buffer.getvalue()
+from tests.support.media import generate_image_file
 
 
 def send_photo(client, conversation, content=None):
-    form = {"file": (BytesIO(content or encode_photo()), "фото.png"), "clientMessageId": "first"}
+    content = content or generate_image_file("PNG", size=(40, 30))
+    form = {"file": (BytesIO(content), "фото.png"), "clientMessageId": "first"}
     return client.post(f"/conversations/{conversation.id}/photos", data=form)
 
 

@@ -43,6 +43,10 @@ def test_create_order_rejects_minimum_above_maximum():
     assert response.json["fields"] == {"budgetMin": "Minimum must not exceed maximum."}
 
 
+def test_create_order_rejects_seventh_photo():
+    assert list(create_order(photos=["photo.jpg"] * 7).json["fields"]) == ["photos"]
+
+
 def test_create_order_collapses_whitespace_in_title():
     assert create_order(title="  Wedding \n photos ").json["title"] == "Wedding photos"
 
@@ -95,6 +99,22 @@ def test_decline_private_order_closes_it():
     create_client(order.target_performer).post(f"/orders/{order.id}/decline")
 
     assert order.status is OrderStatus.CLOSED
+
+
+def test_decline_private_order_notifies_owner():
+    order = OrderFactory(target_performer=UserFactory())
+
+    create_client(order.target_performer).post(f"/orders/{order.id}/decline")
+
+    assert get_notification_kinds(order.owner) == [NotificationKind.ORDER_REQUEST_DECLINED]
+
+
+def test_publish_draft_rejects_date_that_has_passed():
+    order = OrderFactory(status=OrderStatus.DRAFT, needed_date=date(2020, 1, 1))
+
+    response = create_client(order.owner).post(f"/orders/{order.id}/publish")
+
+    assert list(response.json["fields"]) == ["neededDate"]
 
 
 def test_pending_offer_count_is_hidden_from_other_users():

@@ -63,6 +63,14 @@ def test_client_action_notifies_performer(action, expected_kind):
     assert get_notification_kinds(project.performer) == [expected_kind]
 
 
+def test_mark_done_notifies_client():
+    project = ProjectFactory()
+
+    post_action(project, "performer", "mark-done")
+
+    assert get_notification_kinds(project.client) == [NotificationKind.PROJECT_MARKED_DONE]
+
+
 def test_confirm_project_closes_order():
     project = ProjectFactory(status=ProjectStatus.DONE_PENDING)
 

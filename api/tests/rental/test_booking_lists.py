@@ -4,22 +4,14 @@ from sprava.models.booking import BookingStatus
 from tests.factories.equipment import BookingFactory, EquipmentFactory
 from tests.factories.events import EventFactory
 from tests.factories.users import UserFactory
-from tests.support.api_client import create_client, get_item_ids
+from tests.support.api_client import create_client
 from tests.support.rental import create_approved_booking, create_request
+from tests.support.search import fetch_all_ids
 from tests.support.statements import count_statements
 
 
 def get_booking(booking, viewer):
     return create_client(viewer).get(f"/bookings/{booking.id}")
-
-
-def list_ids_page_by_page(client):
-    response = client.get("/me/bookings?limit=1")
-    booking_ids = get_item_ids(response)
-    while cursor := response.json["nextCursor"]:
-        response = client.get("/me/bookings", query_string={"limit": 1, "cursor": cursor})
-        booking_ids += get_item_ids(response)
-    return booking_ids
 
 
 def test_booking_is_not_found_for_third_party():
@@ -60,7 +52,7 @@ def test_bookings_are_paged_by_urgency_then_date():
         create_request(10, 11, equipment=equipment),
     ]
 
-    booking_ids = list_ids_page_by_page(create_client(equipment.owner))
+    booking_ids = fetch_all_ids("/me/bookings", viewer=equipment.owner, limit=1)
 
     assert booking_ids == [str(booking.id) for booking in reversed(bookings_in_reverse_order)]
 

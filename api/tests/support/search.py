@@ -8,9 +8,9 @@ def search_ids(path, *, viewer=None, **parameters):
     return get_item_ids(client.get(path, query_string=parameters))
 
 
-def fetch_all_ids(path, *, after_each_page=lambda: None, **parameters):
-    """Return the ids on all pages of `path`."""
-    client = create_client(UserFactory())
+def fetch_all_ids(path, *, viewer=None, after_each_page=lambda: None, **parameters):
+    """Return the ids on all pages of `path`, as `viewer` or as a new user."""
+    client = create_client(viewer or UserFactory())
     item_ids = []
     cursor = ""
     while cursor is not None:

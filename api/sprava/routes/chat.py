@@ -16,8 +16,8 @@ from sprava.schemas.chat import (
     MessagePage,
     UnreadMessageCountResponse,
 )
+from sprava.services import conversation_summaries
 from sprava.services import conversations as conversation_service
-from sprava.services import inbox as inbox_service
 from sprava.services import messages as message_service
 
 blueprint = Blueprint("chat", __name__)
@@ -26,7 +26,7 @@ blueprint = Blueprint("chat", __name__)
 @blueprint.get("/conversations")
 @define_endpoint()
 def list_conversations(query: PageQuery) -> ConversationPage:
-    page = inbox_service.list_inbox_entries(
+    page = conversation_summaries.list_summaries(
         get_session(), viewer=get_current_user(), page_request=query.page_request
     )
     return ConversationPage.model_validate(page)
@@ -41,8 +41,8 @@ def open_conversation(body: ConversationCreateRequest) -> ConversationResponse:
     conversation = conversation_service.open_conversation(
         session, viewer=viewer, **body.get_values()
     )
-    entry = inbox_service.build_inbox_entry(session, conversation, viewer=viewer)
-    return commit_created_resource(session, ConversationResponse.model_validate(entry))
+    summary = conversation_summaries.build_summary(session, conversation, viewer=viewer)
+    return commit_created_resource(session, ConversationResponse.model_validate(summary))
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>")
@@ -52,8 +52,8 @@ def get_conversation(conversation_id: UUID) -> ConversationResponse:
     conversation = conversation_service.get_conversation(
         session, conversation_id=conversation_id, viewer=viewer
     )
-    entry = inbox_service.build_inbox_entry(session, conversation, viewer=viewer)
-    return ConversationResponse.model_validate(entry)
+    summary = conversation_summaries.build_summary(session, conversation, viewer=viewer)
+    return ConversationResponse.model_validate(summary)
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")
@@ -73,5 +73,7 @@ def list_messages(conversation_id: UUID, query: MessageListQuery) -> MessagePage
 @blueprint.get("/me/unread-message-count")
 @define_endpoint()
 def get_unread_message_count() -> UnreadMessageCountResponse:
-    unread_count = inbox_service.count_unread_messages(get_session(), user=get_current_user())
+    unread_count = conversation_summaries.count_unread_messages(
+        get_session(), user=get_current_user()
+    )
     return UnreadMessageCountResponse(unread_count=unread_count)

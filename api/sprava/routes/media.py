@@ -10,7 +10,7 @@ from sprava.routes.framework.idempotency import commit_created_resource
 from sprava.routes.framework.request_context import Access, get_current_user
 from sprava.routes.framework.transactions import release_database_connection
 from sprava.schemas.media import MediaResponse, MediaUploadForm
-from sprava.services.images import process_image
+from sprava.services.image_conversion import process_image
 from sprava.services.uploads import create_upload
 
 blueprint = Blueprint("media", __name__)

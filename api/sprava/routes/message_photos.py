@@ -11,7 +11,7 @@ from sprava.routes.framework.request_context import get_current_user
 from sprava.routes.framework.transactions import release_database_connection
 from sprava.schemas.chat import MessageResponse, PhotoMessageForm
 from sprava.services import message_photos as message_photo_service
-from sprava.services.images import process_image
+from sprava.services.image_conversion import process_image
 
 blueprint = Blueprint("message_photos", __name__)
 

@@ -19,7 +19,7 @@ from sprava.models.image_deletion import ImageDeletion
 from sprava.models.message import Message
 from sprava.models.report import Report
 from sprava.models.upload import Upload
-from sprava.services.images import THUMBNAIL_FORMATS, ProcessedImage
+from sprava.services.image_conversion import THUMBNAIL_FORMATS, ProcessedImage
 
 logger = logging.getLogger(__name__)
 

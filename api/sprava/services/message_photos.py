@@ -10,8 +10,8 @@ from sprava.integrations.media_storage import MediaDirectory
 from sprava.models.message import Message
 from sprava.models.user import User
 from sprava.services.conversations import lock_conversation
+from sprava.services.image_conversion import ProcessedImage
 from sprava.services.image_files import store_image
-from sprava.services.images import ProcessedImage
 from sprava.services.messages import append_message, find_sent_message, get_message, remove_message
 
 

@@ -9,8 +9,8 @@ from sprava.integrations.media_storage import MediaDirectory
 from sprava.models.listing import Listing
 from sprava.models.upload import Upload
 from sprava.models.user import User
+from sprava.services.image_conversion import ProcessedImage
 from sprava.services.image_files import delete_images, store_image
-from sprava.services.images import ProcessedImage
 
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=30)
 DELETION_BATCH_SIZE = 5000

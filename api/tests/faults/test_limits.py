@@ -11,7 +11,11 @@ import requests
 from PIL import ExifTags, Image
 
 from sprava.core import limits as rate_limits
-from sprava.services.images import INPUT_FORMATS, MAX_INPUT_MEGAPIXELS, MAX_MEGAPIXELS_BY_FORMAT
+from sprava.services.image_conversion import (
+    INPUT_FORMATS,
+    MAX_INPUT_MEGAPIXELS,
+    MAX_MEGAPIXELS_BY_FORMAT,
+)
 from tests.authorization import bodies
 from tests.faults.deployment import API_PORTS
 from tests.faults.traffic import CONNECTION_ERRORS, connect_socket

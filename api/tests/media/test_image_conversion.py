@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
-from sprava.services.images import process_image
+from sprava.services.image_conversion import process_image
 from tests.support.media import encode_image, generate_image_file
 
 RED = (255, 0, 0)

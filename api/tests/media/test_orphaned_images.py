@@ -3,8 +3,8 @@ from io import BytesIO
 import pytest
 
 from sprava.integrations.media_storage import MediaDirectory, create_pending_marker, get_file_path
+from sprava.services.image_conversion import process_image
 from sprava.services.image_files import store_image
-from sprava.services.images import process_image
 from sprava.tasks.media import delete_orphaned_images
 from tests.factories.chat import ConversationFactory
 from tests.factories.users import UserFactory

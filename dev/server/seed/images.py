@@ -4,7 +4,7 @@ from pathlib import Path
 from pydantic import DirectoryPath
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from sprava.services.images import ProcessedImage, process_image
+from sprava.services.image_conversion import ProcessedImage, process_image
 
 PICTURE_DIRECTORY = Path(__file__).parent / "pictures"
 

@@ -697,6 +697,7 @@ def upgrade() -> None:
             name=op.f("uq_notifications_user_id_kind_deduplication_key"),
         ),
     )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
@@ -1204,6 +1205,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("matching_jobs")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")

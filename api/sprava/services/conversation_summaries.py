@@ -23,7 +23,7 @@ from sprava.services.conversations import (
 
 
 @dataclass(frozen=True)
-class InboxEntry:
+class ConversationSummary:
     id: UUID
     participant_ids: list[UUID]
     participant: User
@@ -39,9 +39,9 @@ class InboxEntry:
     send_restriction: SendRestriction | None
 
 
-def list_inbox_entries(
+def list_summaries(
     session: Session, *, viewer: User, page_request: PageRequest
-) -> Page[InboxEntry]:
+) -> Page[ConversationSummary]:
     """List the conversations that have a message, the most recently active first."""
     statement = (
         select_own_conversations(viewer)
@@ -50,11 +50,13 @@ def list_inbox_entries(
     )
     sort_keys = (Conversation.last_message_at, Conversation.id)
     page = fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
-    return Page(_build_inbox_entries(session, page.items, viewer), page.next_cursor)
+    return Page(_build_summaries(session, page.items, viewer), page.next_cursor)
 
 
-def build_inbox_entry(session: Session, conversation: Conversation, *, viewer: User) -> InboxEntry:
-    return _build_inbox_entries(session, [conversation], viewer)[0]
+def build_summary(
+    session: Session, conversation: Conversation, *, viewer: User
+) -> ConversationSummary:
+    return _build_summaries(session, [conversation], viewer)[0]
 
 
 def count_unread_messages(session: Session, *, user: User) -> int:
@@ -63,9 +65,9 @@ def count_unread_messages(session: Session, *, user: User) -> int:
     return int(total or 0)
 
 
-def _build_inbox_entries(
+def _build_summaries(
     session: Session, conversations: Sequence[Conversation], viewer: User
-) -> list[InboxEntry]:
+) -> list[ConversationSummary]:
     conversation_ids = [conversation.id for conversation in conversations]
     others = [conversation.get_other_participant(viewer) for conversation in conversations]
     last_messages = _fetch_last_messages(session, conversation_ids, viewer)
@@ -74,7 +76,7 @@ def _build_inbox_entries(
         session, sender=viewer, recipients=[other.user for other in others]
     )
     return [
-        InboxEntry(
+        ConversationSummary(
             id=conversation.id,
             participant_ids=conversation.participant_ids,
             participant=other.user,

@@ -17,7 +17,7 @@ from sprava.services.dates import reject_past_date
 from sprava.services.entities import FieldValues, apply_changes
 from sprava.services.notifications import notify_user
 from sprava.services.users import get_visible_user
-from sprava.services.visibility import build_readable_listing_filter
+from sprava.services.visibility import build_profile_filter, build_readable_listing_filter
 
 
 def list_own_orders(session: Session, *, owner: User, page_request: PageRequest) -> Page[Order]:
@@ -84,7 +84,7 @@ def publish_order(session: Session, *, order_id: UUID, owner: User) -> Order:
     if order.status is not OrderStatus.DRAFT:
         raise ApiError(ErrorCode.INVALID_STATUS, "orders.already_published")
     reject_past_date(order.needed_date, field="neededDate")
-    order.target_performer = _get_target_performer(session, order)
+    _require_available_target(session, order)
 
     order.status = OrderStatus.OPEN
     # Discover sorts by `created_at`, and an old draft is a new order to everyone else.
@@ -146,6 +146,16 @@ def _get_target_performer(session: Session, order: Order) -> User | None:
     if order.target_performer_id == order.owner.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "orders.target_is_owner")
     return get_visible_user(session, user_id=order.target_performer_id, viewer=order.owner)
+
+
+def _require_available_target(session: Session, order: Order) -> None:
+    if order.target_performer_id is None:
+        return
+    statement = select(User.id).where(
+        User.id == order.target_performer_id, build_profile_filter(order.owner)
+    )
+    if session.scalar(statement) is None:
+        raise ApiError(ErrorCode.RECIPIENT_UNAVAILABLE, "orders.target_unavailable")
 
 
 def _notify_target_performer(session: Session, order: Order) -> None:

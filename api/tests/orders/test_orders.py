@@ -9,6 +9,7 @@ from sprava.models.offer import OfferStatus
 from sprava.models.order import OrderStatus
 from sprava.models.project import ProjectStatus
 from tests.factories.orders import OfferFactory, OrderFactory, ProjectFactory
+from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.queries import get_notification_kinds
@@ -91,6 +92,17 @@ def test_publish_private_draft_notifies_target():
     create_client(order.owner).post(f"/orders/{order.id}/publish")
 
     assert get_notification_kinds(order.target_performer) == [NotificationKind.ORDER_REQUESTED]
+
+
+def test_publish_private_draft_for_blocked_target_is_refused():
+    block = BlockFactory()
+    order = OrderFactory(
+        status=OrderStatus.DRAFT, owner=block.blocked, target_performer=block.blocker
+    )
+
+    response = create_client(order.owner).post(f"/orders/{order.id}/publish")
+
+    assert get_error(response) == (409, "recipient_unavailable")
 
 
 def test_decline_private_order_closes_it():

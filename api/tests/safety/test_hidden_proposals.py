@@ -11,6 +11,7 @@ from tests.factories.reviews import CompletedProjectFactory
 from tests.factories.safety import ReportFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
+from tests.support.proposals import PROPOSAL_TYPES
 from tests.support.reports import decide_report, post_report
 from tests.support.reviews import write_review
 
@@ -187,3 +188,31 @@ def test_report_of_order_withdraws_offer_of_reporter():
     post_report("order", offer.order, offer.performer)
 
     assert offer.status is OfferStatus.WITHDRAWN
+
+
+@pytest.mark.parametrize("proposal_type", PROPOSAL_TYPES, ids=str)
+@pytest.mark.parametrize("reporter_index", [0, 1], ids=["sender", "recipient"])
+def test_report_of_third_user_keeps_proposal(proposal_type, reporter_index):
+    parties = UserFactory.create_batch(2)
+    proposal = proposal_type.create(*parties)
+    initial_status = proposal.status
+
+    report_user(UserFactory(), parties[reporter_index])
+
+    assert proposal.status is initial_status
+
+
+def test_report_of_event_withdraws_application_of_reporter():
+    application = ApplicationFactory()
+
+    post_report("event", application.event, application.applicant)
+
+    assert application.status is ApplicationStatus.WITHDRAWN
+
+
+def test_report_of_target_closes_private_order(recipient):
+    order = OrderFactory(target_performer=recipient)
+
+    report_user(recipient, order.owner)
+
+    assert order.status is OrderStatus.CLOSED

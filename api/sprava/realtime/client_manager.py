@@ -12,7 +12,7 @@ from socketio import PubSubManager
 from sprava.core.database import get_session
 from sprava.core.redis import REDIS_TIMEOUT_OPTIONS, try_redis_call
 from sprava.realtime.rooms import AUTH_SESSION_ROOM_PREFIX, get_auth_session_room
-from sprava.services.auth_session_checks import find_invalid_auth_session_ids
+from sprava.services.auth_sessions import find_invalid_auth_session_ids
 
 logger = logging.getLogger(__name__)
 

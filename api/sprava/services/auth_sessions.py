@@ -83,6 +83,16 @@ def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSessi
     return auth_session
 
 
+def find_invalid_auth_session_ids(session: Session, auth_session_ids: set[UUID]) -> set[UUID]:
+    """Return the members of `auth_session_ids` that are revoked or expired."""
+    valid_ids = session.scalars(
+        select(AuthSession.id).where(
+            AuthSession.id.in_(auth_session_ids), AuthSession.expires_at > get_current_time()
+        )
+    )
+    return auth_session_ids.difference(valid_ids)
+
+
 def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
     _revoke_matching_sessions(session, AuthSession.id == auth_session.id)
 

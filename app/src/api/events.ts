@@ -12,7 +12,7 @@ const eventsApi = generatedApi
       createEvent: invalidateTags('Event'),
       updateEvent: invalidateTags('Event', 'Conversation'),
       cancelEvent: invalidateTags('Event', 'Application'),
-      deleteEvent: invalidateTags('Event', 'Application', 'Conversation'),
+      deleteEvent: invalidateTags('Event', 'Application', 'Conversation', 'Order', 'Booking'),
     },
   })
   .injectEndpoints({

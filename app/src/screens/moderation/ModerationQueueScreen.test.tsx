@@ -37,6 +37,13 @@ test('a report shows its snapshot', async () => {
   expect(await screen.findByText('Send the deposit to my card.')).toBeOnTheScreen();
 });
 
+test('the details of a report show apart from its reason', async () => {
+  const report = { ...REPORT, reason: 'Scam or fraud\nAsks for a fee.' };
+  await renderQueue({ 'GET /moderation/reports': buildPage([report]) });
+
+  expect(await screen.findByText('Asks for a fee.')).toBeOnTheScreen();
+});
+
 test('a dismissed report leaves the queue', async () => {
   const { server } = await renderQueue({ 'POST /moderation/reports/report/dismiss': REPORT });
   server.routes['GET /moderation/reports'] = buildPage();

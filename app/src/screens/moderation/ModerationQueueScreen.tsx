@@ -2,13 +2,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
-import { ReportCard } from './ReportCard';
+import { ReportCard, ReportListSkeleton } from './ReportCard';
 import { SuspendedUserList } from './SuspendedUserList';
 import type { ReportStatus } from '../../api/generated';
 import { type ModerationReport, useReportsInfiniteQuery } from '../../api/moderation';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen, Toolbar } from '../../components/layout/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -62,7 +61,7 @@ function ReportList({ status }: { status: ReportStatus }) {
     <PagedList
       query={useReportsInfiniteQuery(status)}
       renderItem={renderReport}
-      skeleton={<CardListSkeleton />}
+      skeleton={<ReportListSkeleton />}
       emptyState={
         <EmptyState
           icon={ShieldCheck}

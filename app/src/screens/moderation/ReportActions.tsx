@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
 
 import {
   type ModerationReport,
@@ -10,11 +11,13 @@ import {
 import { Button } from '../../components/controls/Button';
 import { TextButton } from '../../components/controls/TextButton';
 import { showToast } from '../../components/feedback/toast';
-import { Column, Row } from '../../components/primitives/Flex';
+import { CardActions, Divider } from '../../components/primitives/Card';
+import { Column } from '../../components/primitives/Flex';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ReasonSheet } from '../../components/sheets/ReasonSheet';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { useTranslation } from '../../i18n/useTranslation';
+import { spacing } from '../../theme/tokens';
 
 export function ReportActions({ report }: { report: ModerationReport }) {
   const { t } = useTranslation();
@@ -27,30 +30,35 @@ export function ReportActions({ report }: { report: ModerationReport }) {
   }
 
   return (
-    <Column>
-      <Row wrap gap="sm">
+    <>
+      <CardActions>
         <Button
           label={t('moderation.dismiss')}
           variant="secondary"
+          isCompact
           requiresConnection
           onPress={dismissOpenReport}
         />
         <Button
           label={t('moderation.remove.action')}
           variant="solid"
+          isCompact
           requiresConnection
           onPress={() => openSheet(<RemoveContentSheet report={report} />)}
         />
-      </Row>
+      </CardActions>
       {!report.author.isDeleted && (
-        <TextButton
-          label={t('moderation.suspend.action')}
-          color="dangerText"
-          requiresConnection
-          onPress={() => openSheet(<SuspendUserSheet report={report} />)}
-        />
+        <Column style={styles.suspension}>
+          <Divider />
+          <TextButton
+            label={t('moderation.suspend.action')}
+            color="dangerText"
+            requiresConnection
+            onPress={() => openSheet(<SuspendUserSheet report={report} />)}
+          />
+        </Column>
       )}
-    </Column>
+    </>
   );
 }
 
@@ -99,3 +107,6 @@ function SuspendUserSheet({ report }: { report: ModerationReport }) {
     />
   );
 }
+
+// The button's touch target replaces the card's bottom padding.
+const styles = StyleSheet.create({ suspension: { marginBottom: -spacing.lg } });

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { ReportActions } from './ReportActions';
 import { type ModerationReport } from '../../api/moderation';
+import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { Card } from '../../components/primitives/Card';
 import { Description } from '../../components/primitives/Description';
@@ -18,6 +19,8 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
 
+const SKELETON_CARD_COUNT = 2;
+
 const DECISION_APPEARANCES = {
   dismissed: { icon: Check, tone: 'success' },
   content_removed: { icon: Trash, tone: 'danger' },
@@ -28,6 +31,8 @@ export function ReportCard({ report }: { report: ModerationReport }) {
   const { t, formatTimeOrDate } = useTranslation();
   const getUserName = useUserName();
   const { decision } = report;
+  // The report sheet sends the chosen reason as the first line, and the details below it.
+  const [reasonTitle, ...detailLines] = report.reason.split('\n');
 
   return (
     <Card role="article">
@@ -42,7 +47,12 @@ export function ReportCard({ report }: { report: ModerationReport }) {
         )}
       </Row>
       <Column gap="xxs">
-        <Text variant="bodyStrong">{report.reason}</Text>
+        <Text variant="bodyStrong">{reasonTitle}</Text>
+        {detailLines.length > 0 && (
+          <Text variant="small" color="textSecondary">
+            {detailLines.join('\n')}
+          </Text>
+        )}
         <Text variant="caption" color="textMuted">
           {joinDetails(
             t('moderation.reporter', { name: getUserName(report.reporter) }),
@@ -92,6 +102,21 @@ function DecisionDetails({ report }: { report: ModerationReport }) {
             t('moderation.lift.liftedOn', { date: formatDate(suspensionLiftedAt) }),
         )}
       </Text>
+    </Column>
+  );
+}
+
+export function ReportListSkeleton() {
+  return (
+    <Column gap="md">
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width={96} height={26} />
+          <SkeletonBlock width="70%" />
+          <SkeletonBlock width="50%" height={12} />
+          <SkeletonBlock height={140} />
+        </Card>
+      ))}
     </Column>
   );
 }

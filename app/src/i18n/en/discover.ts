@@ -19,8 +19,8 @@ export const discover = {
       order: 'Budget',
       equipment: 'Price per day',
     },
-    priceFrom: 'From %{price}',
-    priceUpTo: 'Up to %{price}',
+    priceFrom: 'From\u00A0%{price}',
+    priceUpTo: 'Up\u00A0to\u00A0%{price}',
   },
   dates: {
     any: 'Any dates',
@@ -46,8 +46,8 @@ export const discover = {
     createEvent: 'Create an event',
   },
   plan: {
-    named: 'Bookings will join the plan of “%{title}”.',
-    unnamed: 'Bookings will join your event’s plan.',
+    named: 'Bookings will be added to the plan for “%{title}”.',
+    unnamed: 'Bookings will be added to your event’s plan.',
     remove: 'Remove',
   },
   favorites: {

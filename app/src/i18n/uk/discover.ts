@@ -22,8 +22,8 @@ export const discover: Translation<typeof source> = {
       order: 'Бюджет',
       equipment: 'Ціна за день',
     },
-    priceFrom: 'Від %{price}',
-    priceUpTo: 'До %{price}',
+    priceFrom: 'Від\u00A0%{price}',
+    priceUpTo: 'До\u00A0%{price}',
   },
   dates: {
     any: 'Будь-які дати',

@@ -179,7 +179,9 @@ describe('tab parameters', () => {
   test('a banner names the plan that bookings will join', async () => {
     await renderDiscover({}, PLAN_PARAMS);
 
-    expect(screen.getByText('Bookings will join the plan of “Jazz night”.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Bookings will be added to the plan for “Jazz night”.'),
+    ).toBeOnTheScreen();
   });
 
   describe('booking', () => {

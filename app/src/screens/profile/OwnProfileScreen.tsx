@@ -112,10 +112,10 @@ function AccountHeader() {
   const getCityName = useCityName();
 
   return (
-    <Row gap="lg">
+    <Row gap="lg" align="flex-start">
       <Avatar user={account} size={76} />
       <Column fill gap="xs">
-        <Row gap="sm">
+        <Row gap="sm" align="flex-start">
           <Column fill gap="xxs">
             <Text variant="section">{account.displayName}</Text>
             <IconLabel icon={MapPin} label={getCityName(account.city)} />

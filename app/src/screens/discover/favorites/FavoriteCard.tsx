@@ -1,22 +1,26 @@
-import Ban from 'lucide-react-native/icons/ban';
+import Lock from 'lucide-react-native/icons/lock';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ComponentProps } from 'react';
 
 import type { Listing } from '../../../api/discovery';
 import { PhotoCard } from '../../../components/cards/PhotoCard';
 import { UnitPrice } from '../../../components/cards/UnitPrice';
 import { useCityName } from '../../../components/cities/cityNames';
+import { getEventState } from '../../../components/events/eventSchedule';
+import { EVENT_APPEARANCES } from '../../../components/events/StatusTags';
 import { useBudgetText } from '../../../components/listings/useBudgetText';
 import { useOpenListing } from '../../../components/listings/useOpenListing';
 import { Tag } from '../../../components/primitives/Tag';
 import { Text } from '../../../components/primitives/Text';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { type TranslationKey, useTranslation } from '../../../i18n/useTranslation';
+import { type Translate, useTranslation } from '../../../i18n/useTranslation';
 
 /** One tile format for all listing types, which the favorites mix. */
 export function FavoriteCard({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const getCityName = useCityName();
   const openListing = useOpenListing();
-  const inactiveLabelKey = getInactiveLabelKey(listing);
+  const inactiveTag = getInactiveTag(listing, t);
 
   return (
     <PhotoCard
@@ -31,11 +35,7 @@ export function FavoriteCard({ listing }: { listing: Listing }) {
       <Text variant="caption" color="textMuted" numberOfLines={2}>
         {joinDetails(t(`listings.types.${listing.listingType}`), getCityName(listing.city))}
       </Text>
-      {inactiveLabelKey ? (
-        <Tag label={t(inactiveLabelKey)} icon={Ban} />
-      ) : (
-        <PriceOrDate listing={listing} />
-      )}
+      {inactiveTag ? <Tag {...inactiveTag} /> : <PriceOrDate listing={listing} />}
     </PhotoCard>
   );
 }
@@ -56,16 +56,19 @@ function PriceOrDate({ listing }: { listing: Listing }) {
   }
 }
 
-/** A favorite stays in the list after it has left Discover; the label says why it left. */
-function getInactiveLabelKey(listing: Listing): TranslationKey | null {
+/** A favorite stays in the list after it has left Discover; the tag says why it left. */
+function getInactiveTag(listing: Listing, t: Translate): ComponentProps<typeof Tag> | null {
   switch (listing.listingType) {
     case 'service':
     case 'equipment':
-      return listing.active ? null : 'discover.favorites.paused';
+      return listing.active ? null : { label: t('discover.favorites.paused'), icon: Pause };
     case 'order':
-      return listing.status === 'open' ? null : `orders.status.${listing.status}`;
-    case 'event':
-      if (listing.status === 'cancelled') return 'discover.favorites.cancelled';
-      return listing.endsAt < Date.now() ? 'discover.favorites.ended' : null;
+      if (listing.status === 'open') return null;
+      return { label: t(`orders.status.${listing.status}`), icon: Lock };
+    case 'event': {
+      const state = getEventState(listing);
+      if (state === 'scheduled') return null;
+      return { label: t(`discover.favorites.${state}`), ...EVENT_APPEARANCES[state] };
+    }
   }
 }

@@ -6,6 +6,7 @@ import { useCategoryFilterOptions } from './useCategoryFilterOptions';
 import type { ListingSearch, SortOrder } from '../../../api/discovery';
 import { CitySheet } from '../../../components/cities/CitySheet';
 import { Chip } from '../../../components/controls/Chip';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { Switch } from '../../../components/controls/Switch';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { PickerButton } from '../../../components/forms/PickerField';
@@ -112,22 +113,17 @@ export function SortOrderField({ search, onChange }: FilterFieldProps) {
   const { t } = useTranslation();
   const typeOrders = search.listingType === 'event' ? EVENT_SORT_ORDERS : PRICED_SORT_ORDERS;
   const sortOrders: SortOrder[] = search.query ? ['best_match', ...typeOrders] : typeOrders;
-  const [defaultOrder] = sortOrders;
+  const defaultOrder = sortOrders[0]!;
 
   return (
     <FieldFrame label={t('common.sortBy')}>
-      <Row wrap gap="sm">
-        {sortOrders.map((sortOrder) => (
-          <Chip
-            key={sortOrder}
-            label={t(`discover.sort.${sortOrder}`)}
-            isSelected={sortOrder === (search.sort ?? defaultOrder)}
-            onPress={() =>
-              onChange({ ...search, sort: sortOrder === defaultOrder ? undefined : sortOrder })
-            }
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        segments={sortOrders.map((value) => ({ value, label: t(`discover.sort.${value}`) }))}
+        value={search.sort ?? defaultOrder}
+        onChange={(sortOrder) =>
+          onChange({ ...search, sort: sortOrder === defaultOrder ? undefined : sortOrder })
+        }
+      />
     </FieldFrame>
   );
 }

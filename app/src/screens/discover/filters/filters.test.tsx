@@ -72,7 +72,7 @@ describe('filter sheet', () => {
     await pressButton('Music');
     await fillField('Price: From', '99,50');
     await fillField('Price: To', '2 000');
-    await pressButton('Lowest price');
+    await pressElement('tab', 'Lowest price');
 
     await pressButton('Show results');
 
@@ -126,7 +126,7 @@ describe('filter sheet', () => {
   ])('the default sort order is %s for %j', async (label, params) => {
     await openFilterSheet(params);
 
-    expect(screen.getByRole('button', { name: label })).toBeSelected();
+    expect(screen.getByRole('tab', { name: label })).toBeSelected();
   });
 
   test('the switch limits events to those that look for people', async () => {

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
 import { Input } from './Input';
 import { validateText } from './TextField';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -90,7 +90,6 @@ export function TagListField<Values extends FieldValues>({
     <FieldFrame
       label={label}
       hint={t('photos.count', { current: tags.length, total: limits.maxItems })}
-      error={error?.message}
     >
       <Input
         ref={ref}
@@ -106,6 +105,7 @@ export function TagListField<Values extends FieldValues>({
           text.trim() !== '' && <TextButton label={t('listings.tags.add')} onPress={completeTag} />
         }
       />
+      <FieldError message={error?.message} />
       {completedTags.length > 0 && (
         <Row wrap gap="sm">
           {completedTags.map((tag) => (

@@ -77,6 +77,12 @@ for (const segment of ['offers', 'projects']) {
   );
 }
 
+captureScreen('activity-sent-offers', async (context) => {
+  const page = await openActivity(context, await signInByApi('performer@example.com'), 'offers');
+  await pressButton(page, context.t('activity.sentOffers'));
+  return page;
+});
+
 for (const segment of ['orders', 'offers', 'projects']) {
   captureState(`activity-${segment}-empty`, async (context) =>
     openActivity(context, await createUser(), segment),

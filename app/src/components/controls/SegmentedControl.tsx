@@ -9,7 +9,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
 const TRACK_PADDING = 3;
-const DOT_SIZE = 8;
+const DOT_SIZE = 6;
 
 interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string; badgeCount?: number }[];

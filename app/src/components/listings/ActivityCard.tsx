@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListingThumbnail } from './ListingCover';
 import type { ListingSummary } from '../../api/generated';
@@ -34,7 +35,9 @@ export function ActivityCard({
   onPress,
 }: ActivityCardProps) {
   const priceText = price !== undefined && (
-    <Text variant={actions ? 'section' : 'price'}>{price}</Text>
+    <Text variant={actions ? 'section' : 'price'} style={!actions && styles.trailingPrice}>
+      {price}
+    </Text>
   );
 
   return (
@@ -49,7 +52,7 @@ export function ActivityCard({
             <Text variant="caption" color="textMuted">
               {subtitle}
             </Text>
-            <Row wrap gap="sm" justify="space-between">
+            <Row wrap gap="xs">
               {status}
               {!actions && priceText}
             </Row>
@@ -66,3 +69,5 @@ export function ActivityCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ trailingPrice: { marginLeft: 'auto' } });

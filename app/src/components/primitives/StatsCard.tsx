@@ -1,5 +1,5 @@
 import { Card } from './Card';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import { Text } from './Text';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
@@ -9,22 +9,32 @@ export function StatsCard({ stats }: { stats: { value: string; label: string }[]
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {stats.map(({ value, label }, index) => (
-        <Column key={label} accessible style={[styles.stat, index > 0 && styles.separatedStat]}>
-          <Text variant="section" align="center">
-            {value}
-          </Text>
-          <Text variant="caption" color="textMuted" align="center">
-            {label}
-          </Text>
-        </Column>
-      ))}
+      <Row wrap align="stretch" style={styles.row}>
+        {stats.map(({ value, label }) => (
+          <Column key={label} accessible style={styles.stat}>
+            <Text variant="section" align="center">
+              {value}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: spacing.xs },
-  stat: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  separatedStat: { borderLeftWidth: 1, borderColor: colors.border },
+  card: { paddingHorizontal: spacing.xs },
+  row: { rowGap: spacing.md, overflow: 'hidden' },
+  // The margin moves the divider of the first figure in each line out of the row, which clips it.
+  stat: {
+    flexGrow: 1,
+    flexShrink: 1,
+    marginLeft: -1,
+    paddingHorizontal: spacing.sm,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 }));

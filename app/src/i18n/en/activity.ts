@@ -6,7 +6,7 @@ export const activity = {
   bookings: 'Bookings',
   sentOffers: 'Sent',
   receivedOrders: 'Requests',
-  applications: 'Event applications',
+  applications: 'Applications',
   incomingBookings: 'Incoming',
   outgoingBookings: 'Outgoing',
 };

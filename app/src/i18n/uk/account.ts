@@ -12,7 +12,7 @@ export const account: Translation<typeof source> = {
     client: {
       name: 'Замовник',
       title: 'Замовляти й орендувати',
-      description: 'Замовлення та бронювання обладнання',
+      description: 'Послуги й обладнання',
     },
     performer: {
       name: 'Виконавець',
@@ -31,7 +31,7 @@ export const account: Translation<typeof source> = {
     rental: {
       name: 'Прокат',
       title: 'Здавати обладнання',
-      description: 'Каталог і керування бронюваннями',
+      description: 'Власний каталог і бронювання',
       gateMessage:
         'З цією роллю ви додаєте обладнання й підтверджуєте бронювання. Вимкнути її можна в налаштуваннях.',
     },

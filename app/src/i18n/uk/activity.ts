@@ -9,7 +9,7 @@ export const activity: Translation<typeof source> = {
   bookings: 'Оренда',
   sentOffers: 'Надіслані',
   receivedOrders: 'Запити',
-  applications: 'Заявки на події',
+  applications: 'Заявки',
   incomingBookings: 'Вхідні',
   outgoingBookings: 'Надіслані',
 };

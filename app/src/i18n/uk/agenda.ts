@@ -21,7 +21,7 @@ export const agenda: Translation<typeof source> = {
   conflict: {
     oneDay: 'На цей день у вас уже є робота: «%{title}».',
     severalDays: 'На ці дні у вас уже є робота: «%{title}».',
-    otherCount: 'І ще %{count}.',
+    otherCount: 'Інших робіт: %{count}.',
   },
   booking: {
     renter: {

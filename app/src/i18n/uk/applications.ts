@@ -25,7 +25,7 @@ export const applications: Translation<typeof source> = {
   editor: {
     role: 'Роль',
     note: 'Повідомлення організаторові',
-    notePlaceholder: 'Ваш досвід і що ви можете запропонувати',
+    notePlaceholder: 'Який маєте досвід і що можете запропонувати',
   },
   filter: {
     status: 'Статус',

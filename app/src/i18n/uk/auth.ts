@@ -13,7 +13,7 @@ export const auth: Translation<typeof source> = {
     prefix: 'Продовжуючи, ви приймаєте',
     conjunction: 'та',
     terms: 'Умови',
-    privacy: 'Політику конфіденційності',
+    privacy: 'Політику\u00A0конфіденційності',
   },
   code: {
     title: 'Перевірте пошту',
@@ -43,7 +43,7 @@ export const auth: Translation<typeof source> = {
       skip: 'Не зараз',
       offers: {
         title: 'Пропозиції',
-        description: 'Коли надходить нова або приймають вашу',
+        description: 'Нові пропозиції та відповіді на ваші',
       },
       messages: {
         title: 'Повідомлення',

@@ -38,7 +38,7 @@ export const events: Translation<typeof source> = {
     description: 'Опис',
     descriptionPlaceholder: 'Що в програмі та для кого ця подія',
     cover: 'Обкладинка',
-    opportunityHint: 'Виконавці зможуть подавати заявки',
+    opportunityHint: 'Приймати заявки виконавців',
     roles: 'Ролі',
     rolesPlaceholder: 'Діджей, фотограф, ведучий',
   },
@@ -69,7 +69,7 @@ export const events: Translation<typeof source> = {
     hired: 'Найнято',
   },
   affected: {
-    title: 'Не зміниться автоматично',
+    title: 'Що не зміниться автоматично',
     message:
       'Ми сповістимо іншу сторону кожного проєкту й бронювання. Домовтеся про зміни або скасуйте їх окремо.',
     applicantCount: {

@@ -4,7 +4,7 @@ import type { listings as source } from '../en/listings';
 export const listings: Translation<typeof source> = {
   category: 'Категорія',
   deletedType: '%{type} · видалено',
-  negotiableBudget: 'Бюджет договірний',
+  negotiableBudget: 'За домовленістю',
   negotiablePrice: 'Ціна договірна',
   priceFrom: 'від %{price}',
   priceUpTo: 'до %{price}',

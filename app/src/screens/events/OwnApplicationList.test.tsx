@@ -16,7 +16,7 @@ async function renderList(routes) {
     },
   });
   await pressElement('tab', 'Offers');
-  await pressButton('Event applications');
+  await pressButton('Applications');
 }
 
 test.each([

@@ -17,6 +17,9 @@ import { spacing } from '../../../theme/tokens';
 import { OfferStatusTag } from '../StatusTags';
 import { hasOfferActions, OfferActions } from './OfferActions';
 
+// A price that leaves less room than this wraps below the name.
+const MIN_PERFORMER_WIDTH = 72;
+
 const HIGHLIGHT_APPEARANCES = {
   price: { icon: Wallet, tone: 'success' },
   rating: { icon: Star, tone: 'accent' },
@@ -36,9 +39,9 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
         {highlight && (
           <Tag label={t(`offers.highlight.${highlight}`)} {...HIGHLIGHT_APPEARANCES[highlight]} />
         )}
-        <Row gap="md" align="flex-start">
+        <Row wrap gap="md" align="flex-start" justify="flex-end">
           <Avatar user={offer.performer} />
-          <Column fill gap="xxs">
+          <Column gap="xxs" style={styles.performer}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {getUserName(offer.performer)}
             </Text>
@@ -71,4 +74,7 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  performer: { flexGrow: 1, flexBasis: MIN_PERFORMER_WIDTH },
+});

@@ -11,6 +11,7 @@ import { useBudgetText } from '../../../components/listings/useBudgetText';
 import { PhotoStrip } from '../../../components/photos/PhotoStrip';
 import { Description } from '../../../components/primitives/Description';
 import { IconLabel, IconLabelRow } from '../../../components/primitives/IconLabel';
+import { StatsCard } from '../../../components/primitives/StatsCard';
 import { Text } from '../../../components/primitives/Text';
 import { useUserName } from '../../../components/users/useUserName';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -23,6 +24,8 @@ export function OrderSummary({ order }: { order: OrderResponse }) {
   const getCityName = useCityName();
   const getUserName = useUserName();
   const isOwner = useAccount().id === order.ownerId;
+  const budgetText = getBudgetText(order);
+  const dateText = order.neededDate ? formatDate(order.neededDate) : t('orders.anyDate');
 
   return (
     <>
@@ -31,17 +34,22 @@ export function OrderSummary({ order }: { order: OrderResponse }) {
         {order.title}
       </Text>
       <IconLabelRow>
-        <IconLabel icon={Wallet} label={getBudgetText(order)} />
-        <IconLabel
-          icon={Calendar}
-          label={order.neededDate ? formatDate(order.neededDate) : t('orders.anyDate')}
-        />
+        {isOwner && <IconLabel icon={Wallet} label={budgetText} />}
+        {isOwner && <IconLabel icon={Calendar} label={dateText} />}
         <IconLabel icon={MapPin} label={getCityName(order.city)} />
         <IconLabel
           icon={getCategoryAppearance(order.category).icon}
           label={t(`listings.categories.${order.category}`)}
         />
       </IconLabelRow>
+      {!isOwner && (
+        <StatsCard
+          stats={[
+            { value: budgetText, label: t('orders.budget') },
+            { value: dateText, label: t('orders.neededDate') },
+          ]}
+        />
+      )}
       {order.targetPerformer && (
         <Banner
           icon={Lock}

@@ -95,7 +95,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: size.touchTarget - 2 * TRACK_PADDING,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radius.field - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.text },

@@ -35,7 +35,7 @@ export function EmptyState({
       >
         <Icon icon={icon} size={coverSize * 0.42} color={tones[tone].foreground} />
       </TintedCover>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.text}>
         <Text role="heading" variant={isCompact ? 'bodyStrong' : 'section'} align="center">
           {title}
         </Text>
@@ -55,4 +55,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   regular: { paddingHorizontal: spacing.xl, paddingTop: 64, paddingBottom: spacing.xxl },
   compact: { padding: spacing.sm },
+  text: { maxWidth: 310 },
 });

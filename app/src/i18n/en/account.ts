@@ -1,7 +1,7 @@
 export const account = {
   language: 'Language',
   name: 'Name',
-  namePlaceholder: 'Your name or your company’s',
+  namePlaceholder: 'Your name or company name',
   roles: {
     alwaysOn: 'Always on',
     gateTitle: 'Turn on the %{role} role?',

@@ -17,6 +17,7 @@ import { QueryState } from '../../../components/feedback/QueryState';
 import { SkeletonBlock } from '../../../components/feedback/Skeleton';
 import { Screen, Toolbar } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { CardList } from '../../../components/primitives/Card';
 import { Column, Row } from '../../../components/primitives/Flex';
 import { Tag } from '../../../components/primitives/Tag';
@@ -36,6 +37,7 @@ const LOOKAHEAD_DAY_COUNT = 365;
 
 export function AgendaScreen() {
   const { t, formatMonthAndYear } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const today = getLocalDate();
   const [selectedDate, setSelectedDate] = useState(today);
   const weekStart = getWeekStart(selectedDate);
@@ -61,7 +63,7 @@ export function AgendaScreen() {
     <Screen title={t('activity.agenda')} headerActions={selectedDate !== today && todayButton}>
       <Toolbar>
         <Row gap="sm">
-          <Text role="heading" variant="title" fill>
+          <Text role="heading" variant={isNarrowWindow ? 'section' : 'title'} fill>
             {formatMonthAndYear(selectedDate)}
           </Text>
           <IconButton

@@ -13,6 +13,7 @@ import { Avatar } from '../../../components/users/Avatar';
 import { Reputation } from '../../../components/users/UserRow';
 import { useUserName } from '../../../components/users/useUserName';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { useAccount } from '../../../store/hooks';
 import { spacing } from '../../../theme/tokens';
 import { OfferStatusTag } from '../StatusTags';
 import { hasOfferActions, OfferActions } from './OfferActions';
@@ -29,6 +30,7 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
   const { t, formatDate, formatPrice } = useTranslation();
   const navigation = useNavigation();
   const getUserName = useUserName();
+  const isAuthor = useAccount().id === offer.performerId;
 
   return (
     <Card>
@@ -36,6 +38,7 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
         style={styles.summary}
         onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
       >
+        {(isAuthor || offer.status !== 'pending') && <OfferStatusTag offer={offer} />}
         {highlight && (
           <Tag label={t(`offers.highlight.${highlight}`)} {...HIGHLIGHT_APPEARANCES[highlight]} />
         )}
@@ -62,14 +65,11 @@ export function OfferCard({ offer, highlight }: { offer: OfferResponse; highligh
           </Text>
         )}
       </Touchable>
-      <Row wrap gap="sm">
-        {offer.status !== 'pending' && <OfferStatusTag offer={offer} />}
-        {hasOfferActions(offer) && (
-          <CardActions>
-            <OfferActions offer={offer} isCompact />
-          </CardActions>
-        )}
-      </Row>
+      {hasOfferActions(offer) && (
+        <CardActions>
+          <OfferActions offer={offer} isCompact />
+        </CardActions>
+      )}
     </Card>
   );
 }

@@ -51,14 +51,21 @@ const LISTS_BY_SEGMENT: Record<Segment, [ActivityList, ...ActivityList[]]> = {
   ],
 };
 
+const SEGMENTS_BY_ROLE: Record<Role, Segment> = {
+  client: 'orders',
+  performer: 'offers',
+  organizer: 'orders',
+  rental: 'bookings',
+};
+
 /** The Orders tab, which joins the lists of three features. */
 export function ActivityTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { roles } = useAccount();
   const { data: actionCounts } = useGetActionCountsQuery();
-  const [segment, setSegment] = useState<Segment>('orders');
-  const [selectedList, setSelectedList] = useState(LISTS_BY_SEGMENT.orders[0]);
+  const [segment, setSegment] = useState(findInitialSegment);
+  const [selectedList, setSelectedList] = useState(() => findInitialList(segment));
 
   function getActionCount({ countName }: ActivityList): number {
     return countName && actionCounts ? actionCounts[countName] : 0;
@@ -70,18 +77,33 @@ export function ActivityTab() {
       : t(list.labelKey);
   }
 
-  function selectSegment(nextSegment: Segment) {
-    const lists = LISTS_BY_SEGMENT[nextSegment];
+  function getBadgeCount(value: Segment): number {
+    return LISTS_BY_SEGMENT[value].reduce((sum, list) => sum + getActionCount(list), 0);
+  }
+
+  /** Prefers a segment that awaits an action, then that of the user's only role besides client. */
+  function findInitialSegment(): Segment {
+    const [role = 'client', ...otherRoles] = roles.filter((value) => value !== 'client');
+    const segmentAwaitingAction = SEGMENTS.find((value) => getBadgeCount(value) > 0);
+    return segmentAwaitingAction ?? SEGMENTS_BY_ROLE[otherRoles.length === 0 ? role : 'client'];
+  }
+
+  function findInitialList(value: Segment): ActivityList {
+    const lists = LISTS_BY_SEGMENT[value];
     const listAwaitingAction = lists.find((list) => getActionCount(list) > 0);
     const listForOwnRole = lists.find(({ role }) => !role || roles.includes(role));
+    return listAwaitingAction ?? listForOwnRole ?? lists[0];
+  }
+
+  function selectSegment(nextSegment: Segment) {
     setSegment(nextSegment);
-    setSelectedList(listAwaitingAction ?? listForOwnRole ?? lists[0]);
+    setSelectedList(findInitialList(nextSegment));
   }
 
   const segments = SEGMENTS.map((value) => ({
     value,
     label: t(`activity.${value}`),
-    badgeCount: LISTS_BY_SEGMENT[value].reduce((sum, list) => sum + getActionCount(list), 0),
+    badgeCount: getBadgeCount(value),
   }));
 
   return (

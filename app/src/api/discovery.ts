@@ -1,3 +1,7 @@
+import type { TypedQueryOnQueryStarted } from '@reduxjs/toolkit/query';
+
+import type { BaseQuery } from './baseApi';
+import { getErrorCode } from './errors';
 import {
   type FavoritePage,
   generatedApi,
@@ -37,6 +41,37 @@ const discoveryApi = generatedApi.injectEndpoints({
       providesTags: (_result, _error, { listingType }) => [LISTING_TAGS[listingType]],
     }),
   }),
+});
+
+/** Builds the cache rule of a detail query, whose 404 removes the listing from cached results. */
+function removeListingIfMissing<IdName extends string>(idName: IdName) {
+  const onQueryStarted: TypedQueryOnQueryStarted<unknown, Record<IdName, string>, BaseQuery, 'api'> = (
+    argument,
+    { dispatch, getState, queryFulfilled },
+  ) => {
+    queryFulfilled.catch(({ error }) => {
+      if (getErrorCode(error) !== 'not_found') return;
+      for (const search of discoveryApi.util.selectCachedArgsForQuery(getState(), 'listings')) {
+        dispatch(removeCachedListing(search, argument[idName]));
+      }
+    });
+  };
+  return { onQueryStarted };
+}
+
+function removeCachedListing(search: ListingSearch, listingId: string) {
+  return discoveryApi.util.updateQueryData('listings', search, ({ pages }) => {
+    for (const page of pages) page.items = page.items.filter(({ id }) => id !== listingId);
+  });
+}
+
+discoveryApi.enhanceEndpoints({
+  endpoints: {
+    getService: removeListingIfMissing('serviceId'),
+    getOrder: removeListingIfMissing('orderId'),
+    getEvent: removeListingIfMissing('eventId'),
+    getEquipment: removeListingIfMissing('equipmentId'),
+  },
 });
 
 export const { useListingsInfiniteQuery } = discoveryApi;

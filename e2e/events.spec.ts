@@ -60,7 +60,8 @@ async function hireThroughOrder(page, organizer, performer) {
   await pressButton(page, 'Accept offer');
   await expect(findText(page, 'Agreed price')).toBeVisible();
   await pressButton(page, 'Back');
-  await returnToPlan(page);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Open event plan');
 }
 
 async function requestEquipment(page, name) {
@@ -70,11 +71,6 @@ async function requestEquipment(page, name) {
   await expect(page.getByTestId('booking-total')).toBeVisible();
   await pressButton(page, 'Request booking');
   await expect(page.getByTestId('booking-total')).toBeHidden();
-  await returnToPlan(page);
-}
-
-async function returnToPlan(page) {
-  await pressButton(page, 'More actions');
   await pressButton(page, 'Open event plan');
 }
 

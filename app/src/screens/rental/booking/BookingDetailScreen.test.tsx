@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPlan } from '../../../../test-support/eventFactories';
 import { buildUser, VIEWER } from '../../../../test-support/factories';
+import { buildEvent } from '../../../../test-support/listingFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
 import { buildBooking } from '../../../../test-support/rentalFactories';
 
@@ -127,4 +129,15 @@ test('"Add to calendar" shares the calendar file of an approved booking', async 
   await pressButton('Add to calendar');
 
   expect(sharedFiles).toMatchObject([file]);
+});
+
+test('a booking for an event opens its plan with one press', async () => {
+  const event = buildEvent({ owner: VIEWER });
+  await renderBooking(buildBooking({ renter: VIEWER, eventId: event.id }), {
+    routes: { [`GET /events/${event.id}/plan`]: buildPlan({ event }) },
+  });
+
+  await pressButton('Open event plan');
+
+  expect(await screen.findByRole('heading', { name: event.title })).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,6 +13,7 @@ import type { BookingResponse } from '../../../api/generated';
 import { getBookingStage } from '../../../components/bookings/bookingStage';
 import { BookingStatusTag } from '../../../components/bookings/BookingStatusTag';
 import { useCityName } from '../../../components/cities/cityNames';
+import { Button } from '../../../components/controls/Button';
 import { getVisibleData, QueryState } from '../../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { ActionBar } from '../../../components/layout/ActionBar';
@@ -92,6 +94,25 @@ function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
           <OwnerActions booking={booking} />
         </ActionBar>
       )}
+      {booking.eventId !== null && <EventPlanActionBar eventId={booking.eventId} />}
     </>
+  );
+}
+
+/** "Find equipment" closes the plan to open Discover, so Back does not return to the plan. */
+function EventPlanActionBar({ eventId }: { eventId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ActionBar>
+      <Button
+        label={t('events.plan.open')}
+        variant="secondary"
+        onPress={() =>
+          navigation.navigate('EventPlan', { eventId, segment: 'plan' }, { pop: true })
+        }
+      />
+    </ActionBar>
   );
 }

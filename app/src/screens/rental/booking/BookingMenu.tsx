@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Ticket from 'lucide-react-native/icons/ticket';
 
 import { useCancelBookingMutation } from '../../../api/bookings';
 import type { BookingResponse } from '../../../api/generated';
@@ -14,26 +12,10 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
 
 export function BookingMenu({ booking }: { booking: BookingResponse }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const calendarItem = useCalendarMenuItem('booking', booking.id);
   const cancelItem = useCancelMenuItem(booking);
-  const { eventId } = booking;
 
-  return (
-    <MenuButton
-      items={[
-        booking.status === 'approved' && calendarItem,
-        eventId !== null && {
-          label: t('events.plan.open'),
-          icon: Ticket,
-          onPress: () =>
-            navigation.navigate('EventPlan', { eventId, segment: 'plan' }, { pop: true }),
-        },
-        cancelItem,
-      ]}
-    />
-  );
+  return <MenuButton items={[booking.status === 'approved' && calendarItem, cancelItem]} />;
 }
 
 function useCancelMenuItem(booking: BookingResponse): MenuItem | false {

@@ -25,10 +25,12 @@ export function UserReviewsSection({ user }: { user: Pick<UserSummary, 'id' | 'r
     <Section
       title={t('reviews.title')}
       action={
-        <TextButton
-          label={t('reviews.showAll', { total: user.reviewCount })}
-          onPress={() => navigation.navigate('UserReviews', { userId: user.id })}
-        />
+        user.reviewCount > VISIBLE_REVIEW_COUNT && (
+          <TextButton
+            label={t('reviews.showAll', { total: user.reviewCount })}
+            onPress={() => navigation.navigate('UserReviews', { userId: user.id })}
+          />
+        )
       }
     >
       <QueryState query={reviewsQuery} skeleton={<CardListSkeleton cardCount={1} />} isCompact>

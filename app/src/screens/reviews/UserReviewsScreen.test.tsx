@@ -57,8 +57,8 @@ test('a review can be reported', async () => {
 });
 
 describe('the reviews section of a listing', () => {
-  function renderSection() {
-    const equipment = buildEquipment({ owner: SUBJECT });
+  function renderSection(owner = SUBJECT) {
+    const equipment = buildEquipment({ owner });
     const reviews = ['Newest', 'Older', 'Oldest'].map((text) => buildReview({ text }));
     return renderApp({
       screenName: 'EquipmentDetail',
@@ -72,6 +72,13 @@ describe('the reviews section of a listing', () => {
 
     expect(await screen.findByText('Older')).toBeOnTheScreen();
     expect(screen.queryByText('Oldest')).not.toBeOnTheScreen();
+  });
+
+  test('has no link to the full list if it shows every review', async () => {
+    await renderSection({ ...SUBJECT, reviewCount: 2 });
+
+    expect(await screen.findByText('Older')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'All 2' })).not.toBeOnTheScreen();
   });
 
   test('opens the full list', async () => {

@@ -9,6 +9,7 @@ import type {
   AgendaEventEntry,
   AgendaProjectEntry,
 } from '../../../api/generated';
+import { getBookingStage } from '../../../components/bookings/bookingStage';
 import { getCategoryAppearance } from '../../../components/listings/categories';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { ListRow } from '../../../components/primitives/ListRow';
@@ -55,6 +56,7 @@ function BookingRow({ entry: { kind, title, booking } }: { entry: AgendaBookingE
   const navigation = useNavigation();
   const getUserName = useUserName();
   const isOwner = useAccount().id === booking.ownerId;
+  const stage = getBookingStage(booking);
   const icon = kind === 'pick_up' ? getCategoryAppearance(booking.equipment.category).icon : Undo;
 
   return (
@@ -62,6 +64,8 @@ function BookingRow({ entry: { kind, title, booking } }: { entry: AgendaBookingE
       leading={<IconTile icon={icon} tone="info" />}
       title={t(`agenda.booking.${isOwner ? 'owner' : 'renter'}.${kind}`, { name: title })}
       subtitle={joinDetails(
+        (stage === 'returned' || stage === 'overdue') && t(`bookings.status.${stage}`),
+        booking.quantity > 1 && t('bookings.unitCount', { count: booking.quantity }),
         getUserName(isOwner ? booking.renter : booking.owner),
         kind === 'pick_up' &&
           booking.dayCount > 1 &&

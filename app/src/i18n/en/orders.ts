@@ -14,6 +14,7 @@ export const orders = {
   privateForTarget: 'A private order: only %{name} can see it and reply.',
   privateForViewer: 'The client sent this order to you alone.',
   published: 'Order published',
+  requestSent: 'Request sent',
   saveDraft: 'Save draft',
   sendRequest: 'Send request',
   status: {

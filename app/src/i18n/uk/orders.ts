@@ -18,6 +18,7 @@ export const orders: Translation<typeof source> = {
   privateForTarget: 'Приватне замовлення: лише %{name} може побачити його й відповісти.',
   privateForViewer: 'Це замовлення надіслано лише вам.',
   published: 'Замовлення опубліковано',
+  requestSent: 'Запит надіслано',
   saveDraft: 'У чернетки',
   sendRequest: 'Надіслати запит',
   status: {

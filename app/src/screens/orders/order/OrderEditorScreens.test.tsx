@@ -42,6 +42,18 @@ test.each([
   });
 });
 
+test.each([
+  ['Order published', {}],
+  ['Draft saved', { status: 'draft', targetPerformerId: 'performer-1' }],
+  ['Request sent', { targetPerformerId: 'performer-1' }],
+])('the confirmation reads "%s" for %j', async (expectedText, fields) => {
+  await renderFilledEditor(buildOrder(fields));
+
+  await pressButton('Publish');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
 test('an ambiguous price gets an inline error', async () => {
   await renderFilledEditor();
   await fillField('Budget: From', '1,2,3');

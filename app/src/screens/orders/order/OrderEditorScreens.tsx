@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { OrderFields, useOrderForm } from './OrderFields';
+import { getSavedMessageKey } from './savedMessage';
 import type { OrderResponse } from '../../../api/generated';
 import {
   useCreateOrderMutation,
@@ -33,7 +34,7 @@ export function NewOrderScreen({ route, navigation }: RootScreenProps<'NewOrder'
         'Idempotency-Key': idempotencyKey,
         orderCreateRequest: { ...buildRequest(values), status, targetPerformerId, eventId },
       }).unwrap();
-      showToast('success', t(order.status === 'draft' ? 'orders.draftSaved' : 'orders.published'));
+      showToast('success', t(getSavedMessageKey(order)));
       navigation.replace('OrderDetail', { orderId: order.id });
     });
   }
@@ -85,8 +86,8 @@ function EditOrderForm({ order }: { order: OrderResponse }) {
   function createSubmitHandler({ publishes }: { publishes: boolean }) {
     return form.createSubmitHandler(async (values) => {
       await updateOrder({ orderId: order.id, orderUpdateRequest: buildRequest(values) }).unwrap();
-      if (publishes) await publishOrder({ orderId: order.id }).unwrap();
-      showToast('success', t(publishes ? 'orders.published' : 'common.saved'));
+      const publishedOrder = publishes ? await publishOrder({ orderId: order.id }).unwrap() : null;
+      showToast('success', t(publishedOrder ? getSavedMessageKey(publishedOrder) : 'common.saved'));
       navigation.goBack();
     });
   }

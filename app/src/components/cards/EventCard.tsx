@@ -7,19 +7,19 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
 import { useCityName } from '../cities/cityNames';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { useOpenListing } from '../listings/useOpenListing';
 import { Column, Row } from '../primitives/Flex';
 import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
-
-const MAX_ROLE_COUNT = 2;
 
 export function EventCard({ event }: { event: EventResponse }) {
   const { t, formatDate, formatTime } = useTranslation();
   const styles = useStyles();
   const getCityName = useCityName();
   const openListing = useOpenListing();
-  const hiddenRoleCount = event.rolesWanted.length - MAX_ROLE_COUNT;
+  const maxRoleCount = useIsNarrowWindow() ? 1 : 2;
+  const hiddenRoleCount = event.rolesWanted.length - maxRoleCount;
 
   return (
     <PhotoCard
@@ -42,7 +42,7 @@ export function EventCard({ event }: { event: EventResponse }) {
       {event.isOpportunity && event.status === 'published' && (
         <Row wrap gap="xs" style={styles.tags}>
           <Tag label={t('cards.wanted')} tone="accent" icon={Megaphone} />
-          {event.rolesWanted.slice(0, MAX_ROLE_COUNT).map((role) => (
+          {event.rolesWanted.slice(0, maxRoleCount).map((role) => (
             <Tag key={role} label={role} />
           ))}
           {hiddenRoleCount > 0 && <Tag label={`+${hiddenRoleCount}`} />}

@@ -12,12 +12,13 @@ export const settings = {
     bookings: 'Bookings',
     events: 'Events',
     email: 'Email summary',
-    emailDescription: 'What you missed, at most once an hour',
+    emailDescription: 'What you missed, at most hourly',
   },
   blocked: {
     title: 'Blocked people',
     emptyTitle: 'You have not blocked anyone',
     emptyMessage: 'You can block a person from their profile or your conversation.',
+    since: 'Since %{date}',
     unblock: 'Unblock',
     unblockTitle: 'Unblock %{name}?',
     unblockMessage: 'You will see each other’s listings and be able to write to each other again.',
@@ -91,7 +92,7 @@ export const settings = {
       },
     },
     outcomes: {
-      cancelled: 'Will be cancelled and the other party notified',
+      cancelled: 'Will be cancelled, with everyone notified',
       withdrawn: 'Will be withdrawn',
       removed: 'Will be removed',
     },

@@ -14,7 +14,7 @@ export const discover: Translation<typeof source> = {
   filters: {
     title: 'Фільтри',
     reset: 'Скинути',
-    clear: 'Скинути фільтри',
+    clear: 'Скинути',
     apply: 'Показати результати',
     opportunities: 'Шукають людей',
     price: {

@@ -54,9 +54,11 @@ function BlockCard({ block: { user, createdAt } }: { block: BlockResponse }) {
         <Row gap="md" style={styles.user}>
           <Avatar user={user} />
           <Column fill gap="xxs">
-            <Text variant="bodyStrong">{getUserName(user)}</Text>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {getUserName(user)}
+            </Text>
             <Text variant="caption" color="textMuted">
-              {formatDate(createdAt)}
+              {t('settings.blocked.since', { date: formatDate(createdAt) })}
             </Text>
           </Column>
         </Row>

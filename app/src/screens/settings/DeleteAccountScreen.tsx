@@ -13,7 +13,6 @@ import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { CardList } from '../../components/primitives/Card';
-import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Text } from '../../components/primitives/Text';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -40,12 +39,12 @@ export function DeleteAccountScreen() {
               <DeletionEffects summary={summary} />
               <CardList>
                 <ListRow
-                  leading={<IconTile icon={UserX} tone="danger" />}
+                  icon={UserX}
                   title={t('settings.deletion.erased.title')}
                   subtitle={t('settings.deletion.erased.description')}
                 />
                 <ListRow
-                  leading={<IconTile icon={MessageCircle} tone="neutral" />}
+                  icon={MessageCircle}
                   title={t('settings.deletion.kept.title')}
                   subtitle={t('settings.deletion.kept.description')}
                 />

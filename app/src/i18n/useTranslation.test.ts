@@ -14,3 +14,10 @@ test('inserts a value that looks like a placeholder as text', () => {
     createTranslation('en').t('common.photoPosition', { position: '%{total} $&', total: 2 }),
   ).toBe('Photo %{total} $& of 2');
 });
+
+test.each([
+  ['en', '5.0'],
+  ['uk', '5,0'],
+])('formats a rating in %s as %s', (language, expectedText) => {
+  expect(createTranslation(language).formatRating(5)).toBe(expectedText);
+});

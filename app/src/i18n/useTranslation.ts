@@ -20,7 +20,15 @@ i18n.interpolate = (_i18n, message, values) =>
 
 export function createTranslation(language: Language) {
   const t: Translate = (key, values) => i18n.t(key, { ...values, locale: language });
-  return { t, language, ...createDateFormatters(language), ...createPriceFormatters(language) };
+  const formatRating = (rating: number) =>
+    language === 'uk' ? rating.toFixed(1).replace('.', ',') : rating.toFixed(1);
+  return {
+    t,
+    language,
+    formatRating,
+    ...createDateFormatters(language),
+    ...createPriceFormatters(language),
+  };
 }
 
 const translations = { en: createTranslation('en'), uk: createTranslation('uk') };

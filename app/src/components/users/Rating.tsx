@@ -8,7 +8,7 @@ import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
 export function Rating({ user }: { user: Pick<UserSummary, 'rating' | 'reviewCount'> }) {
-  const { t } = useTranslation();
+  const { t, formatRating } = useTranslation();
   if (user.rating === null) {
     return (
       <Text variant="caption" color="textMuted">
@@ -17,7 +17,7 @@ export function Rating({ user }: { user: Pick<UserSummary, 'rating' | 'reviewCou
     );
   }
 
-  const rating = user.rating.toFixed(1);
+  const rating = formatRating(user.rating);
   return (
     <Row
       gap="xs"

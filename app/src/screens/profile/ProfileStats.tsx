@@ -16,7 +16,7 @@ type UserStats = Pick<ProfileResponse, 'rating' | 'reviewCount'> &
 
 /** The rating and the most relevant counts above zero. A user without either gets no card. */
 export function ProfileStats({ user }: { user: UserStats }) {
-  const { t } = useTranslation();
+  const { t, formatRating } = useTranslation();
   const countStats = COUNT_NAMES.flatMap((name) => {
     const count = user[name];
     return count ? [{ value: String(count), label: t(`profile.stats.${name}`, { count }) }] : [];
@@ -27,7 +27,7 @@ export function ProfileStats({ user }: { user: UserStats }) {
     user.rating === null
       ? { value: '–', label: t('profile.stats.noReviews') }
       : {
-          value: user.rating.toFixed(1),
+          value: formatRating(user.rating),
           label: t('profile.stats.reviewCount', { count: user.reviewCount }),
         };
   return <StatsCard stats={[ratingStat, ...countStats].slice(0, MAX_STAT_COUNT)} />;

@@ -30,7 +30,7 @@ test.each([
 test('the tab starts on the list that awaits an action', async () => {
   await openOrdersTab({ roles: ['client', 'rental'], counts: { applications: 2 } });
 
-  expect(screen.getByRole('button', { name: 'Event applications · 2' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Applications · 2' })).toBeSelected();
 });
 
 test('a list stays selected after its last action is done', async () => {

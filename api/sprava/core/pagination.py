@@ -58,15 +58,20 @@ def fetch_page(
     sort_keys: Sequence[SortKey],
     descending: bool,
 ) -> Page[ItemT]:
-    """Fetch one page of `statement`. `sort_keys` must be non-null and unique as a tuple."""
+    """Fetch one page of `statement`. `sort_keys` must be non-null, and the last one unique."""
     if page_request.cursor:
         row_key = tuple_(*sort_keys)
         cursor_key = decode_cursor(page_request.cursor, sort_keys)
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
 
     ordering = build_ordering(sort_keys, descending=descending)
-    statement = statement.add_columns(*sort_keys).order_by(*ordering)
-    rows = session.execute(statement.limit(page_request.limit + 1)).all()
+    statement = statement.order_by(*ordering).limit(page_request.limit + 1)
+    if not isinstance(sort_keys[0], QueryableAttribute):
+        # A computed key has no index. Choosing the page in a subquery keeps PostgreSQL from
+        # joining the eagerly loaded relationships to every row before it sorts them.
+        page_ids = statement.with_only_columns(sort_keys[-1], maintain_column_froms=True)
+        statement = statement.where(sort_keys[-1].in_(page_ids.correlate(None)))
+    rows = session.execute(statement.add_columns(*sort_keys)).all()
 
     page_rows = rows[: page_request.limit]
     has_next_page = len(rows) > page_request.limit

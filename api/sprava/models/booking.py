@@ -39,6 +39,7 @@ class Booking(Reservation):
             "start_date",
             "quantity",
         ),
+        Index(None, "cancelled_by_id", postgresql_where=text("cancelled_by_id IS NOT NULL")),
         Index("ix_bookings_requested", "start_date", postgresql_where=text("status = 'requested'")),
         Index("ix_bookings_approved", "end_date", postgresql_where=text("status = 'approved'")),
     )

@@ -27,6 +27,7 @@ class Project(Entity):
     __table_args__ = (
         CheckConstraint("price > 0", name="price_positive"),
         CheckConstraint("client_id <> performer_id", name="distinct_parties"),
+        Index(None, "cancelled_by_id", postgresql_where=text("cancelled_by_id IS NOT NULL")),
         Index("ix_projects_active", "date", postgresql_where=text("status = 'active'")),
         Index(
             "ix_projects_done_pending",

@@ -5,7 +5,10 @@ from uuid import UUID
 from sqlalchemy import Boolean, column
 from sqlalchemy.orm import Session
 
+from sprava.core.cities import find_city
 from sprava.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
+from sprava.core.stemming import stem_word
+from sprava.core.text_analysis import STOP_WORDS, split_words
 from sprava.models.event import Event
 from sprava.models.search_document import TITLE_MARKER
 from sprava.models.user import User
@@ -48,7 +51,7 @@ def search_listings(
     sort_order: SortOrder,
     page_request: PageRequest,
 ) -> Page[ListingT]:
-    groups = _build_result_groups(session, criteria.query, sort_order)
+    groups = _build_result_groups(session, criteria, sort_order)
     if sort_order is SortOrder.BEST_MATCH:
         sort_order = SortOrder.SOONEST if model is Event else SortOrder.NEWEST
     cursor = _decode_result_key(page_request.cursor, sort_order) if page_request.cursor else None
@@ -79,19 +82,29 @@ def search_listings(
 
 
 def _build_result_groups(
-    session: Session, query: str | None, sort_order: SortOrder
+    session: Session, criteria: SearchCriteria, sort_order: SortOrder
 ) -> list[_ResultGroup]:
-    if not query:
+    if not criteria.query:
         return [_ResultGroup(tsquery=None)]
-    text_query = build_text_query(session, query)
-    tsquery = text_query.format_tsquery()
-    if sort_order is not SortOrder.BEST_MATCH or not text_query.terms:
+    text_query = build_text_query(session, criteria.query)
+    if not text_query.terms:
+        return [_ResultGroup(tsquery="")]
+    city_suffix = _format_city_suffix(criteria.city)
+    tsquery = text_query.format_tsquery() + city_suffix
+    if sort_order is not SortOrder.BEST_MATCH:
         return [_ResultGroup(tsquery)]
     title_tsquery = text_query.format_tsquery(TITLE_MARKER)
     return [
-        _ResultGroup(title_tsquery, is_title_match=True),
+        _ResultGroup(title_tsquery + city_suffix, is_title_match=True),
         _ResultGroup(f"{tsquery} & !({title_tsquery})"),
     ]
+
+
+def _format_city_suffix(city_name: str | None) -> str:
+    """A listing is indexed under its city's name, so the GIN index can exclude other cities."""
+    city = find_city(city_name) if city_name else None
+    words = split_words(city.uk_name) if city else []
+    return "".join(f" & '{stem_word(word)}'" for word in words if word not in STOP_WORDS)
 
 
 def _decode_result_key(cursor: str, sort_order: SortOrder) -> _ResultKey:

@@ -34,6 +34,8 @@ from sprava.services.visibility import (
 WINDOW_SIZE = 3000
 SAMPLE_SIZE = 300
 MIN_SAMPLE_MATCH_COUNT = 2
+# One city has fewer matches to sort, so the GIN index stays faster for more common words.
+MIN_CITY_SAMPLE_MATCH_COUNT = 6
 _INDEXED_FILTER_NAMES = {"category", "city_key", "owner_id"}
 _SUBTYPE_FILTER_NAMES = {"start_date", "end_date", "is_opportunity"}
 _LIMIT = bindparam("limit", type_=Integer)
@@ -105,7 +107,9 @@ def _select_page_keys(options: StatementOptions) -> SelectBase:
         return _apply_order(matches, options).limit(_LIMIT)
 
     sample = _select_window_matches(options, SAMPLE_SIZE, _build_filters(options)["text_query"])
-    are_matches_common = sample.offset(MIN_SAMPLE_MATCH_COUNT - 1).exists()
+    has_city = "city_key" in options.parameter_names
+    min_match_count = MIN_CITY_SAMPLE_MATCH_COUNT if has_city else MIN_SAMPLE_MATCH_COUNT
+    are_matches_common = sample.offset(min_match_count - 1).exists()
     assert matches.whereclause is not None
     window = _select_window_matches(options, WINDOW_SIZE, matches.whereclause)
     window_page = window.where(are_matches_common).limit(_LIMIT).cte("window_page")

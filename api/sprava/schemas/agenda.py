@@ -65,5 +65,9 @@ class AgendaResponse(ResponseSchema):
     project as its performer. `conflictDates` are the days of the period with two or more jobs.
     """
 
-    items: list[AgendaProjectEntry | AgendaBookingEntry | AgendaEventEntry]
+    items: list[
+        Annotated[
+            AgendaProjectEntry | AgendaBookingEntry | AgendaEventEntry, Field(discriminator="kind")
+        ]
+    ]
     conflict_dates: list[date]

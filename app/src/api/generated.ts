@@ -1844,12 +1844,13 @@ export type ActionCountsResponse = {
   orders: number;
   projects: number;
 };
-export type AgendaProjectEntry = {
+export type AgendaEventEntry = {
   endDate: string;
+  event: EventResponse;
   isJob: boolean;
-  kind: 'project';
+  kind: 'own_event' | 'application';
   linkPath: string;
-  project: ProjectResponse;
+  role: string | null;
   startDate: string;
   title: string;
 };
@@ -1862,19 +1863,34 @@ export type AgendaBookingEntry = {
   startDate: string;
   title: string;
 };
-export type AgendaEventEntry = {
+export type AgendaProjectEntry = {
   endDate: string;
-  event: EventResponse;
   isJob: boolean;
-  kind: 'own_event' | 'application';
+  kind: 'project';
   linkPath: string;
-  role: string | null;
+  project: ProjectResponse;
   startDate: string;
   title: string;
 };
 export type AgendaResponse = {
   conflictDates: string[];
-  items: (AgendaProjectEntry | AgendaBookingEntry | AgendaEventEntry)[];
+  items: (
+    | ({
+        kind: 'application';
+      } & AgendaEventEntry)
+    | ({
+        kind: 'own_event';
+      } & AgendaEventEntry)
+    | ({
+        kind: 'pick_up';
+      } & AgendaBookingEntry)
+    | ({
+        kind: 'project';
+      } & AgendaProjectEntry)
+    | ({
+        kind: 'return';
+      } & AgendaBookingEntry)
+  )[];
 };
 export type BlockResponse = {
   createdAt: number;

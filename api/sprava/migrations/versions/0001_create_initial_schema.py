@@ -853,6 +853,13 @@ def upgrade() -> None:
         ["equipment_id", "status", "end_date", "start_date", "quantity"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_bookings_cancelled_by_id"),
+        "bookings",
+        ["cancelled_by_id"],
+        unique=False,
+        postgresql_where=sa.text("cancelled_by_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
     op.create_index(op.f("ix_bookings_owner_id"), "bookings", ["owner_id"], unique=False)
     op.create_index(op.f("ix_bookings_renter_id"), "bookings", ["renter_id"], unique=False)
@@ -1047,6 +1054,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
+    op.create_index(
+        op.f("ix_projects_cancelled_by_id"),
+        "projects",
+        ["cancelled_by_id"],
+        unique=False,
+        postgresql_where=sa.text("cancelled_by_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_projects_client_id"), "projects", ["client_id"], unique=False)
     op.create_index(
         "ix_projects_done_pending",
@@ -1151,6 +1165,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_index(
+        op.f("ix_projects_cancelled_by_id"),
+        table_name="projects",
+        postgresql_where=sa.text("cancelled_by_id IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_projects_active", table_name="projects", postgresql_where=sa.text("status = 'active'")
     )
     op.drop_table("projects")
@@ -1180,6 +1199,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_renter_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_owner_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_cancelled_by_id"),
+        table_name="bookings",
+        postgresql_where=sa.text("cancelled_by_id IS NOT NULL"),
+    )
     op.drop_index("ix_bookings_availability", table_name="bookings")
     op.drop_index(
         "ix_bookings_approved",

@@ -1,7 +1,7 @@
 """What a block, report, moderation decision or account deletion does to applications."""
 
 from sqlalchemy import ColumnElement, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from sprava.models.application import ACTIVE_APPLICATION_STATUSES, Application, ApplicationStatus
 from sprava.models.event import Event
@@ -61,6 +61,8 @@ def _lock_active_applications(
     statement = (
         select(Application)
         .join(Application.event)
+        # Planning the default joins would take longer than running the statement.
+        .options(selectinload(Application.event), selectinload(Application.applicant))
         .where(Application.status.in_(ACTIVE_APPLICATION_STATUSES), Event.is_scheduled, *conditions)
         # A fixed lock order prevents deadlocks.
         .order_by(Application.event_id)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, literal, or_, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.core.pagination import Page, PageRequest, fetch_page
@@ -62,6 +62,7 @@ def select_visible_applications(viewer: User) -> Select[Application]:
     return (
         select(Application)
         .join(Application.event)
+        .options(contains_eager(Application.event))
         .where(
             or_(Application.applicant_id == viewer.id, Event.owner_id == viewer.id),
             build_unhidden_application_filter(viewer),

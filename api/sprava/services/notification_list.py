@@ -1,17 +1,20 @@
 """A user's notification list and its read state."""
 
 from collections.abc import Sequence
+from dataclasses import asdict
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     Select,
     SQLColumnExpression,
+    Text,
     Uuid,
     and_,
+    bindparam,
     exists,
     func,
-    literal,
     or_,
     select,
     type_coerce,
@@ -25,6 +28,7 @@ from sprava.models.listing import Listing
 from sprava.models.notification import Notification, NotificationKind, NotificationSource
 from sprava.models.user import User
 from sprava.services.visibility import (
+    BOUND_VIEWER,
     Viewer,
     build_author_filter,
     build_content_filter,
@@ -60,16 +64,10 @@ def is_notification_visible(
 ) -> bool:
     if listing is None:
         return True
-    is_visible = exists().where(
-        Listing.id == listing.id, build_announced_listing_filter(recipient, literal(kind.value))
-    )
+    parameters = {"viewer_id": recipient.id, "listing_id": listing.id, "kind": kind.value}
     if source is not None:
-        is_visible = is_visible.where(
-            build_content_filter(
-                recipient, content_id=literal(source.content_id), author_id=literal(source.actor_id)
-            )
-        )
-    return bool(session.scalar(select(is_visible)))
+        parameters |= asdict(source)
+    return bool(session.scalar(_select_visibility(has_source=source is not None), parameters))
 
 
 def build_announced_listing_filter(
@@ -138,6 +136,20 @@ def mark_notifications_read(
     if link_path is not None:
         statement = statement.where(_build_subject_filter(link_path))
     session.execute(statement.values(read_at=get_current_time()))
+
+
+@cache
+def _select_visibility(*, has_source: bool) -> Select[bool]:
+    is_visible = exists().where(
+        Listing.id == bindparam("listing_id"),
+        build_announced_listing_filter(BOUND_VIEWER, bindparam("kind", type_=Text)),
+    )
+    if has_source:
+        content_id, actor_id = (bindparam(name, type_=Uuid) for name in ("content_id", "actor_id"))
+        is_visible = is_visible.where(
+            build_content_filter(BOUND_VIEWER, content_id=content_id, author_id=actor_id)
+        )
+    return select(is_visible)
 
 
 def _build_subject_filter(link_path: str) -> ColumnElement[bool]:

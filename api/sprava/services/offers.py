@@ -7,7 +7,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, case, func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.clock import get_current_date
 from sprava.core.errors import ApiError, ErrorCode
@@ -192,6 +192,7 @@ def _select_visible_offers(viewer: User) -> Select[Offer]:
     return (
         select(Offer)
         .join(Offer.order)
+        .options(contains_eager(Offer.order))
         .where(
             or_(Offer.performer_id == viewer.id, Order.owner_id == viewer.id),
             build_unhidden_offer_filter(viewer),

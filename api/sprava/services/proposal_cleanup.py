@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from sprava.models.application import Application
 from sprava.models.booking import Booking, BookingStatus
@@ -85,6 +85,8 @@ def _end_offers(session: Session, user: User, condition: ColumnElement[bool]) ->
     statement = (
         select(Offer)
         .join(Offer.order)
+        # Planning the default joins would take longer than running the statement.
+        .options(selectinload(Offer.order), selectinload(Offer.performer))
         .where(
             Offer.status == OfferStatus.PENDING, build_involved_listing_filter(user.id), condition
         )

@@ -6,8 +6,8 @@ from typing import TypeVar
 
 from celery import Celery, signals
 from celery.exceptions import TaskError
-from celery.utils.log import get_multiprocessing_logger
 from celery.schedules import crontab
+from celery.utils.log import get_multiprocessing_logger
 from flask import Flask
 
 from sprava.core.clock import MARKET_TIME_ZONE

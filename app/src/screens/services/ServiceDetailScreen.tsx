@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { StyleSheet } from 'react-native';
 
 import { PerformerRow, ServicePrice, ServiceSummary } from './ServiceSummary';
 import { type ServiceResponse, useGetServiceQuery } from '../../api/generated';
@@ -14,7 +13,6 @@ import {
 import { useOwnerActions } from '../../components/listings/useOwnerActions';
 import { useShareMenuItem } from '../../components/listings/useShareMenuItem';
 import { CardList } from '../../components/primitives/Card';
-import { Row } from '../../components/primitives/Flex';
 import { useReportMenuItem } from '../../components/safety/useSafetyMenuItems';
 import { OrderAlertPrompt } from '../../components/savedSearches/OrderAlertPrompt';
 import { MessageButton } from '../../components/users/MessageButton';
@@ -70,10 +68,8 @@ function ClientServiceView({ service, onRefresh }: ServiceViewProps) {
       actions={
         <>
           <ServicePrice service={service} />
-          <Row wrap gap="sm" style={styles.buttons}>
-            <MessageButton participantId={service.ownerId} context={service} variant="secondary" />
-            <Button label={t('services.requestOrder')} requiresConnection onPress={requestOrder} />
-          </Row>
+          <MessageButton participantId={service.ownerId} context={service} variant="secondary" />
+          <Button label={t('services.requestOrder')} requiresConnection onPress={requestOrder} />
         </>
       }
     >
@@ -128,6 +124,3 @@ function OwnerServiceView({ service, onRefresh }: ServiceViewProps) {
     </ListingDetailLayout>
   );
 }
-
-// On a narrow screen both buttons move below the price together.
-const styles = StyleSheet.create({ buttons: { flexGrow: 1, maxWidth: '100%' } });

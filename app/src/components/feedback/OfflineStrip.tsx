@@ -7,10 +7,11 @@ import {
   type SetStateAction,
   use,
   useCallback,
+  useEffect,
   useMemo,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getLocalDate } from '../../i18n/calendarDates';
@@ -59,8 +60,10 @@ function OfflineStrip({ fetchedAt }: { fetchedAt: number | undefined }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  useEffect(() => AccessibilityInfo.announceForAccessibility(t('common.offline.title')), [t]);
+
   return (
-    <View aria-live="polite" style={[styles.strip, { paddingTop: insets.top }]}>
+    <View style={[styles.strip, { paddingTop: insets.top }]}>
       <Row gap="sm" justify="center" style={styles.content}>
         <Icon icon={WifiOff} size={size.iconSmall} color="textSecondary" />
         <Text variant="smallStrong" color="textSecondary">

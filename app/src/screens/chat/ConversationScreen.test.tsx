@@ -92,6 +92,16 @@ describe('content', () => {
     expect(openURL).toHaveBeenCalledWith('https://example.com/album');
   });
 
+  test('the menu opens a link of the message', async () => {
+    const { chat, conversation } = await renderConversation();
+    await chat.deliverMessage(conversation, { text: 'See example.com/prices' });
+    await userEvent.longPress(screen.getByRole('article'));
+
+    await pressButton('https://example.com/prices');
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/prices');
+  });
+
   test('a long press offers to copy the text', async () => {
     await renderConversation({ messageCount: 1 });
 

@@ -1,11 +1,9 @@
-import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import { splitTextAtLinks } from './textSegments';
-import { showToast } from '../../components/feedback/toast';
 import { Text } from '../../components/primitives/Text';
-import { useTranslation } from '../../i18n/useTranslation';
 import type { ColorName } from '../../theme/colors';
+import { useOpenWebLink } from './useOpenWebLink';
 
 interface LinkedTextProps {
   text: string;
@@ -15,11 +13,7 @@ interface LinkedTextProps {
 }
 
 export function LinkedText({ text, color, onLongPress }: LinkedTextProps) {
-  const { t } = useTranslation();
-
-  function openLink(url: string) {
-    openURL(url).catch(() => showToast('error', t('chat.message.linkFailed')));
-  }
+  const openWebLink = useOpenWebLink();
 
   return (
     <Text color={color}>
@@ -29,7 +23,7 @@ export function LinkedText({ text, color, onLongPress }: LinkedTextProps) {
             key={index}
             role="link"
             color={color}
-            onPress={() => openLink(url)}
+            onPress={() => openWebLink(url)}
             onLongPress={onLongPress}
             style={styles.link}
           >

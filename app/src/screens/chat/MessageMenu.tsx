@@ -11,6 +11,9 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch } from '../../store/hooks';
 import { hideMessage } from '../../store/messageSync';
 import { type UnsentMessage, unsentMessageDeleted } from '../../store/unsentMessages';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { splitTextAtLinks } from './textSegments';
+import { useOpenWebLink } from './useOpenWebLink';
 
 export function MessageMenu({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
   return isUnsent(message) ? (
@@ -24,7 +27,8 @@ function StoredMessageMenu({ message, isOwn }: { message: MessageResponse; isOwn
   const dispatch = useAppDispatch();
   const copyItem = useCopyMenuItem(message.text);
   const reportItem = useReportMenuItem('message', message.id, () => dispatch(hideMessage(message)));
-  return <MenuSheet items={[copyItem, !isOwn && reportItem]} />;
+  const linkItems = useLinkMenuItems(message.text);
+  return <MenuSheet items={[...linkItems, copyItem, !isOwn && reportItem]} />;
 }
 
 function UnsentMessageMenu({ message }: { message: UnsentMessage }) {
@@ -38,6 +42,17 @@ function UnsentMessageMenu({ message }: { message: UnsentMessage }) {
     onPress: () => dispatch(unsentMessageDeleted(message.clientMessageId)),
   };
   return <MenuSheet items={[copyItem, message.status === 'failed' && deleteItem]} />;
+}
+
+/** A bubble is one accessibility element, so screen readers reach its links only through the menu. */
+function useLinkMenuItems(text: string): MenuItem[] {
+  const openWebLink = useOpenWebLink();
+  const urls = new Set(splitTextAtLinks(text).flatMap(({ url }) => url ?? []));
+  return [...urls].map((url) => ({
+    label: url,
+    icon: ArrowUpRight,
+    onPress: () => openWebLink(url),
+  }));
 }
 
 function useCopyMenuItem(text: string): MenuItem | false {

@@ -51,7 +51,8 @@ export function PhotoCard({ listing, format, coverUrl, badge, onPress, children 
       </Touchable>
       {/* A sibling of the card's button, because VoiceOver cannot reach a nested one. */}
       <View style={styles.favoriteButton}>
-        <FavoriteButton listingId={listing.id} variant="onCard" />
+        {/* The key keeps a recycled card from inheriting a running toggle. */}
+        <FavoriteButton key={listing.id} listingId={listing.id} variant="onCard" />
       </View>
     </View>
   );

@@ -43,7 +43,7 @@ export const MessageRow = memo(function MessageRow({
         </Text>
       )}
       <MessageBubble message={message} status={status} />
-      {hasFailed && <RetryPrompt message={message} />}
+      {hasFailed && <RetryPrompt key={message.clientMessageId} message={message} />}
     </Column>
   );
 });

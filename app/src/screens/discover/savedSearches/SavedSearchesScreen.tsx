@@ -12,7 +12,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useOpenDiscover } from '../useOpenDiscover';
 
 const renderSavedSearch = (savedSearch: SavedSearchResponse) => (
-  <SavedSearchCard savedSearch={savedSearch} />
+  <SavedSearchCard key={savedSearch.id} savedSearch={savedSearch} />
 );
 
 export function SavedSearchesScreen() {

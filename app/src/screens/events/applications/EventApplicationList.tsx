@@ -26,7 +26,7 @@ const STATUSES: ApplicationStatus[] = ['pending', 'accepted', 'rejected', 'withd
 type StatusFilter = ApplicationStatus | 'all';
 
 const renderApplication = (application: ApplicationResponse) => (
-  <ApplicantCard application={application} />
+  <ApplicantCard key={application.id} application={application} />
 );
 
 /** The applications that the organizer of `event` has received. */

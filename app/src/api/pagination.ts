@@ -3,7 +3,7 @@ import type { EndpointBuilder, InfiniteData } from '@reduxjs/toolkit/query';
 import type { BaseQuery } from './baseApi';
 import type { Tag } from './tags';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

@@ -10,7 +10,6 @@ export const TAG_TYPES = [
   'Equipment',
   'Event',
   'Favorite',
-  'Message',
   'Notification',
   'Offer',
   'Order',

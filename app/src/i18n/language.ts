@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-export const LANGUAGES = ['uk', 'en'] as const;
+const LANGUAGES = ['uk', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const LANGUAGE_NAMES: Record<Language, string> = { uk: 'Українська', en: 'English' };

@@ -9,7 +9,7 @@ export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenPr
   Name
 >;
 
-export interface RouteDefinition<Name extends keyof RootParams> {
+interface RouteDefinition<Name extends keyof RootParams> {
   component: ComponentType<RootScreenProps<Name>>;
   /** The pattern of the screen's `sprava://` link. */
   path?: string;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { AffectedItems, hasAffectedItems } from './AffectedItems';
 import { getEventState } from './eventSchedule';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useDeleteEquipmentMutation, useUpdateEquipmentMutation } from '../../api/equipment';
 import type { ApiError } from '../../api/errors';

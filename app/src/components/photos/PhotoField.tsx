@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Expand from 'lucide-react-native/icons/expand';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Star from 'lucide-react-native/icons/star';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

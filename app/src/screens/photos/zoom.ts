@@ -11,7 +11,7 @@ interface Point {
 }
 
 /** The scale of a photo, and the offset of its center from the center of the viewport. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

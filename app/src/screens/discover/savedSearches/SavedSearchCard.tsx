@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
 import type { SavedSearchResponse } from '../../../api/generated';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import type { OrderResponse } from '../../../api/generated';
 import { useCloseOrderMutation, useDeleteOrderMutation } from '../../../api/orders';

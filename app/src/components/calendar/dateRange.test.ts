@@ -1,4 +1,4 @@
-import { getNextMonthStart, getPreviousMonthStart, selectDate } from './dateRange';
+import { getNextMonthStart, getPreviousMonthStart, removePastDays, selectDate } from './dateRange';
 
 test.each([
   ['one tap selects one day', ['07-05'], '07-05', '07-05'],
@@ -23,4 +23,22 @@ describe.each([
   test('are one step back apart', () => {
     expect(getPreviousMonthStart(laterStart)).toBe(earlierStart);
   });
+});
+
+test.each([
+  [
+    'keeps a future range',
+    '2027-05-11',
+    '2027-05-12',
+    { startDate: '2027-05-11', endDate: '2027-05-12' },
+  ],
+  [
+    'starts a current range today',
+    '2027-05-08',
+    '2027-05-12',
+    { startDate: '2027-05-10', endDate: '2027-05-12' },
+  ],
+  ['drops a past range', '2027-05-08', '2027-05-09', null],
+])('removePastDays %s', (_name, startDate, endDate, expected) => {
+  expect(removePastDays({ startDate, endDate })).toEqual(expected);
 });

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '../../i18n/calendarDates';
+import { addDays, type CalendarDate, getKyivDate } from '../../i18n/calendarDates';
 
 const LONGEST_MONTH_DAY_COUNT = 31;
 
@@ -16,6 +16,13 @@ export function selectDate(range: DateRange | null, date: CalendarDate): DateRan
 
 export function includesDate({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
   return startDate <= date && date <= endDate;
+}
+
+/** Returns the part of `range` from today on, or null if none is left. */
+export function removePastDays(range: DateRange | null): DateRange | null {
+  const today = getKyivDate();
+  if (!range || range.endDate < today) return null;
+  return range.startDate < today ? { ...range, startDate: today } : range;
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {

@@ -73,7 +73,7 @@ export function useOrganizerMenuItems(event: EventResponse): MenuItems {
           await deleteEvent({ eventId }).unwrap();
           showToast('success', t('events.delete.done'));
           // The stack can hold both the event's detail and its plan.
-          navigation.navigate('Home', undefined, { pop: true });
+          navigation.navigate('Home');
         }}
       >
         {isScheduled && <AffectedItems plan={plan} />}

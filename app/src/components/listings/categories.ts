@@ -26,7 +26,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import type { TagAppearance } from '../primitives/Tag';
 
 export type Category = WorkCategory | EquipmentCategory;
-type CategoryAppearances<Key extends Category> = Record<Key, Required<TagAppearance>>;
+export type CategoryAppearances<Key extends Category> = Record<Key, Required<TagAppearance>>;
 
 export const WORK_CATEGORIES: CategoryAppearances<WorkCategory> = {
   photo_video: { icon: Camera, tone: 'accent' },

@@ -20,18 +20,14 @@ import { createStyles } from '../../theme/createStyles';
 import { size, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { validateText } from '../../components/forms/TextField';
 
-const MAX_TEXT_LENGTH = API_LIMITS.MessageSendRequest.text.maxLength;
+const TEXT_LIMITS = API_LIMITS.MessageSendRequest.text;
 const MAX_PHOTO_COUNT = 4;
 const MAX_INPUT_HEIGHT = 120;
 
 function selectDraftText(state: RootState, draftKey: string): string {
   return String(state.drafts.byKey[draftKey]?.values.text ?? '');
-}
-
-/** The server counts code points, not UTF-16 units. */
-function isTooLong(text: string): boolean {
-  return [...text.trim()].length > MAX_TEXT_LENGTH;
 }
 
 export function Composer({ conversationId }: { conversationId: string }) {
@@ -44,6 +40,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const emitTyping = useEmitTyping(conversationId);
   const draftKey = `message:${conversationId}`;
   const draftText = useAppSelector((state) => selectDraftText(state, draftKey));
+  const error = validateText(draftText, { maxLength: TEXT_LIMITS.maxLength }, t);
 
   function saveDraft(text: string) {
     store.dispatch(
@@ -59,7 +56,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   function sendDraft() {
     // A second press can arrive before the render that empties `draftText`.
     const text = selectDraftText(store.getState(), draftKey).trim();
-    if (!text || isTooLong(text)) return;
+    if (!text || validateText(text, TEXT_LIMITS, t)) return;
     void sendMessages([buildMessage(text)]);
     store.dispatch(draftDiscarded(draftKey));
   }
@@ -71,9 +68,9 @@ export function Composer({ conversationId }: { conversationId: string }) {
   return (
     <ActionBar>
       <Column fill gap="sm" style={styles.content}>
-        {isTooLong(draftText) && (
+        {error !== undefined && (
           <Text role="alert" variant="caption" color="dangerText" align="center">
-            {t('common.form.tooLong', { count: MAX_TEXT_LENGTH })}
+            {error}
           </Text>
         )}
         <Row gap="sm" align="flex-end">
@@ -92,7 +89,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
-            style={[styles.input, isTooLong(draftText) && styles.invalidInput]}
+            style={[styles.input, error !== undefined && styles.invalidInput]}
           />
           <IconButton
             icon={ArrowUp}

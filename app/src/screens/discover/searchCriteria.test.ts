@@ -1,4 +1,4 @@
-import { getDateRange, getWeekendRange, omitEmptyValues, removePastDays } from './searchCriteria';
+import { getDateRange, getWeekendRange, omitEmptyValues } from './searchCriteria';
 
 test.each([
   ['a Monday', '2027-05-10T12:00:00Z', '2027-05-15', '2027-05-16'],
@@ -9,24 +9,6 @@ test.each([
   jest.setSystemTime(new Date(now));
 
   expect(getWeekendRange()).toEqual({ startDate, endDate });
-});
-
-test.each([
-  [
-    'keeps a future range',
-    '2027-05-11',
-    '2027-05-12',
-    { startDate: '2027-05-11', endDate: '2027-05-12' },
-  ],
-  [
-    'starts a current range today',
-    '2027-05-08',
-    '2027-05-12',
-    { startDate: '2027-05-10', endDate: '2027-05-12' },
-  ],
-  ['drops a past range', '2027-05-08', '2027-05-09', null],
-])('removePastDays %s', (_name, startDate, endDate, expected) => {
-  expect(removePastDays({ startDate, endDate })).toEqual(expected);
 });
 
 test.each([

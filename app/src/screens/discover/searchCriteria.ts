@@ -37,13 +37,6 @@ export function getDateRange({ startDate, endDate }: ListingSearch): DateRange |
   return startDate && endDate && countDays(startDate, endDate) > 0 ? { startDate, endDate } : null;
 }
 
-/** Returns the part of `range` from today on, or null if none is left. */
-export function removePastDays(range: DateRange | null): DateRange | null {
-  const today = getKyivDate();
-  if (!range || range.endDate < today) return null;
-  return range.startDate < today ? { ...range, startDate: today } : range;
-}
-
 /** Returns the coming Saturday and Sunday; on a Sunday, that day alone. */
 export function getWeekendRange(): DateRange {
   const today = getKyivDate();

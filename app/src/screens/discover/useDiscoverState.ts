@@ -7,11 +7,11 @@ import {
   NO_DATES,
   omitEmptyValues,
   pickCriteria,
-  removePastDays,
 } from './searchCriteria';
 import type { ListingSearch } from '../../api/discovery';
 import type { ListingType, SavedSearchCreateRequest } from '../../api/generated';
 import { useAccount } from '../../store/hooks';
+import { removePastDays } from '../../components/calendar/dateRange';
 
 export const DEBOUNCE_MILLISECONDS = 250;
 

@@ -12,11 +12,7 @@ export function BrowseEventsButton() {
       variant="solid"
       isCompact
       onPress={() =>
-        navigation.navigate(
-          'Home',
-          { screen: 'Discover', params: { listingType: 'event' } },
-          { pop: true },
-        )
+        navigation.navigate('Home', { screen: 'Discover', params: { listingType: 'event' } })
       }
     />
   );

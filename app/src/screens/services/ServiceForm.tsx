@@ -8,12 +8,13 @@ import { PriceField } from '../../components/forms/PriceField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm } from '../../components/forms/useDraftForm';
-import { useCategoryOptions, WORK_CATEGORIES } from '../../components/listings/categories';
+import { WORK_CATEGORIES } from '../../components/listings/categories';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { Column } from '../../components/primitives/Flex';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
+import { CategoryField } from '../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.ServiceCreateRequest;
 const PRICE_UNITS: PriceUnit[] = ['hour', 'day', 'project'];
@@ -27,7 +28,6 @@ interface ServiceFormProps {
 export function ServiceForm({ service, onSubmit }: ServiceFormProps) {
   const { t, formatPriceInput, parsePriceInput } = useTranslation();
   const account = useAccount();
-  const categoryOptions = useCategoryOptions(WORK_CATEGORIES);
   const unitOptions = PRICE_UNITS.map((unit) => ({
     value: unit,
     label: t(`services.units.${unit}`),
@@ -78,12 +78,7 @@ export function ServiceForm({ service, onSubmit }: ServiceFormProps) {
         placeholder={t('services.editor.titlePlaceholder')}
         limits={LIMITS.title}
       />
-      <SelectField
-        control={control}
-        name="category"
-        label={t('listings.category')}
-        options={categoryOptions}
-      />
+      <CategoryField control={control} name="category" categories={WORK_CATEGORIES} />
       <TextField
         control={control}
         name="description"

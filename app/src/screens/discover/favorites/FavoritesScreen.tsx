@@ -9,13 +9,13 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useOpenDiscover } from '../useOpenDiscover';
+import { useNavigation } from '@react-navigation/native';
 
 const renderFavorite = (listing: Listing) => <FavoriteCard listing={listing} />;
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
-  const openDiscover = useOpenDiscover();
+  const navigation = useNavigation();
   const favoritesQuery = useFavoritesInfiniteQuery();
 
   return (
@@ -33,7 +33,11 @@ export function FavoritesScreen() {
             title={t('discover.favorites.emptyTitle')}
             message={t('discover.favorites.emptyMessage')}
           >
-            <Button label={t('discover.open')} isCompact onPress={() => openDiscover()} />
+            <Button
+              label={t('discover.open')}
+              isCompact
+              onPress={() => navigation.navigate('Home', { screen: 'Discover' })}
+            />
           </EmptyState>
         }
       />

@@ -21,13 +21,13 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { useCriteriaLabels } from '../useCriteriaLabels';
-import { useOpenDiscover } from '../useOpenDiscover';
+import { useNavigation } from '@react-navigation/native';
 
 export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchResponse }) {
   const { id: savedSearchId, listingType, query, category } = savedSearch;
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const openDiscover = useOpenDiscover();
+  const navigation = useNavigation();
   const labels = useCriteriaLabels(savedSearch);
   const [updateSavedSearch] = useUpdateSavedSearchMutation();
   const [deleteSavedSearch] = useDeleteSavedSearchMutation();
@@ -73,7 +73,7 @@ export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchRespo
             onPress={confirmDeletion}
           />
         }
-        onPress={() => openDiscover(savedSearch)}
+        onPress={() => navigation.navigate('Home', { screen: 'Discover', params: savedSearch })}
       />
       <Row gap="md" style={styles.switchRow}>
         <Text variant="small" color="textSecondary" fill>

@@ -9,7 +9,7 @@ import { CardListSkeleton } from '../../../components/feedback/Skeleton';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useOpenDiscover } from '../useOpenDiscover';
+import { useNavigation } from '@react-navigation/native';
 
 const renderSavedSearch = (savedSearch: SavedSearchResponse) => (
   <SavedSearchCard key={savedSearch.id} savedSearch={savedSearch} />
@@ -17,7 +17,7 @@ const renderSavedSearch = (savedSearch: SavedSearchResponse) => (
 
 export function SavedSearchesScreen() {
   const { t } = useTranslation();
-  const openDiscover = useOpenDiscover();
+  const navigation = useNavigation();
   const savedSearchesQuery = useSavedSearchesInfiniteQuery();
 
   return (
@@ -32,7 +32,11 @@ export function SavedSearchesScreen() {
             title={t('discover.savedSearches.emptyTitle')}
             message={t('discover.savedSearches.emptyMessage')}
           >
-            <Button label={t('discover.open')} isCompact onPress={() => openDiscover()} />
+            <Button
+              label={t('discover.open')}
+              isCompact
+              onPress={() => navigation.navigate('Home', { screen: 'Discover' })}
+            />
           </EmptyState>
         }
       />

@@ -19,8 +19,8 @@ import { Section } from '../../../components/layout/Section';
 import { CardList } from '../../../components/primitives/Card';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { ListRow } from '../../../components/primitives/ListRow';
-import { getKyivDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { removePastDays } from '../../../components/calendar/dateRange';
 
 interface PlanSectionProps {
   plan: EventPlanResponse;
@@ -57,9 +57,7 @@ export function PlanView({ plan }: { plan: EventPlanResponse }) {
 
 /** Orders and bookings cannot start in the past, although a running `event` did. */
 function getRemainingDates(event: EventResponse) {
-  const { startDate, endDate } = getKyivEventDates(event);
-  const today = getKyivDate();
-  return { startDate: startDate < today ? today : startDate, endDate };
+  return removePastDays(getKyivEventDates(event));
 }
 
 function PeopleSection({ plan: { event, orders, applications }, isScheduled }: PlanSectionProps) {
@@ -70,7 +68,7 @@ function PeopleSection({ plan: { event, orders, applications }, isScheduled }: P
     navigation.navigate('NewOrder', {
       eventId: event.id,
       city: event.city,
-      neededDate: getRemainingDates(event).startDate,
+      neededDate: getRemainingDates(event)?.startDate,
     });
   }
 
@@ -114,11 +112,10 @@ function EquipmentSection({ plan: { event, bookings }, isScheduled }: PlanSectio
       city: event.city,
       ...getRemainingDates(event),
     };
-    navigation.navigate(
-      'Home',
-      { screen: 'Discover', params: { listingType: 'equipment', ...filters } },
-      { pop: true },
-    );
+    navigation.navigate('Home', {
+      screen: 'Discover',
+      params: { listingType: 'equipment', ...filters },
+    });
   }
 
   return (

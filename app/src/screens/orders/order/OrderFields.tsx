@@ -6,14 +6,14 @@ import { CityField } from '../../../components/cities/CityField';
 import { DateField } from '../../../components/forms/DateField';
 import { FieldRow } from '../../../components/forms/FieldFrame';
 import { PriceRangeField } from '../../../components/forms/PriceField';
-import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
-import { useCategoryOptions, WORK_CATEGORIES } from '../../../components/listings/categories';
+import { WORK_CATEGORIES } from '../../../components/listings/categories';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import type { CalendarDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
+import { CategoryField } from '../../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.OrderCreateRequest;
 
@@ -60,7 +60,6 @@ export function useOrderForm(draftKey: string, order: Partial<OrderResponse>) {
 
 export function OrderFields({ control }: { control: Control<OrderValues> }) {
   const { t } = useTranslation();
-  const categoryOptions = useCategoryOptions(WORK_CATEGORIES);
 
   return (
     <>
@@ -71,12 +70,7 @@ export function OrderFields({ control }: { control: Control<OrderValues> }) {
         placeholder={t('orders.editor.titlePlaceholder')}
         limits={LIMITS.title}
       />
-      <SelectField
-        control={control}
-        name="category"
-        label={t('listings.category')}
-        options={categoryOptions}
-      />
+      <CategoryField control={control} name="category" categories={WORK_CATEGORIES} />
       <TextField
         control={control}
         name="description"

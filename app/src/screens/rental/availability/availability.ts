@@ -1,6 +1,6 @@
 import { useGetAvailabilityQuery } from '../../../api/equipment';
 import type { DayAvailabilityResponse } from '../../../api/generated';
-import type { DateRange } from '../../../components/calendar/dateRange';
+import { type DateRange, removePastDays } from '../../../components/calendar/dateRange';
 import { addDays, type CalendarDate, countDays, getKyivDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 
@@ -22,12 +22,11 @@ export function useAvailabilityQuery(equipmentId: string) {
 /** Returns the days of `range` that have not passed. A link or an old draft can hold any dates. */
 export function getBookableRange(range: Partial<DateRange> | null): DateRange | null {
   const { startDate = '', endDate = '' } = range ?? {};
-  const today = getKyivDate();
   const isValid =
     countDays(startDate, endDate) >= 1 &&
     [startDate, endDate].every((date) => addDays(date, 0) === date);
-  if (!isValid || endDate < today || endDate > getLastBookableDate()) return null;
-  return { startDate: startDate < today ? today : startDate, endDate };
+  if (!isValid || endDate > getLastBookableDate()) return null;
+  return removePastDays({ startDate, endDate });
 }
 
 /** Returns a function that words a shortage as the server's refusal does. */

@@ -5,14 +5,14 @@ import { Button } from '../../../components/controls/Button';
 import { FieldRow } from '../../../components/forms/FieldFrame';
 import { FormContent } from '../../../components/forms/FormContent';
 import { PriceField } from '../../../components/forms/PriceField';
-import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
-import { EQUIPMENT_CATEGORIES, useCategoryOptions } from '../../../components/listings/categories';
+import { EQUIPMENT_CATEGORIES } from '../../../components/listings/categories';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
 import { parseQuantity, QuantityField } from '../QuantityField';
+import { CategoryField } from '../../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.EquipmentCreateRequest;
 
@@ -26,7 +26,6 @@ interface EquipmentFormProps {
 export function EquipmentForm({ equipment, submitLabel, onSubmit }: EquipmentFormProps) {
   const { t, formatPriceInput, parsePriceInput } = useTranslation();
   const account = useAccount();
-  const categoryOptions = useCategoryOptions(EQUIPMENT_CATEGORIES);
   const form = useDraftForm({
     draftKey: `equipment:${equipment?.id ?? 'new'}`,
     defaultValues: {
@@ -66,12 +65,7 @@ export function EquipmentForm({ equipment, submitLabel, onSubmit }: EquipmentFor
         placeholder={t('equipment.editor.namePlaceholder')}
         limits={LIMITS.name}
       />
-      <SelectField
-        control={control}
-        name="category"
-        label={t('listings.category')}
-        options={categoryOptions}
-      />
+      <CategoryField control={control} name="category" categories={EQUIPMENT_CATEGORIES} />
       <TextField
         control={control}
         name="description"

@@ -6,6 +6,7 @@ import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { marketplaceRoutes } from './routes';
 import { SessionEffects } from './SessionEffects';
+import { extendStackRouter } from './stackRouter';
 import { useNavigationTheme } from './useNavigationTheme';
 import { SheetProvider } from '../components/sheets/SheetProvider';
 import { CodeScreen } from '../screens/auth/CodeScreen';
@@ -13,7 +14,6 @@ import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
-import { extendStackRouter } from './stackRouter';
 
 const Stack = createNativeStackNavigator<RootParams>();
 

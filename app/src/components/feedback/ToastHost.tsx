@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -11,7 +12,6 @@ import { radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 // Clears the tab bar and the action bar.
 const BOTTOM_OFFSET = 88;

@@ -1,10 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
 
 import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { duration } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactElement, useState } from 'react';
 import { Column } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 

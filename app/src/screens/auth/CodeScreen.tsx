@@ -1,5 +1,8 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSendSignInCodeMutation, useVerifySignInCodeMutation } from '../../api/account';
 import { Button } from '../../components/controls/Button';
@@ -18,9 +21,6 @@ import type { RootScreenProps } from '../routes';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { getInlineError } from './inlineError';
 import { formatCountdown, useCountdown } from './useCountdown';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 
 // Keeps the error and the resend button below the input above the keyboard.

@@ -7,6 +7,7 @@ import { useEmitTyping } from './typing';
 import { useSendMessages } from './useSendMessages';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { IconButton } from '../../components/controls/IconButton';
+import { validateText } from '../../components/forms/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { usePickPhotos } from '../../components/photos/usePickPhotos';
 import { Column, Row } from '../../components/primitives/Flex';
@@ -20,7 +21,6 @@ import { createStyles } from '../../theme/createStyles';
 import { size, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
-import { validateText } from '../../components/forms/TextField';
 
 const TEXT_LIMITS = API_LIMITS.MessageSendRequest.text;
 const MAX_PHOTO_COUNT = 4;

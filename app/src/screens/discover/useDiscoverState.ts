@@ -10,8 +10,8 @@ import {
 } from './searchCriteria';
 import type { ListingSearch } from '../../api/discovery';
 import type { ListingType, SavedSearchCreateRequest } from '../../api/generated';
-import { useAccount } from '../../store/hooks';
 import { removePastDays } from '../../components/calendar/dateRange';
+import { useAccount } from '../../store/hooks';
 
 export const DEBOUNCE_MILLISECONDS = 250;
 

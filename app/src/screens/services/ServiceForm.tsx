@@ -9,12 +9,12 @@ import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { WORK_CATEGORIES } from '../../components/listings/categories';
+import { CategoryField } from '../../components/listings/CategoryField';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { Column } from '../../components/primitives/Flex';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
-import { CategoryField } from '../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.ServiceCreateRequest;
 const PRICE_UNITS: PriceUnit[] = ['hour', 'day', 'project'];

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 
 import { FavoriteCard } from './FavoriteCard';
@@ -9,7 +10,6 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useNavigation } from '@react-navigation/native';
 
 const renderFavorite = (listing: Listing) => <FavoriteCard listing={listing} />;
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,6 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { useCriteriaLabels } from '../useCriteriaLabels';
-import { useNavigation } from '@react-navigation/native';
 
 export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchResponse }) {
   const { id: savedSearchId, listingType, query, category } = savedSearch;

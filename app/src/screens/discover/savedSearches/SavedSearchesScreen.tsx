@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 
 import { SavedSearchCard } from './SavedSearchCard';
@@ -9,7 +10,6 @@ import { CardListSkeleton } from '../../../components/feedback/Skeleton';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { useNavigation } from '@react-navigation/native';
 
 const renderSavedSearch = (savedSearch: SavedSearchResponse) => (
   <SavedSearchCard key={savedSearch.id} savedSearch={savedSearch} />

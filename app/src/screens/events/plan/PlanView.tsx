@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import { PlanSummaryCard } from './PlanSummaryCard';
 import type { EventPlanResponse, EventResponse } from '../../../api/generated';
+import { removePastDays } from '../../../components/calendar/dateRange';
 import { TextButton } from '../../../components/controls/TextButton';
 import { getEventState, getKyivEventDates } from '../../../components/events/eventSchedule';
 import {
@@ -20,7 +21,6 @@ import { CardList } from '../../../components/primitives/Card';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { removePastDays } from '../../../components/calendar/dateRange';
 
 interface PlanSectionProps {
   plan: EventPlanResponse;

@@ -9,11 +9,11 @@ import { PriceRangeField } from '../../../components/forms/PriceField';
 import { TextField } from '../../../components/forms/TextField';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
 import { WORK_CATEGORIES } from '../../../components/listings/categories';
+import { CategoryField } from '../../../components/listings/CategoryField';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import type { CalendarDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
-import { CategoryField } from '../../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.OrderCreateRequest;
 

@@ -8,11 +8,11 @@ import { PriceField } from '../../../components/forms/PriceField';
 import { TextField } from '../../../components/forms/TextField';
 import { useDraftForm } from '../../../components/forms/useDraftForm';
 import { EQUIPMENT_CATEGORIES } from '../../../components/listings/categories';
+import { CategoryField } from '../../../components/listings/CategoryField';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
 import { parseQuantity, QuantityField } from '../QuantityField';
-import { CategoryField } from '../../../components/listings/CategoryField';
 
 const LIMITS = API_LIMITS.EquipmentCreateRequest;
 

@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildPage, buildUser, VIEWER } from '../../../../test-support/factories';
 import { buildErrorReply } from '../../../../test-support/fakeServer';
 import { buildOffer, buildOrder } from '../../../../test-support/orderFactories';
-import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+  renderApp,
+} from '../../../../test-support/renderApp';
 
 function renderOrder(order, { offers = [], routes = {}, account = VIEWER } = {}) {
   return renderApp({
@@ -136,5 +142,31 @@ describe('performer', () => {
     await screen.findByText('Your offer');
 
     expect(screen.queryByRole('button', { name: 'Send offer' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('pull to refresh', () => {
+  async function pullToRefresh() {
+    await act(() => RefreshControl.latestRef.props.onRefresh());
+    await flushUpdates();
+  }
+
+  test('shows a failure as a toast', async () => {
+    const { setOnline } = await renderOrder(buildOrder());
+    await setOnline(false);
+
+    await pullToRefresh();
+
+    expect(screen.getByText('You are offline. Connect to do this.')).toBeOnTheScreen();
+  });
+
+  test('updates the order above the offers of its owner', async () => {
+    const order = buildOrder({ owner: VIEWER });
+    const { server } = await renderOrder(order);
+    server.routes[`GET /orders/${order.id}`] = { ...order, status: 'closed' };
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Closed')).toBeOnTheScreen();
   });
 });

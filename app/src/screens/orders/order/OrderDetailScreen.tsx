@@ -32,7 +32,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
       <QueryState query={orderQuery} skeleton={<DetailSkeleton />}>
         {(order) =>
           order.ownerId === account.id ? (
-            <OwnerOrderView order={order} />
+            <OwnerOrderView order={order} onRefresh={orderQuery.refetch} />
           ) : (
             <PerformerOrderView order={order} onRefresh={orderQuery.refetch} />
           )

@@ -27,8 +27,14 @@ import { findOfferHighlight } from '../offer/offerHighlight';
 
 const OFFER_SORTS: OfferSort[] = ['price', 'rating'];
 
-export function OwnerOrderView({ order }: { order: OrderResponse }) {
-  return order.status === 'draft' ? <DraftView order={order} /> : <OfferComparison order={order} />;
+interface OwnerOrderViewProps {
+  order: OrderResponse;
+  onRefresh: () => unknown;
+}
+
+export function OwnerOrderView({ order, onRefresh }: OwnerOrderViewProps) {
+  if (order.status === 'draft') return <DraftView order={order} />;
+  return <OfferComparison order={order} onRefresh={onRefresh} />;
 }
 
 function DraftView({ order }: { order: OrderResponse }) {
@@ -63,12 +69,13 @@ function DraftView({ order }: { order: OrderResponse }) {
   );
 }
 
-function OfferComparison({ order }: { order: OrderResponse }) {
+function OfferComparison({ order, onRefresh }: OwnerOrderViewProps) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const [sort, setSort] = useState<OfferSort>('price');
   const offersQuery = useOrderOffersInfiniteQuery({ orderId: order.id, sort });
   const offers = getPageItems(offersQuery.currentData);
+  const refetch = () => Promise.all([onRefresh(), offersQuery.refetch()]);
 
   function openSortOptions() {
     const options = OFFER_SORTS.map((value) => ({ value, label: t(`offers.sort.${value}`) }));
@@ -79,7 +86,7 @@ function OfferComparison({ order }: { order: OrderResponse }) {
 
   return (
     <PagedList
-      query={offersQuery}
+      query={{ ...offersQuery, refetch }}
       header={
         <Column gap="md">
           <OrderSummary order={order} />

@@ -29,13 +29,14 @@ export function PerformerOrderView({
   onRefresh: () => unknown;
 }) {
   const { t, formatDate } = useTranslation();
-  const ownOffers = getPageItems(useOrderOffersInfiniteQuery({ orderId: order.id }).currentData);
+  const offersQuery = useOrderOffersInfiniteQuery({ orderId: order.id });
+  const ownOffers = getPageItems(offersQuery.currentData);
   const canSendOffer =
     order.status === 'open' && !ownOffers.some(({ status }) => status === 'pending');
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={() => Promise.all([onRefresh(), offersQuery.refetch()])}>
         <OrderSummary order={order} />
         <Text variant="caption" color="textMuted">
           {joinDetails(

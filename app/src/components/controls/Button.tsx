@@ -18,7 +18,7 @@ const VARIANTS = {
   danger: { background: 'dangerText', border: 'dangerText', foreground: 'textInverse' },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
-export interface ButtonProps extends ActionProps {
+interface ButtonProps extends ActionProps {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconComponent;

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
@@ -53,6 +53,10 @@ export function Sheet({
   const dragOffset = useSharedValue(0);
   const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   useHardwareBack(closeSheet);
+  // A sheet is not a native modal, so screen readers do not announce it by themselves.
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const dragGesture = usePanGesture({
     onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),

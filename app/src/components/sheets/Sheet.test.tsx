@@ -1,0 +1,25 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+
+import { pressButton, renderApp } from '../../../test-support/renderApp';
+
+async function openLanguageSheet() {
+  await renderApp({ screenName: 'Settings' });
+  await pressButton(/^Language/);
+}
+
+test('the title of an opened sheet is announced to screen readers', async () => {
+  await openLanguageSheet();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Language');
+});
+
+test('the hardware back button closes the sheet', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openLanguageSheet();
+  const [, newestListener] = addBackListener.mock.lastCall;
+
+  await act(() => void newestListener());
+
+  expect(screen.queryByRole('radio', { name: 'English' })).not.toBeOnTheScreen();
+});

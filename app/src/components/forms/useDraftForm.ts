@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
 
 import { isApiError } from '../../api/errors';
@@ -28,6 +28,22 @@ export function useDraftForm<Values extends FieldValues>({
     defaultValues: { ...defaultValues, ...getDraft()?.values } as DefaultValues<Values>,
   });
 
+  const defaultsJson = JSON.stringify(defaultValues);
+
+  // The store freezes its state, so it gets a copy of the form's mutable values.
+  const updateDraft = useEffectEvent((json: string) => {
+    if (json === defaultsJson) store.dispatch(draftDiscarded(draftKey));
+    else store.dispatch(draftSaved({ key: draftKey, values: JSON.parse(json) }));
+  });
+
+  // An editor opens with cached values. Saving those would undo a change from another device.
+  const resetUneditedForm = useEffectEvent(() => {
+    if (getDraft() || JSON.stringify(form.getValues()) === defaultsJson) return;
+    form.reset(defaultValues, { keepFieldsRef: true });
+  });
+
+  useEffect(() => resetUneditedForm(), [defaultsJson]);
+
   useEffect(() => {
     let savedJson = JSON.stringify(form.getValues());
     return form.subscribe({
@@ -36,11 +52,10 @@ export function useDraftForm<Values extends FieldValues>({
         const json = JSON.stringify(values);
         if (json === savedJson) return;
         savedJson = json;
-        // The store freezes its state, so it gets a copy of the form's mutable values.
-        store.dispatch(draftSaved({ key: draftKey, values: JSON.parse(json) }));
+        updateDraft(json);
       },
     });
-  }, [draftKey, form, store]);
+  }, [form]);
 
   function discardDraft() {
     form.reset(defaultValues);

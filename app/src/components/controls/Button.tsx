@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   regular: { flexGrow: 1, minHeight: size.button },
-  compact: { minHeight: size.touchTarget },
+  compact: { minWidth: 80, minHeight: size.touchTarget },
   unavailable: { opacity: opacity.disabled },
   hidden: { opacity: 0 },
 });

@@ -7,11 +7,12 @@ import { useEmitTyping } from './typing';
 import { useSendMessages } from './useSendMessages';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { IconButton } from '../../components/controls/IconButton';
+import { FieldError } from '../../components/forms/FieldFrame';
 import { validateText } from '../../components/forms/TextField';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { usePickPhotos } from '../../components/photos/usePickPhotos';
 import { Column, Row } from '../../components/primitives/Flex';
-import { MAX_FONT_SCALE, Text } from '../../components/primitives/Text';
+import { MAX_FONT_SCALE } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { draftDiscarded, draftSaved } from '../../store/drafts';
 import { useAppSelector, useAppStore } from '../../store/hooks';
@@ -67,13 +68,9 @@ export function Composer({ conversationId }: { conversationId: string }) {
 
   return (
     <ActionBar>
-      <Column fill gap="sm" style={styles.content}>
-        {error !== undefined && (
-          <Text role="alert" variant="caption" color="dangerText" align="center">
-            {error}
-          </Text>
-        )}
-        <Row gap="sm" align="flex-end">
+      <Column fill gap="sm">
+        <FieldError message={error} />
+        <Row gap="sm" align="flex-end" style={styles.controls}>
           <IconButton
             icon={ImagePlus}
             label={t('chat.composer.addPhoto')}
@@ -106,7 +103,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
 
 const useStyles = createStyles((colors) => ({
   // Aligns the photo icon, rather than its touch target, with the screen padding.
-  content: { marginLeft: -spacing.md },
+  controls: { marginLeft: -spacing.md },
   input: {
     flex: 1,
     minHeight: size.touchTarget,

@@ -2,8 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAgenda, buildAgendaEntry } from '../../../../test-support/eventFactories';
 import { buildUser, VIEWER } from '../../../../test-support/factories';
+import { buildProject } from '../../../../test-support/orderFactories';
 import { renderApp } from '../../../../test-support/renderApp';
 import { buildBooking } from '../../../../test-support/rentalFactories';
+
+function renderEntry(fields) {
+  const agenda = buildAgenda([buildAgendaEntry(fields)]);
+  return renderApp({ screenName: 'Agenda', routes: { 'GET /me/agenda': agenda } });
+}
+
+test.each([
+  ['done_pending', /^Marked as done · /],
+  ['completed', /^Completed · /],
+])('the row of a %s project starts with its status', async (status, expectedText) => {
+  await renderEntry({ kind: 'project', project: buildProject({ performer: VIEWER, status }) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
 
 test.each([
   ['Taras M.', {}],
@@ -19,9 +34,8 @@ test.each([
     quantity: 1,
     ...fields,
   });
-  const entry = buildAgendaEntry({ kind: 'return', booking });
 
-  await renderApp({ screenName: 'Agenda', routes: { 'GET /me/agenda': buildAgenda([entry]) } });
+  await renderEntry({ kind: 'return', booking });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

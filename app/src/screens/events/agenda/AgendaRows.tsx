@@ -44,7 +44,12 @@ function ProjectRow({ entry: { title, project } }: { entry: AgendaProjectEntry }
     <ListRow
       leading={<IconTile icon={BriefcaseBusiness} />}
       title={title}
-      subtitle={joinDetails(t('agenda.projectWith', { name }), formatPrice(project.price))}
+      subtitle={joinDetails(
+        project.status === 'done_pending' && t('projects.timeline.markedDone'),
+        project.status === 'completed' && t('projects.status.completed'),
+        t('agenda.projectWith', { name }),
+        formatPrice(project.price),
+      )}
       hasChevron
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     />

@@ -50,7 +50,7 @@ export function OrderSummary({ order }: { order: OrderResponse }) {
           ]}
         />
       )}
-      {order.targetPerformer && (
+      {order.targetPerformer && order.status !== 'closed' && (
         <Banner
           icon={Lock}
           message={

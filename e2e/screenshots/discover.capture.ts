@@ -1,5 +1,6 @@
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, generateCity, getFutureDate, signInByApi } from '../support/api';
+import { createEvent } from '../support/events';
 import { createOrder } from '../support/orders';
 import { findField, pressButton } from '../support/screen';
 import { createService } from '../support/services';
@@ -35,15 +36,16 @@ captureScreen('discover-empty', (context) =>
   }),
 );
 
-captureScreen('discover-event-plan', (context) =>
-  openDiscover(context, {
+captureScreen('discover-event-plan', async (context) => {
+  const event = await createEvent(await createUser({ city: generateCity() }));
+  return openDiscover(context, {
     listingType: 'equipment',
     city: 'Київ',
-    eventId: 'event',
-    eventTitle: 'Riverside summer festival',
+    eventId: event.id,
+    eventTitle: event.title,
     ...DATES,
-  }),
-);
+  });
+});
 
 captureScreen('discover-recent-searches', async (context) => {
   const page = await openDiscover(context);

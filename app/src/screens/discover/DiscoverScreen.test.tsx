@@ -169,6 +169,7 @@ describe('tab parameters', () => {
     eventTitle: 'Jazz night',
     ...FILTERS,
   };
+  const EVENT_ROUTE = `GET /events/${PLAN_PARAMS.eventId}`;
 
   test('an event plan opens equipment in its city and on its dates', async () => {
     const { server } = await renderDiscover({}, PLAN_PARAMS);
@@ -177,7 +178,7 @@ describe('tab parameters', () => {
   });
 
   test('a banner names the plan that bookings will join', async () => {
-    await renderDiscover({}, PLAN_PARAMS);
+    await renderDiscover({ [EVENT_ROUTE]: buildEvent() }, PLAN_PARAMS);
 
     expect(
       screen.getByText('Bookings will be added to the plan for “Jazz night”.'),
@@ -186,7 +187,11 @@ describe('tab parameters', () => {
 
   describe('booking', () => {
     const equipment = buildEquipment();
-    const routes = { 'GET /equipment': buildPage([equipment]), ...buildEquipmentRoutes(equipment) };
+    const routes = {
+      [EVENT_ROUTE]: buildEvent(),
+      'GET /equipment': buildPage([equipment]),
+      ...buildEquipmentRoutes(equipment),
+    };
 
     async function requestBooking(server) {
       await pressButton(/Three-person tent/);
@@ -205,6 +210,17 @@ describe('tab parameters', () => {
         endDate: '2027-06-20',
         eventId: 'event-1',
       });
+    });
+
+    test.each([
+      ['cancelled', buildEvent({ status: 'cancelled' })],
+      ['deleted', buildErrorReply(404, { code: 'not_found' })],
+    ])('a request does not join the plan of a %s event', async (_state, reply) => {
+      const { server } = await renderDiscover({ ...routes, [EVENT_ROUTE]: reply }, PLAN_PARAMS);
+
+      const request = await requestBooking(server);
+
+      expect(request).not.toHaveProperty('eventId');
     });
 
     test('after Remove, a request has no event', async () => {

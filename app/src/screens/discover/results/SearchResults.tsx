@@ -1,8 +1,11 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { SaveSearchBanner } from './SaveSearchBanner';
 import { type Listing, type ListingSearch, useListingsInfiniteQuery } from '../../../api/discovery';
+import { getErrorCode } from '../../../api/errors';
+import { useGetEventQuery } from '../../../api/events';
 import {
   OrderCardListSkeleton,
   PhotoCardListSkeleton,
@@ -37,9 +40,10 @@ export function SearchResults({
   onRemovePlanLink,
 }: SearchResultsProps) {
   const listingsQuery = useListingsInfiniteQuery(search);
+  const activePlanLink = useActivePlanLink(planLink);
 
   const { startDate, endDate } = search;
-  const eventId = planLink?.eventId;
+  const eventId = activePlanLink?.eventId;
   const bookingDefaults = useMemo(
     () => ({ startDate: startDate ?? undefined, endDate: endDate ?? undefined, eventId }),
     [startDate, endDate, eventId],
@@ -50,7 +54,7 @@ export function SearchResults({
   );
 
   function renderHeader() {
-    if (planLink) return <PlanBanner planLink={planLink} onRemove={onRemovePlanLink} />;
+    if (activePlanLink) return <PlanBanner planLink={activePlanLink} onRemove={onRemovePlanLink} />;
     return hasCriteriaBesides(search, 'city') ? <SaveSearchBanner search={search} /> : undefined;
   }
 
@@ -65,6 +69,16 @@ export function SearchResults({
       isHidden={isHidden}
     />
   );
+}
+
+/** Returns `planLink` unless its event has been cancelled or deleted since it opened Discover. */
+function useActivePlanLink(planLink: EventPlanLink | undefined): EventPlanLink | undefined {
+  const { currentData: event, error } = useGetEventQuery(
+    planLink ? { eventId: planLink.eventId } : skipToken,
+  );
+  return event?.status === 'cancelled' || getErrorCode(error) === 'not_found'
+    ? undefined
+    : planLink;
 }
 
 function PlanBanner({

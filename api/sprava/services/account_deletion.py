@@ -13,6 +13,7 @@ from sprava.models.booking import ONGOING_BOOKING_STATUSES, Booking, BookingStat
 from sprava.models.event import Event
 from sprava.models.listing import Listing, ListingType
 from sprava.models.offer import Offer, OfferStatus
+from sprava.models.order import OrderStatus
 from sprava.models.project import ONGOING_PROJECT_STATUSES, Project
 from sprava.models.user import User
 from sprava.services import data_erasure
@@ -82,6 +83,9 @@ def delete_account(session: Session, user_id: UUID) -> None:
 
     for project in session.scalars(_select_ongoing_projects(user)).all():
         cancel_project(session, project_id=project.id, party=user, reason=None)
+        # Left open, a private order would be announced as declined below.
+        if project.order.target_performer_id == user.id:
+            project.order.status = OrderStatus.CLOSED
     end_pending_proposals(session, user)
     for booking in session.scalars(_select_cancellable_bookings(user)).all():
         mark_booking_cancelled(session, booking, party=user, reason=None)

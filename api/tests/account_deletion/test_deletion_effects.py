@@ -136,6 +136,14 @@ def test_deletion_of_performer_closes_private_order_in_progress(user):
     assert project.order.status is OrderStatus.CLOSED
 
 
+def test_deletion_of_performer_does_not_announce_accepted_private_order_as_declined(user):
+    project = ProjectFactory(performer=user, order__target_performer=user)
+
+    delete_account(user)
+
+    assert get_notification_kinds(project.client) == [NotificationKind.PROJECT_CANCELLED]
+
+
 def test_completed_project_stays_readable(user):
     project = ProjectFactory(client=user, status=ProjectStatus.DONE_PENDING)
     create_client(user).post(f"/projects/{project.id}/confirm")

@@ -15,13 +15,17 @@ from tests.support.senders import RecordingSender
 from tests.support.server_process import run_server_process
 from tests.support.socket_client import SocketClient
 
+# One per pytest-xdist worker.
+REDIS_DATABASE_INDEXES = (13, 14)
+
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory):
+def settings(tmp_path_factory, worker_id):
+    worker_index = 0 if worker_id == "master" else int(worker_id.removeprefix("gw"))
     return Settings(
-        database_url=get_test_database_url(),
+        database_url=get_test_database_url(f"test_{worker_index}"),
         database_pool_size=20,
-        redis_url=get_test_redis_url(),
+        redis_url=get_test_redis_url(REDIS_DATABASE_INDEXES[worker_index]),
         secret_key="test-secret-key-of-at-least-32-bytes",
         public_url="http://localhost",
         media_directory=tmp_path_factory.mktemp("media"),

@@ -11,15 +11,14 @@ from sqlalchemy import NullPool, create_engine, text
 from sprava.core.database import parse_database_url
 
 API_DIRECTORY = Path(__file__).parents[2]
-REDIS_DATABASE_INDEX = 14
 
 
-def get_test_database_url(suffix: str = "test") -> str:
+def get_test_database_url(suffix: str) -> str:
     url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql:///sprava"))
     return url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
 
 
-def get_test_redis_url(database_index: int = REDIS_DATABASE_INDEX) -> str:
+def get_test_redis_url(database_index: int) -> str:
     url = urlsplit(os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"))
     return url._replace(path=f"/{database_index}").geturl()
 

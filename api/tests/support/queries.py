@@ -17,5 +17,5 @@ def get_notification_kinds(user):
 def delete_all_rows():
     close_session()
     with get_engine().begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(table.delete())
+        tables = reversed(Base.metadata.sorted_tables)
+        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))

@@ -56,6 +56,7 @@ class NotificationKind(StrEnum):
     EVENT_REMINDER = "event_reminder"
 
     SAVED_SEARCH_MATCHED = "saved_search_matched"
+    CONTENT_APPROVED = "content_approved"
     CONTENT_REMOVED = "content_removed"
 
     @property
@@ -70,6 +71,9 @@ class NotificationSource:
 
     actor_id: UUID
     content_id: UUID
+
+
+MODERATION_KINDS = (NotificationKind.CONTENT_APPROVED, NotificationKind.CONTENT_REMOVED)
 
 
 class Notification(Entity):

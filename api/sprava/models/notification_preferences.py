@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sprava.models.base import Base
-from sprava.models.notification import NotificationKind
+from sprava.models.notification import MODERATION_KINDS, NotificationKind
 from sprava.models.user import User
 
 
@@ -26,7 +26,7 @@ class NotificationPreferences(Base):
 
     def allows_kind(self, kind: NotificationKind) -> bool:
         # A saved search has a switch of its own, and a moderation decision cannot be muted.
-        if kind in (NotificationKind.SAVED_SEARCH_MATCHED, NotificationKind.CONTENT_REMOVED):
+        if kind in (NotificationKind.SAVED_SEARCH_MATCHED, *MODERATION_KINDS):
             return True
         switches_by_prefix = {
             "order": self.offers,

@@ -54,7 +54,12 @@ def get_snapshot_photo(session: Session, *, report_id: UUID, index: int, moderat
 
 
 def dismiss_report(session: Session, *, report_id: UUID, moderator: User) -> Report:
-    return _record_decision(session, report_id, moderator, ReportDecision.DISMISSED)
+    report = _record_decision(session, report_id, moderator, ReportDecision.DISMISSED)
+    # The content is not named: a private order or a message would identify the reporter.
+    notify_user(
+        session, report.author, NotificationKind.CONTENT_APPROVED, link_path="help", listing=None
+    )
+    return report
 
 
 def remove_reported_content(session: Session, *, report_id: UUID, moderator: User) -> Report:

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 from sprava.core.i18n import Language, translate_text
 from sprava.models.conversation import Conversation
-from sprava.models.notification import Notification, NotificationKind
+from sprava.models.notification import MODERATION_KINDS, Notification, NotificationKind
 from sprava.models.user import User
 
 _KINDS_WITH_AMOUNT = {
@@ -62,6 +62,6 @@ def _render_title(notification: Notification, language: Language) -> str:
 def _render_body(notification: Notification, language: Language) -> str:
     if notification.listing is not None:
         return notification.listing.title
-    if notification.kind is NotificationKind.CONTENT_REMOVED:
-        return translate_text("notifications.content_removed_body", language)
+    if notification.kind in MODERATION_KINDS:
+        return translate_text(f"notifications.{notification.kind}_body", language)
     return ""

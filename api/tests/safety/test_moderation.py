@@ -136,6 +136,15 @@ def test_one_of_concurrent_decisions_on_target_succeeds():
     assert count_statuses(run_concurrently(calls)) == {200: 1, 409: 5}
 
 
+def test_dismissal_tells_author_without_naming_content():
+    service = create_target("service", UserFactory())
+
+    decide_report(create_report("service", service, UserFactory()), "dismiss")
+
+    notifications = create_client(service.owner).get("/notifications").json["items"]
+    assert [item["body"] for item in notifications] == ["It follows the rules, so nothing changes"]
+
+
 def test_dismissal_keeps_content():
     viewer = UserFactory()
     service = create_target("service", viewer)

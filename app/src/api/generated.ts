@@ -2151,6 +2151,7 @@ export type NotificationKind =
   | 'event_cancelled'
   | 'event_reminder'
   | 'saved_search_matched'
+  | 'content_approved'
   | 'content_removed';
 export type NotificationResponse = {
   body: string;

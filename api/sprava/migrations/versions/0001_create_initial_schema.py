@@ -669,6 +669,7 @@ def upgrade() -> None:
                 "event_cancelled",
                 "event_reminder",
                 "saved_search_matched",
+                "content_approved",
                 "content_removed",
                 name="notificationkind",
                 native_enum=False,

@@ -12,6 +12,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import TagIcon from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -61,5 +62,6 @@ export const KIND_APPEARANCES: Record<NotificationKind, Required<TagAppearance>>
   event_cancelled: { icon: CalendarX, tone: 'danger' },
   event_reminder: { icon: AlarmClock, tone: 'info' },
   saved_search_matched: { icon: Search, tone: 'info' },
+  content_approved: { icon: ShieldCheck, tone: 'success' },
   content_removed: { icon: ShieldAlert, tone: 'danger' },
 };

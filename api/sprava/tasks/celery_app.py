@@ -88,13 +88,15 @@ def configure_worker(app: Flask) -> Celery:
         },
     )
     signals.setup_logging.connect(_keep_logging_configuration)
-    # The logger of the process pool bypasses the entry point's handlers by default.
-    get_multiprocessing_logger().propagate = True
     return celery
 
 
 def _keep_logging_configuration(**_arguments: object) -> None:
     """Celery replaces the entry point's log handlers unless `setup_logging` has a receiver."""
+    # The process pool's logger bypasses those handlers by default.
+    pool_logger = get_multiprocessing_logger()
+    assert pool_logger is not None
+    pool_logger.propagate = True
 
 
 def _bind_app_context(app: Flask, function: TaskFunction) -> TaskFunction:

@@ -14,7 +14,9 @@ def create_missing_database(database_url: str) -> None:
     try:
         create_engine(parse_database_url(database_url), poolclass=NullPool).connect().close()
     except OperationalError:
-        _execute_database_statement(database_url, "CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+        _execute_database_statement(
+            database_url, "CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'"
+        )
 
 
 def drop_database(database_url: str) -> None:
@@ -35,7 +37,9 @@ def seed_empty_database(app: Flask) -> None:
 
 def _execute_database_statement(database_url: str, statement_template: str) -> None:
     url = parse_database_url(database_url)
-    engine = create_engine(url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    engine = create_engine(
+        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
     quoted_name = engine.dialect.identifier_preparer.quote(str(url.database))
     with engine.connect() as connection:
         connection.execute(text(statement_template.format(quoted_name)))

@@ -6,7 +6,11 @@ from urllib.parse import quote
 from dev.server.environment import get_data_directory
 from dev.server.logins import TEST_LOGIN_CODE, TEST_LOGIN_EMAILS
 from sprava.integrations.push import LogPushSender, PushMessage
-from sprava.integrations.registry import Integrations, create_production_integrations, generate_random_code
+from sprava.integrations.registry import (
+    Integrations,
+    create_production_integrations,
+    generate_random_code,
+)
 
 
 def get_push_log_path(device_token: str) -> Path:
@@ -29,4 +33,6 @@ def generate_code(email: str) -> str:
 
 
 def create_development_integrations() -> Integrations:
-    return replace(create_production_integrations(), push_sender=FilePushSender(), generate_code=generate_code)
+    return replace(
+        create_production_integrations(), push_sender=FilePushSender(), generate_code=generate_code
+    )

@@ -18,7 +18,11 @@ blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 @blueprint.get("/pushes/<device_token>")
 def list_pushes(device_token: str) -> list[Any]:
     log_path = get_push_log_path(device_token)
-    return [json.loads(line) for line in log_path.read_text().splitlines()] if log_path.exists() else []
+    return (
+        [json.loads(line) for line in log_path.read_text().splitlines()]
+        if log_path.exists()
+        else []
+    )
 
 
 @blueprint.get("/mail/<recipient>")

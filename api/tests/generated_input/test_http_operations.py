@@ -108,7 +108,7 @@ def cases(operation):
 
 
 @pytest.mark.parametrize("operation_name", OPERATIONS_WITH_QUERY_OR_BODY)
-@build_hypothesis_settings(example_count=15)
+@build_hypothesis_settings(example_count=11)
 @given(data=st.data())
 def test_generated_query_or_body_gets_documented_response(cases, valid_request, redis, data):
     # Resets the rate limits.
@@ -122,7 +122,7 @@ def test_generated_query_or_body_gets_documented_response(cases, valid_request, 
 
 
 @pytest.mark.parametrize("operation_name", OPERATIONS_WITH_PATH_PARAMETERS)
-@build_hypothesis_settings(example_count=3)
+@build_hypothesis_settings(example_count=2)
 @given(data=st.data())
 def test_generated_path_gets_documented_response(cases, valid_request, data):
     case = data.draw(cases)

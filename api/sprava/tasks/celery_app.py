@@ -17,7 +17,6 @@ from sprava.core.redis import REDIS_TIMEOUT_OPTIONS
 from sprava.core.settings import Settings
 
 WORKER_SOCKET_TIMEOUT_SECONDS = 10
-# Below the broker's visibility timeout of one hour, after which a running task is redelivered.
 TASK_TIME_LIMIT = timedelta(minutes=30)
 
 TaskFunction = Callable[..., None]
@@ -85,6 +84,9 @@ def configure_worker(app: Flask) -> Celery:
             **celery.conf.broker_transport_options,
             # The worker's BRPOP blocks for one second, which is the whole timeout of a request.
             "socket_timeout": WORKER_SOCKET_TIMEOUT_SECONDS,
+            # With it, kombu crashes a worker that loses Redis while it holds a task. Without it,
+            # a killed worker's tasks are not redelivered, and their next scheduled run takes over.
+            "ack_emulation": False,
         },
     )
     signals.setup_logging.connect(_keep_logging_configuration)

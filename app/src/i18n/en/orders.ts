@@ -3,6 +3,7 @@ export const orders = {
   flexibleDate: 'Flexible',
   browse: 'Browse open orders',
   budget: 'Budget',
+  draftNotice: 'Only you can see this draft.',
   draftSaved: 'Draft saved',
   neededDate: 'Date needed',
   offerCount: {
@@ -53,7 +54,7 @@ export const orders = {
   },
   noOffers: {
     title: 'No offers',
-    open: 'We will let you know as soon as the first one arrives.',
+    open: 'We will notify you when the first one arrives.',
     closed: 'This order was closed before any arrived.',
   },
   noRequests: {

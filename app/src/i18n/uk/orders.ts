@@ -6,6 +6,7 @@ export const orders: Translation<typeof source> = {
   flexibleDate: 'Гнучка',
   browse: 'Переглянути замовлення',
   budget: 'Бюджет',
+  draftNotice: 'Цю чернетку бачите лише ви.',
   draftSaved: 'Чернетку збережено',
   neededDate: 'Коли потрібно',
   offerCount: {

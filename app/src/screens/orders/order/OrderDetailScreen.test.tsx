@@ -64,6 +64,12 @@ describe('states', () => {
 
 describe('owner', () => {
   const order = buildOrder({ owner: VIEWER, offerCount: 2 });
+
+  test('a draft says that only its owner sees it', async () => {
+    await renderOrder(buildOrder({ owner: VIEWER, status: 'draft' }));
+
+    expect(await screen.findByText('Only you can see this draft.')).toBeOnTheScreen();
+  });
   const offer = buildOffer({ client: VIEWER, price: 9500 });
   const acceptRoute = `POST /offers/${offer.id}/accept`;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 
@@ -10,6 +11,7 @@ import { usePublishOrderMutation } from '../../../api/orders';
 import { getPageItems } from '../../../api/pagination';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
+import { Banner } from '../../../components/feedback/Banner';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { CardListSkeleton } from '../../../components/feedback/Skeleton';
 import { showToast } from '../../../components/feedback/toast';
@@ -51,6 +53,7 @@ function DraftView({ order }: { order: OrderResponse }) {
     <>
       <ScrollContent>
         <OrderSummary order={order} />
+        <Banner icon={EyeOff} tone="neutral" message={t('orders.draftNotice')} />
       </ScrollContent>
       <ActionBar>
         <Button

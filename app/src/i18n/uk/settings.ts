@@ -21,7 +21,7 @@ export const settings: Translation<typeof source> = {
     title: 'Заблоковані',
     emptyTitle: 'Заблокованих немає',
     emptyMessage: 'Заблокувати людину можна в її профілі або в розмові з нею.',
-    since: 'З %{date}',
+    since: 'Від %{date}',
     unblock: 'Розблокувати',
     unblockTitle: 'Розблокувати користувача %{name}?',
     unblockMessage: 'Ви знову бачитимете оголошення одне одного та зможете листуватися.',

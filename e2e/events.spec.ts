@@ -92,7 +92,7 @@ test('acceptance check 9: an event date follows the language on every open scree
   await createApplication(user, event);
   const page = await openApp({ user, locale: 'uk-UA', path: 'activity' });
   await selectSegment(page, 'Пропозиції');
-  await pressButton(page, 'Заявки на події');
+  await pressButton(page, 'Заявки');
   await findText(page, `DJ · 12.05.${year} · ${city}`).click();
   await expect(findText(page, `12.05.${year}`)).toBeVisible();
   await pressButton(page, 'Назад');

@@ -41,7 +41,7 @@ export const bookings: Translation<typeof source> = {
     available: 'Вільно на ці дати: %{quantity}',
   },
   shortage: {
-    noUnitsLeft: 'На %{date} вільних одиниць немає.',
+    noUnitsLeft: 'На %{date} недоступно: вільних одиниць немає.',
     unitsLeft: {
       one: 'На %{date} залишилася лише %{count} одиниця.',
       few: 'На %{date} залишилося лише %{count} одиниці.',

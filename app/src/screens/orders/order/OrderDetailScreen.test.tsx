@@ -176,3 +176,13 @@ describe('pull to refresh', () => {
     expect(screen.getByText('Closed')).toBeOnTheScreen();
   });
 });
+
+test('publishing a private draft is confirmed as a sent request', async () => {
+  const order = buildOrder({ owner: VIEWER, status: 'draft', targetPerformerId: 'performer-1' });
+  const routes = { [`POST /orders/${order.id}/publish`]: { ...order, status: 'open' } };
+  await renderOrder(order, { routes });
+
+  await pressButton('Send request');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Request sent');
+});

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 
 import { OrderSummary } from './OrderSummary';
+import { getSavedMessageKey } from './savedMessage';
 import type { OfferSort, OrderResponse } from '../../../api/generated';
 import { useOrderOffersInfiniteQuery } from '../../../api/offers';
 import { usePublishOrderMutation } from '../../../api/orders';
@@ -45,8 +46,8 @@ function DraftView({ order }: { order: OrderResponse }) {
   const [publishOrder] = usePublishOrderMutation();
 
   async function publishDraft() {
-    await publishOrder({ orderId: order.id }).unwrap();
-    showToast('success', t('orders.published'));
+    const publishedOrder = await publishOrder({ orderId: order.id }).unwrap();
+    showToast('success', t(getSavedMessageKey(publishedOrder)));
   }
 
   return (

@@ -2,11 +2,10 @@ from sprava.schemas.base import ResponseSchema
 
 
 class ActionCountsResponse(ResponseSchema):
-    """`bookings` counts unanswered requests and due returns; `bookingRequests` only the former."""
+    """`bookings` counts unanswered requests and due returns."""
 
     orders: int
     offers: int
     applications: int
     projects: int
     bookings: int
-    booking_requests: int

@@ -27,7 +27,6 @@ class ActionCounts:
     applications: int
     projects: int
     bookings: int
-    booking_requests: int
 
 
 def get_action_counts(session: Session, *, user: User) -> ActionCounts:
@@ -41,7 +40,6 @@ def get_action_counts(session: Session, *, user: User) -> ActionCounts:
         applications=_count_rows(session, Application, build_awaiting_decision_filter(user)),
         projects=_count_rows(session, Project, build_awaiting_confirmation_filter(user)),
         bookings=request_count + due_return_count,
-        booking_requests=request_count,
     )
 
 

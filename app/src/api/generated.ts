@@ -1838,7 +1838,6 @@ export type AccountUpdateRequest = {
 };
 export type ActionCountsResponse = {
   applications: number;
-  bookingRequests: number;
   bookings: number;
   offers: number;
   orders: number;

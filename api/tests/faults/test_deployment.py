@@ -72,9 +72,9 @@ def test_photo_is_served_after_restore(client, restored_order):
 def test_websocket_connects_through_nginx(deployment, client):
     ssl_context = ssl.create_default_context(cafile=deployment.certificate_path)
     socket = SocketClient(NGINX_PORT, {"token": client.token}, {"Origin": PUBLIC_URL}, ssl_context)
+    socket.disconnect()
 
-    with closing(socket):
-        assert socket.connect_error is None
+    assert socket.connect_error is None
 
 
 def test_development_code_is_refused(client):

@@ -7,6 +7,7 @@ from socketio import packet
 from sprava.core.database import get_session
 
 RECEIVE_TIMEOUT_SECONDS = 20
+ENGINE_IO_CLOSE = "1"
 ENGINE_IO_PING = "2"
 ENGINE_IO_PONG = "3"
 ENGINE_IO_MESSAGE = "4"
@@ -72,6 +73,11 @@ class SocketClient:
         # The acknowledgement of any event follows all packets that were queued before it.
         self.call_event("conversation:typing")
         return [item.data[1] for item in self._unclaimed_packets if _is_event(item, name)]
+
+    def disconnect(self):
+        """Let the server close. After `close`, a TLS reader can read from a reused descriptor."""
+        self.websocket.send(ENGINE_IO_CLOSE)
+        self.websocket.thread.join(RECEIVE_TIMEOUT_SECONDS)
 
     def close(self):
         if self.websocket.connected:

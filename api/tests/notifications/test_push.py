@@ -76,6 +76,7 @@ def test_only_saved_searches_and_moderation_have_no_switch():
 
     assert set(filter(preferences.allows_kind, NotificationKind)) == {
         NotificationKind.SAVED_SEARCH_MATCHED,
+        NotificationKind.CONTENT_APPROVED,
         NotificationKind.CONTENT_REMOVED,
     }
 

@@ -21,6 +21,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
+    // Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': transform[BABEL_PATTERN] },
     transformIgnorePatterns: [
@@ -35,4 +37,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
 };

@@ -16,6 +16,9 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
+// React captures a stack trace for every element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
   jest.useFakeTimers({
     now: new Date('2027-05-10T18:00:00Z'),

@@ -59,6 +59,7 @@ export async function createTestDevice({
     revocationStorage: createTokenStorage(),
     connectivityMonitor: createConnectivityMonitor(),
     dateTimePicker: { presentation: 'inline', Picker: () => null },
+    fileSharer: { eraseSharedFiles: jest.fn() },
     photoService: { eraseLocalPhotos: async () => {} },
     pushService: {
       getPermission: async () => 'granted',

@@ -36,6 +36,8 @@ const fileSharer: FileSharer = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no file with the app.
+  eraseSharedFiles() {},
 };
 
 async function getPushPermission(): Promise<PushPermission> {

@@ -82,6 +82,14 @@ test('signing out without a network erases the account and its drafts', async ()
   expect(await readStorage()).not.toMatch(/Unsent title|maria@example\.com/);
 });
 
+test('signing out erases shared calendar files', async () => {
+  const { services, store } = await createTestDevice();
+
+  await store.dispatch(signOut());
+
+  expect(services.fileSharer.eraseSharedFiles).toHaveBeenCalled();
+});
+
 test('a slow response for the previous user is discarded', async () => {
   const slowResponse = Promise.withResolvers();
   const { store } = await createTestDevice({ routes: { 'PATCH /me': () => slowResponse.promise } });

@@ -14,11 +14,11 @@ export function restoreSession(): AppThunk {
 }
 
 export function startSession(response: SignInResponse): AppThunk {
-  return async (dispatch, getState, { photoService, tokenStorage }) => {
+  return async (dispatch, getState, { tokenStorage }) => {
     const { dataOwnerId } = getState().auth;
     if (dataOwnerId !== response.user.id) {
       dispatch(userDataErased());
-      if (dataOwnerId) await photoService.eraseLocalPhotos();
+      if (dataOwnerId) await dispatch(eraseLocalFiles());
     }
     await tokenStorage.saveToken(response.token);
     dispatch(baseApi.util.resetApiState());
@@ -35,9 +35,16 @@ export function discardSession(): AppThunk {
 }
 
 export function eraseLocalData(): AppThunk {
-  return async (dispatch, _getState, { photoService }) => {
+  return async (dispatch) => {
     dispatch(userDataErased());
     await dispatch(discardSession());
+    await dispatch(eraseLocalFiles());
+  };
+}
+
+function eraseLocalFiles(): AppThunk {
+  return async (_dispatch, _getState, { fileSharer, photoService }) => {
+    fileSharer.eraseSharedFiles();
     await photoService.eraseLocalPhotos();
   };
 }

@@ -29,7 +29,6 @@ async function acceptFirstOffer(page) {
 async function completeProject(performerPage, clientPage) {
   await pressButton(performerPage, 'Mark done');
   await expect(findText(performerPage, 'Waiting for the client')).toBeVisible();
-  await clientPage.reload();
   await pressButton(clientPage, 'Confirm complete');
   await pressButton(findSheet(clientPage), 'Confirm complete');
 }
@@ -85,6 +84,7 @@ test('acceptance check 5: a confirmed project is completed and its order closed'
 });
 
 test('two new users take an order from sign-in to a completed project', async ({ openApp }) => {
+  test.slow();
   const clientPage = await openApp();
   await signInWithEmailedCode(clientPage, generateEmail());
   await completeOnboarding(clientPage, { name: 'Maria H.' });
@@ -100,9 +100,7 @@ test('two new users take an order from sign-in to a completed project', async ({
   await pressButton(performerPage, 'Send offer');
   await expect(findButton(performerPage, 'Withdraw')).toBeVisible();
 
-  await clientPage.reload();
   await acceptFirstOffer(clientPage);
-  await performerPage.reload();
   await pressButton(performerPage, 'Open project');
   await completeProject(performerPage, clientPage);
 

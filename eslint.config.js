@@ -30,6 +30,8 @@ const productionZone = {
 export default defineConfig([
   globalIgnores(['api', '**/dist', '**/.expo', 'app/src/api/generated*.ts']),
   expoConfig,
+  // Expo's TypeScript settings omit the extension of the Node scripts.
+  { ...expoConfig.find(({ files }) => files?.includes('**/*.ts')), files: ['**/*.mts'] },
   {
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
@@ -41,8 +43,7 @@ export default defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

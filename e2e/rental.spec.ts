@@ -1,8 +1,8 @@
+import { addDays, getKyivDate, getWeekStart } from '../app/src/i18n/calendarDates';
 import { callApi, createUser, getFutureDate } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createApprovedBooking, createRentalParties, pressCalendarDay } from './support/rental';
 import { findSheet, findText, findToast, pressButton, selectSegment } from './support/screen';
-import { addDays, getKyivDate, getWeekStart } from '../app/src/i18n/calendarDates';
 
 /** Returns the first date after today that `getDateInYear` gives. */
 function getNextOccurrence(getDateInYear) {

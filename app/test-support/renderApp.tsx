@@ -1,8 +1,8 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 
-import { createTestDevice } from './testDevice';
 import { AppProviders } from '../src/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
+import { createTestDevice } from './testDevice';
 
 /** Renders the whole app on a test device; `screenName` and `params` open a screen above Home. */
 export async function renderApp({ screenName, params, ...deviceOptions } = {}) {

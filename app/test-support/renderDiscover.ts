@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { DEBOUNCE_MILLISECONDS } from '../src/screens/discover/useDiscoverState';
 import { buildPage } from './factories';
 import { fillField, flushUpdates, renderApp } from './renderApp';
-import { DEBOUNCE_MILLISECONDS } from '../src/screens/discover/useDiscoverState';
 
 /** Renders the Discover tab with the tab parameters `params`. Its lists are empty by default. */
 export function renderDiscover(routes = {}, params?) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildListingSummary, buildPage, buildUser } from './factories';
 import { addDays, countDays } from '../src/i18n/calendarDates';
+import { buildListingSummary, buildPage, buildUser } from './factories';
 
 export function buildBooking({ owner = buildUser(), renter = buildUser(), ...fields } = {}) {
   const equipment = buildListingSummary({

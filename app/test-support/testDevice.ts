@@ -1,8 +1,8 @@
+import { startSession } from '../src/store/session';
+import { loadStore } from '../src/store/store';
 import { buildPage, VIEWER } from './factories';
 import { createFakeServer } from './fakeServer';
 import { createFakeSocket } from './fakeSocket';
-import { startSession } from '../src/store/session';
-import { loadStore } from '../src/store/store';
 
 const CITIES = [
   { ukName: 'Київ', enName: 'Kyiv', otherSpellings: ['Kiev'] },

@@ -1,6 +1,6 @@
-import { captureScreen, captureState } from './captureScreen';
 import { generateEmail, signInByApi } from '../support/api';
 import { findField, pressButton } from '../support/screen';
+import { captureScreen, captureState } from './captureScreen';
 
 async function requestCode({ openApp, t }, email) {
   const page = await openApp();

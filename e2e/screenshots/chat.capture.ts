@@ -1,8 +1,8 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, signInByApi } from '../support/api';
 import { createConversation, sendMessages } from '../support/chat';
 import { createOrder } from '../support/orders';
 import { findButton, findField, pressButton } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function createChat({ displayName = 'Olena K.', title = 'Photographer for a wedding' } = {}) {
   const user = await createUser({ displayName: 'Maria H.' });

@@ -1,9 +1,9 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, generateCity, getFutureDate, signInByApi } from '../support/api';
 import { createEvent } from '../support/events';
 import { createOrder } from '../support/orders';
 import { findField, pressButton } from '../support/screen';
 import { createService } from '../support/services';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const DATES = { startDate: getFutureDate(5), endDate: getFutureDate(7) };
 

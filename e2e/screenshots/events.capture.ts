@@ -1,4 +1,3 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
 import { createApplication, createEvent, createPlannedEvent, EVENT_DATE } from '../support/events';
 import { expect } from '../support/fixtures';
@@ -11,6 +10,7 @@ import {
   pressButton,
   selectSegment,
 } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const LONGEST_FIELDS = {
   title: 'Щ'.repeat(80),

@@ -1,7 +1,7 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, generateCity, signInByApi } from '../support/api';
 import { createOrder } from '../support/orders';
 import { findButton, pressButton, selectSegment } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function createFraudulentOrder() {
   const author = await createUser({ displayName: 'Easy Money', city: generateCity() });

@@ -1,6 +1,6 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { createUser, signInByApi } from '../support/api';
 import { createOffer, createOrder } from '../support/orders';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 captureQueryScreen('notifications', async ({ openApp }) =>
   openApp({ user: await signInByApi('client@example.com'), path: 'notifications' }),

@@ -1,7 +1,7 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
 import { createOffer, createOrder, createProject } from '../support/orders';
 import { findButton, findField, pressButton, selectSegment } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const ORDER_FIELDS = {
   description: 'Ceremony in Podil, then dinner by the river. About 60 guests.',

@@ -1,6 +1,6 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, signInByApi } from '../support/api';
 import { findField, findText, pressButton } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const LONGEST_PROFILE = {
   displayName: 'Щ'.repeat(50),

@@ -4,11 +4,11 @@
  */
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { waitForContent } from './captureScreen';
 import { callApi, getFutureDate, signInByApi } from '../support/api';
 import { ROOT_DIRECTORY } from '../support/environment';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/screen';
+import { waitForContent } from './captureScreen';
 
 const OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}screenshots/readme`;
 

@@ -1,7 +1,7 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, getFutureDate, signInByApi } from '../support/api';
 import { createApprovedBooking, createRentalParties, requestBooking } from '../support/rental';
 import { findButton, findSheet, pressButton, selectSegment } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const FUTURE_RANGE = { startDate: getFutureDate(7), endDate: getFutureDate(9) };
 const LARGEST_FIELDS = {

@@ -1,7 +1,7 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, signInByApi } from '../support/api';
 import { createRentalParties, createReturnedBooking } from '../support/rental';
 import { pressButton } from '../support/screen';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const REVIEWS_BY_AUTHOR = {
   renter: { rating: 4, text: 'It rained for two nights and we stayed dry. One peg was bent.' },

@@ -1,9 +1,9 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, signInByApi } from '../support/api';
 import { API_URL } from '../support/environment';
 import { chooseFromLibrary, generatePhoto } from '../support/photos';
 import { findText, pressButton } from '../support/screen';
 import { createService } from '../support/services';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function openSeededService({ openApp }) {
   const { items } = await callApi(await signInByApi('performer@example.com'), 'GET /me/services');

@@ -1,5 +1,5 @@
-import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 import { callApi, createUser, signInByApi } from '../support/api';
+import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function openAsPerformer({ openApp }, path) {
   return openApp({

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { API_URL } from './environment';
 import { addDays, getKyivDate } from '../../app/src/i18n/calendarDates';
+import { API_URL } from './environment';
 
 /** Calls the API as `user`, for the setup that is not a test's subject. `route` is "METHOD /path". */
 export async function callApi(user, route, body?) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createSocket } from '../../app/src/services/socket';
 import { callApi } from './api';
 import { API_URL } from './environment';
 import { findField, pressButton } from './screen';
-import { createSocket } from '../../app/src/services/socket';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS = 30_000;
 
@@ -21,13 +21,11 @@ export async function sendMessages(sender, conversation, texts, serverUrl = API_
   socket.auth = { token: sender.token };
   socket.connect();
   const sendText = (text) =>
-    socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS)
-      .emitWithAck('message:send', {
-        conversationId: conversation.id,
-        clientMessageId: randomUUID(),
-        text,
-      });
+    socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS).emitWithAck('message:send', {
+      conversationId: conversation.id,
+      clientMessageId: randomUUID(),
+      text,
+    });
   await Promise.all(texts.map(sendText)).finally(() => socket.disconnect());
 }
 

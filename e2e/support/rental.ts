@@ -1,6 +1,6 @@
+import { countDays } from '../../app/src/i18n/calendarDates';
 import { callApi, createUser, getFutureDate } from './api';
 import { findButton } from './screen';
-import { countDays } from '../../app/src/i18n/calendarDates';
 
 export function createEquipment(owner, fields = {}) {
   return callApi(owner, 'POST /equipment', {

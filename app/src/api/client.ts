@@ -1,9 +1,9 @@
 import { createAction, type Dispatch } from '@reduxjs/toolkit';
 import { type AxiosRequestConfig, isAxiosError } from 'axios';
 
-import { type ApiError, isApiError } from './errors';
 import type { Language } from '../i18n/language';
 import type { AppServices } from '../services/AppServices';
+import { type ApiError, isApiError } from './errors';
 
 /** The part of the store's state that requests depend on. */
 interface RequestState {

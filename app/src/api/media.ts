@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { AppServices } from '../services/AppServices';
 import { type RequestContext, sendRequest } from './client';
 import type { MediaResponse } from './generated';
-import type { AppServices } from '../services/AppServices';
 
 const UPLOAD_TIMEOUT_MILLISECONDS = 120_000;
 

@@ -1,6 +1,6 @@
-import { generatedApi } from './generated';
 import type { AppServices } from '../services/AppServices';
 import type { PushPermission } from '../services/pushService';
+import { generatedApi } from './generated';
 
 /** The permission is a query, so that all screens share it and the foreground refetches it. */
 const pushApi = generatedApi.enhanceEndpoints({ addTagTypes: ['PushPermission'] }).injectEndpoints({

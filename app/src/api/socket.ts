@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Socket } from 'socket.io-client';
 
+import { useServices } from '../services/AppServices';
 import type { MessageResponse, NotificationResponse } from './generated';
 import type {
   ErrorAcknowledgement,
@@ -11,7 +12,6 @@ import type {
   TypingEvent,
   TypingRequest,
 } from './generatedSocketPayloads';
-import { useServices } from '../services/AppServices';
 
 interface ServerEvents {
   connect: () => void;

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { ActivityTab } from './ActivityTab';
-import type { TabParams } from './routes';
-import { TabBar } from './TabBar';
 import { ConversationListScreen } from '../screens/chat/ConversationListScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen';
+import { ActivityTab } from './ActivityTab';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -2,18 +2,18 @@ import { NavigationContainer, type NavigationContainerProps } from '@react-navig
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import { HomeTabs } from './HomeTabs';
-import { linking } from './linking';
-import { marketplaceRoutes } from './routes';
-import { SessionEffects } from './SessionEffects';
-import { extendStackRouter } from './stackRouter';
-import { useNavigationTheme } from './useNavigationTheme';
 import { SheetProvider } from '../components/sheets/SheetProvider';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
+import { HomeTabs } from './HomeTabs';
+import { linking } from './linking';
+import { marketplaceRoutes } from './routes';
+import { SessionEffects } from './SessionEffects';
+import { extendStackRouter } from './stackRouter';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootParams>();
 

@@ -1,9 +1,9 @@
-import { useDeviceRegistration } from './useDeviceRegistration';
-import { useNotificationEffects } from './useNotificationEffects';
 import { useAccount } from '../store/hooks';
 import { useAccountSync } from '../store/useAccountSync';
 import { useChatSync } from '../store/useChatSync';
 import { useSocketConnection } from '../store/useSocketConnection';
+import { useDeviceRegistration } from './useDeviceRegistration';
+import { useNotificationEffects } from './useNotificationEffects';
 
 /** Runs what must be active for as long as a user is signed in. */
 export function SessionEffects() {

@@ -5,7 +5,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 
-import type { TabParams } from './routes';
 import { useGetActionCountsQuery } from '../api/account';
 import { useGetUnreadMessageCountQuery } from '../api/conversations';
 import { CountBadge } from '../components/primitives/CountBadge';
@@ -15,6 +14,7 @@ import { Touchable } from '../components/primitives/Touchable';
 import { useTranslation } from '../i18n/useTranslation';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
+import type { TabParams } from './routes';
 
 const TAB_ICONS = {
   Discover: Compass,

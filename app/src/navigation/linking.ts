@@ -1,8 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import { marketplaceRoutes } from './routes';
 import { LINK_PREFIX } from '../api/links';
 import type { RootParams } from '../screens/routes';
+import { marketplaceRoutes } from './routes';
 
 const pathsByRouteName = Object.fromEntries(
   Object.entries(marketplaceRoutes).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),

@@ -7,8 +7,8 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 
-import { getResourceId } from './routes';
 import type { RootParams } from '../screens/routes';
+import { getResourceId } from './routes';
 
 type StackState = StackNavigationState<RootParams>;
 type StackAction = CommonNavigationAction | StackActionType;

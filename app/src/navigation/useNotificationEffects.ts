@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useCurrentSubjectPath } from './useCurrentSubjectPath';
 import { baseApi } from '../api/baseApi';
 import { LINK_PREFIX } from '../api/links';
 import {
@@ -15,6 +14,7 @@ import { joinDetails } from '../i18n/joinDetails';
 import { useServices } from '../services/AppServices';
 import type { PushNotification } from '../services/pushService';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../store/hooks';
+import { useCurrentSubjectPath } from './useCurrentSubjectPath';
 
 /** Handles the notifications and pushes of a user who has completed onboarding. */
 export function useNotificationEffects(): void {

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { userDataErased } from './actions';
 import { accountApi } from '../api/account';
 import { sessionExpired } from '../api/client';
 import type { AccountResponse, SignInResponse } from '../api/generated';
+import { userDataErased } from './actions';
 
 interface AuthState {
   /** Stored in TokenStorage, never by redux-persist. */

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { MAX_CACHE_BYTES } from './cachePersistence';
-import { draftSaved } from './drafts';
-import { loadStore } from './store';
 import { NETWORK_FAILURE } from '../../test-support/fakeServer';
 import { buildOrder } from '../../test-support/orderFactories';
 import { createTestDevice, flushStorage } from '../../test-support/testDevice';
 import { generatedApi } from '../api/generated';
+import { MAX_CACHE_BYTES } from './cachePersistence';
+import { draftSaved } from './drafts';
+import { loadStore } from './store';
 
 const CACHE_KEY = 'persist:cache';
 const { getOrder } = generatedApi.endpoints;

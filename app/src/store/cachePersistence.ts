@@ -1,10 +1,10 @@
 import { createTransform } from 'redux-persist';
 
-import { persistSlice } from './persistence';
 import { baseApi, CACHE_STORAGE_KEY } from '../api/baseApi';
 import { getErrorCode } from '../api/errors';
 import { isMessageHistory } from '../api/messages';
 import { isPages } from '../api/pagination';
+import { persistSlice } from './persistence';
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 type QueryEntry = NonNullable<Queries[string]>;

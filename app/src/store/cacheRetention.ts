@@ -1,7 +1,7 @@
 import { isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
-import type { RootState } from './rootReducer';
 import { baseApi } from '../api/baseApi';
+import type { RootState } from './rootReducer';
 
 const { onFocus, onOnline, removeQueryResult } = baseApi.internalActions;
 const isRefetchTrigger = isAnyOf(onFocus, onOnline);

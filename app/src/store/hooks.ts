@@ -1,8 +1,8 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import type { AccountResponse } from '../api/generated';
 import type { RootState } from './rootReducer';
 import type { AppDispatch, AppStore } from './store';
-import type { AccountResponse } from '../api/generated';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,10 +1,10 @@
-import { conversationsChanged, receiveMessage } from './messageSync';
-import type { AppThunk } from './rootReducer';
-import { type OutgoingMessage, sendFailed, sendStarted } from './unsentMessages';
 import { type RequestContext, sendRequest, sessionExpired } from '../api/client';
 import type { ApiError } from '../api/errors';
 import type { MessageResponse } from '../api/generated';
 import type { ApiSocket } from '../api/socket';
+import { conversationsChanged, receiveMessage } from './messageSync';
+import type { AppThunk } from './rootReducer';
+import { type OutgoingMessage, sendFailed, sendStarted } from './unsentMessages';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS = 5000;
 const UPLOAD_TIMEOUT_MILLISECONDS = 60_000;

@@ -1,7 +1,7 @@
-import { loadStore } from './store';
 import { buildPage } from '../../test-support/factories';
 import { createTestDevice, flushStorage } from '../../test-support/testDevice';
 import { isMessageHistory, messagesApi } from '../api/messages';
+import { loadStore } from './store';
 
 const { messageHistory } = messagesApi.endpoints;
 

@@ -1,11 +1,11 @@
 import { createAction, type ListenerEffectAPI, type Dispatch } from '@reduxjs/toolkit';
 
-import type { AppThunk, RootState } from './rootReducer';
-import { messagesReceived } from './unsentMessages';
 import { baseApi } from '../api/baseApi';
 import { sendRequest } from '../api/client';
 import type { ListMessagesApiArg, MessagePage, MessageResponse } from '../api/generated';
 import { joinMessages, MESSAGE_PAGE_SIZE, messagesApi } from '../api/messages';
+import type { AppThunk, RootState } from './rootReducer';
+import { messagesReceived } from './unsentMessages';
 
 const REFETCH_DELAY_MILLISECONDS = 300;
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedIn } from './auth';
 import { getDeviceLanguage, type Language } from '../i18n/language';
+import { signedIn } from './auth';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -1,5 +1,6 @@
 import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import type { AppServices } from '../services/AppServices';
 import { authSlice } from './auth';
 import { createCacheReducer } from './cachePersistence';
 import { connectivitySlice } from './connectivity';
@@ -8,7 +9,6 @@ import { persistSlice } from './persistence';
 import { preferencesSlice } from './preferences';
 import { recentSearchesSlice } from './recentSearches';
 import { createUnsentMessagesReducer } from './unsentMessages';
-import type { AppServices } from '../services/AppServices';
 
 /** A persisted reducer keeps its write queue in a closure, so each store needs its own. */
 export function createRootReducer() {

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { draftSaved } from './drafts';
-import { signOut, startSession } from './session';
-import { loadStore } from './store';
 import { buildUser, VIEWER } from '../../test-support/factories';
 import { buildErrorReply, NETWORK_FAILURE } from '../../test-support/fakeServer';
 import { createTestDevice, flushStorage } from '../../test-support/testDevice';
 import { accountApi } from '../api/account';
 import { baseApi } from '../api/baseApi';
+import { draftSaved } from './drafts';
+import { signOut, startSession } from './session';
+import { loadStore } from './store';
 
 const DRAFT = { values: { title: 'Unsent title' } };
 

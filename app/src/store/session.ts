@@ -1,8 +1,8 @@
+import { baseApi } from '../api/baseApi';
+import type { SignInResponse } from '../api/generated';
 import { userDataErased } from './actions';
 import { signedIn, tokenRestored } from './auth';
 import type { AppThunk } from './rootReducer';
-import { baseApi } from '../api/baseApi';
-import type { SignInResponse } from '../api/generated';
 
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { tokenStorage }) => {

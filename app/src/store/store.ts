@@ -7,13 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
+import { baseApi } from '../api/baseApi';
+import { sessionExpired } from '../api/client';
+import type { AppServices } from '../services/AppServices';
 import { retainUnusedQueries } from './cacheRetention';
 import { conversationsChanged, refetchConversations } from './messageSync';
 import { createRootReducer, type RootState } from './rootReducer';
 import { discardSession, restoreSession, revokeSignedOutSession } from './session';
-import { baseApi } from '../api/baseApi';
-import { sessionExpired } from '../api/client';
-import type { AppServices } from '../services/AppServices';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 export type AppStore = ReturnType<typeof createStore>;

@@ -1,10 +1,10 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
 
-import { userDataErased } from './actions';
-import { persistSlice } from './persistence';
 import type { MessageResponse } from '../api/generated';
 import { messagesApi } from '../api/messages';
+import { userDataErased } from './actions';
+import { persistSlice } from './persistence';
 
 export interface OutgoingMessage {
   /** The same in every attempt, so that the server stores the message once. */

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useAccount, useAppSelector, useIsOnline } from './hooks';
 import { useGetAccountQuery, useUpdateAccountMutation } from '../api/account';
 import { useListCitiesQuery } from '../api/cities';
+import { useAccount, useAppSelector, useIsOnline } from './hooks';
 
 /** Keeps the account and the city table current, and tells the server the selected language. */
 export function useAccountSync(): void {

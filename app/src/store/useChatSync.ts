@@ -1,7 +1,7 @@
-import { useAppDispatch } from './hooks';
-import { conversationsChanged, receiveMessage } from './messageSync';
 import { conversationsApi } from '../api/conversations';
 import { useSocketEvent } from '../api/socket';
+import { useAppDispatch } from './hooks';
+import { conversationsChanged, receiveMessage } from './messageSync';
 
 /** Keeps the cached conversations and messages current, whichever screen is open. */
 export function useChatSync(): void {

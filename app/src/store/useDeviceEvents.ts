@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppStore } from './hooks';
 import { baseApi } from '../api/baseApi';
 import { useServices } from '../services/AppServices';
+import { useAppStore } from './hooks';
 
 const { onOnline, onOffline, onFocus, onFocusLost } = baseApi.internalActions;
 

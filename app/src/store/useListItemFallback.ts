@@ -1,8 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
+import { getPageItems, isPages } from '../api/pagination';
 import { useAppSelector } from './hooks';
 import type { RootState } from './rootReducer';
-import { getPageItems, isPages } from '../api/pagination';
 
 function findNewestListItem(state: RootState, id: string) {
   const matches = Object.values(state.api.queries).flatMap((entry) => {

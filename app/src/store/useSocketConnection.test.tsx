@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { eraseLocalData, startSession } from './session';
 import { VIEWER } from '../../test-support/factories';
 import { advanceTime } from '../../test-support/fakeChatServer';
 import { renderApp } from '../../test-support/renderApp';
+import { eraseLocalData, startSession } from './session';
 
 const MAX_RECONNECT_DELAY_MILLISECONDS = 4500;
 

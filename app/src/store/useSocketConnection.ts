@@ -1,11 +1,11 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { useEffect, useRef } from 'react';
 
-import { useAppDispatch, useAppSelector, useIsOnline } from './hooks';
 import { baseApi } from '../api/baseApi';
 import { sessionExpired } from '../api/client';
 import type { SocketAuthRequest } from '../api/generatedSocketPayloads';
 import { type ApiSocket, useSocket, useSocketEvent } from '../api/socket';
+import { useAppDispatch, useAppSelector, useIsOnline } from './hooks';
 
 const RECONNECT_DELAY_MILLISECONDS = 3000;
 

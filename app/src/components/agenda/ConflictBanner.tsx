@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { useAgendaQuery } from './useAgendaQuery';
 import type { CalendarDate } from '../../i18n/calendarDates';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Banner } from '../feedback/Banner';
+import { useAgendaQuery } from './useAgendaQuery';
 
 interface ConflictBannerProps {
   startDate: CalendarDate;

@@ -6,9 +6,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
-import type { BookingStage } from './bookingStage';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Tag, type TagAppearance } from '../primitives/Tag';
+import type { BookingStage } from './bookingStage';
 
 const APPEARANCES: Record<BookingStage, TagAppearance> = {
   requested: { icon: Clock, tone: 'accent' },

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { type DateRange, includesDate } from './dateRange';
 import type { CalendarDate } from '../../i18n/calendarDates';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { opacity, radius, size } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { type DateRange, includesDate } from './dateRange';
 
 // Seven columns leave no room for larger text.
 const MAX_DAY_FONT_SCALE = 1.2;

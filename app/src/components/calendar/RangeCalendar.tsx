@@ -5,6 +5,13 @@ import { StyleSheet, View } from 'react-native';
 // The package's index also imports moment.
 import Calendar from 'react-native-calendars/src/calendar';
 
+import { addDays, type CalendarDate, getKyivDate, getWeekStart } from '../../i18n/calendarDates';
+import { useTranslation } from '../../i18n/useTranslation';
+import { size, spacing } from '../../theme/tokens';
+import { IconButton } from '../controls/IconButton';
+import { Card } from '../primitives/Card';
+import { Row } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
 import { CalendarDay, type DayNote } from './CalendarDay';
 import {
   type DateRange,
@@ -13,13 +20,6 @@ import {
   getPreviousMonthStart,
   selectDate,
 } from './dateRange';
-import { addDays, type CalendarDate, getKyivDate, getWeekStart } from '../../i18n/calendarDates';
-import { useTranslation } from '../../i18n/useTranslation';
-import { size, spacing } from '../../theme/tokens';
-import { IconButton } from '../controls/IconButton';
-import { Card } from '../primitives/Card';
-import { Row } from '../primitives/Flex';
-import { Text } from '../primitives/Text';
 
 const MONDAY = 1;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: spacing.xxs };

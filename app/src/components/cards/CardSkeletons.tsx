@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { ORDER_THUMBNAIL_SIZE } from './OrderCard';
-import { COVER_FORMATS, type CoverFormat } from './PhotoCard';
 import { createStyles } from '../../theme/createStyles';
 import { radius } from '../../theme/tokens';
 import { SkeletonBlock } from '../feedback/Skeleton';
 import { Card } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
+import { ORDER_THUMBNAIL_SIZE } from './OrderCard';
+import { COVER_FORMATS, type CoverFormat } from './PhotoCard';
 
 const ROW_INDEXES = [0, 1, 2, 3];
 

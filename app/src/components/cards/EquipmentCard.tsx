@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PhotoCard } from './PhotoCard';
-import { UnitPrice } from './UnitPrice';
 import type { EquipmentResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useCityName } from '../cities/cityNames';
 import { Text } from '../primitives/Text';
+import { PhotoCard } from './PhotoCard';
+import { UnitPrice } from './UnitPrice';
 
 /** The dates and the event plan that pre-fill a booking request. */
 export type BookingDefaults = Omit<ReactNavigation.RootParamList['EquipmentDetail'], 'equipmentId'>;

@@ -1,6 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 
-import { PhotoCard } from './PhotoCard';
 import type { EventResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -12,6 +11,7 @@ import { useOpenListing } from '../listings/useOpenListing';
 import { Column, Row } from '../primitives/Flex';
 import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
+import { PhotoCard } from './PhotoCard';
 
 export function EventCard({ event }: { event: EventResponse }) {
   const { t, formatDate, formatTime } = useTranslation();

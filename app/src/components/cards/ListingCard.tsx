@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
+import type { Listing } from '../../api/discovery';
 import { type BookingDefaults, EquipmentCard } from './EquipmentCard';
 import { EventCard } from './EventCard';
 import { OrderCard } from './OrderCard';
 import { ServiceCard } from './ServiceCard';
-import type { Listing } from '../../api/discovery';
 
 interface ListingCardProps {
   listing: Listing;

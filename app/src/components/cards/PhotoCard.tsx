@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FavoriteButton } from './FavoriteButton';
 import { radius, spacing } from '../../theme/tokens';
 import type { Category } from '../listings/categories';
 import { ListingCover } from '../listings/ListingCover';
 import type { PhotoSize } from '../photos/Photo';
 import { Column } from '../primitives/Flex';
 import { Touchable } from '../primitives/Touchable';
+import { FavoriteButton } from './FavoriteButton';
 
 const OVERLAY_INSET = 10;
 

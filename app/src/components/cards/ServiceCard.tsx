@@ -1,5 +1,3 @@
-import { PhotoCard } from './PhotoCard';
-import { UnitPrice } from './UnitPrice';
 import type { ServiceResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -9,6 +7,8 @@ import { Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { Rating } from '../users/Rating';
 import { useUserName } from '../users/useUserName';
+import { PhotoCard } from './PhotoCard';
+import { UnitPrice } from './UnitPrice';
 
 export function ServiceCard({ service }: { service: ServiceResponse }) {
   const { t } = useTranslation();

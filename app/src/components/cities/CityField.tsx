@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { useCityName } from './cityNames';
-import { CitySheet } from './CitySheet';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { FieldProps } from '../forms/FieldFrame';
 import { PickerField } from '../forms/PickerField';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { useCityName } from './cityNames';
+import { CitySheet } from './CitySheet';
 
 export function CityField<Values extends FieldValues>({
   control,

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
-import { findCitiesByPrefix, isKnownCity, useCities, useCityName } from './cityNames';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { useTranslation } from '../../i18n/useTranslation';
 import { FieldError } from '../forms/FieldFrame';
@@ -14,6 +13,7 @@ import { CardList } from '../primitives/Card';
 import { ListRow } from '../primitives/ListRow';
 import { Sheet } from '../sheets/Sheet';
 import { useCloseSheet } from '../sheets/SheetProvider';
+import { findCitiesByPrefix, isKnownCity, useCities, useCityName } from './cityNames';
 
 const MAX_SUGGESTION_COUNT = 12;
 

@@ -1,6 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { type ActionProps, useAction } from './useAction';
 import type { ColorName } from '../../theme/colors';
 import { opacity, radius, size, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -8,6 +7,7 @@ import { Row } from '../primitives/Flex';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { type ActionProps, useAction } from './useAction';
 
 const VARIANTS = {
   /** The one main action of a screen. */

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 
-import { type ActionProps, useAction } from './useAction';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { opacity, radius, size } from '../../theme/tokens';
@@ -8,6 +7,7 @@ import { useColors } from '../../theme/useColors';
 import { CountBadge } from '../primitives/CountBadge';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
+import { type ActionProps, useAction } from './useAction';
 
 const ICON_COLORS = {
   plain: 'text',

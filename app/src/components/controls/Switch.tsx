@@ -1,9 +1,9 @@
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { useAction } from './useAction';
 import { createStyles } from '../../theme/createStyles';
 import { duration, opacity, radius, size } from '../../theme/tokens';
 import { Touchable } from '../primitives/Touchable';
+import { useAction } from './useAction';
 
 const TRACK_WIDTH = 48;
 const TRACK_HEIGHT = 28;

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { type ActionProps, useAction } from './useAction';
 import type { ColorName } from '../../theme/colors';
 import { opacity, size } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { type ActionProps, useAction } from './useAction';
 
 export interface TextButtonProps extends ActionProps {
   label: string;

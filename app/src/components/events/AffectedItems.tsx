@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 
-import { PlannedBookingRow, PlannedOrderRow } from './PlanRows';
 import type { EventPlanResponse } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Section } from '../layout/Section';
 import { CardList } from '../primitives/Card';
 import { IconLabel } from '../primitives/IconLabel';
 import { Text } from '../primitives/Text';
+import { PlannedBookingRow, PlannedOrderRow } from './PlanRows';
 
 function selectAffectedItems({ event, applications, orders, bookings }: EventPlanResponse) {
   return {

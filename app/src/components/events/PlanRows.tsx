@@ -5,8 +5,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 
-import { getKyivEventDates } from './eventSchedule';
-import { ApplicationStatusTag } from './StatusTags';
 import type {
   ApplicationResponse,
   BookingResponse,
@@ -31,6 +29,8 @@ import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
 import { Avatar } from '../users/Avatar';
 import { useUserName } from '../users/useUserName';
+import { getKyivEventDates } from './eventSchedule';
+import { ApplicationStatusTag } from './StatusTags';
 
 const LEADING_SIZE = 40;
 

@@ -5,10 +5,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
-import { getEventState } from './eventSchedule';
 import type { ApplicationResponse } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Tag } from '../primitives/Tag';
+import { getEventState } from './eventSchedule';
 
 export const EVENT_APPEARANCES = {
   cancelled: { icon: CalendarX, tone: 'danger' },

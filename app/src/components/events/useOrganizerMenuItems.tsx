@@ -3,8 +3,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { AffectedItems, hasAffectedItems } from './AffectedItems';
-import { getEventState } from './eventSchedule';
 import {
   useCancelEventMutation,
   useDeleteEventMutation,
@@ -17,6 +15,8 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItems } from '../sheets/MenuSheet';
 import { ReasonSheet } from '../sheets/ReasonSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { AffectedItems, hasAffectedItems } from './AffectedItems';
+import { getEventState } from './eventSchedule';
 
 /** Cancelling and deleting first show the projects and bookings that they affect. */
 export function useOrganizerMenuItems(event: EventResponse): MenuItems {

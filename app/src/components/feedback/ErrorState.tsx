@@ -2,12 +2,12 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { EmptyState } from './EmptyState';
-import { getErrorMessage } from './useErrorToast';
 import { getErrorCode, isApiError } from '../../api/errors';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/AppServices';
 import { Button } from '../controls/Button';
+import { EmptyState } from './EmptyState';
+import { getErrorMessage } from './useErrorToast';
 
 interface ErrorStateProps {
   error: unknown;

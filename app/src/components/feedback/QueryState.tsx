@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { getErrorCode } from '../../api/errors';
 import { ErrorState } from './ErrorState';
 import { useReportFetchTime } from './OfflineStrip';
 import { Skeleton } from './Skeleton';
-import { getErrorCode } from '../../api/errors';
 
 export interface QueryResult<Data> {
   currentData?: Data;

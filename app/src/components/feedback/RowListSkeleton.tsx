@@ -1,7 +1,7 @@
-import { SkeletonBlock } from './Skeleton';
 import { size } from '../../theme/tokens';
 import { Card } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
+import { SkeletonBlock } from './Skeleton';
 
 interface RowListSkeletonProps {
   rowCount: number;

@@ -6,12 +6,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastType } from './toast';
 import { createStyles } from '../../theme/createStyles';
 import { radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import type { ToastType } from './toast';
 
 // Clears the tab bar and the action bar.
 const BOTTOM_OFFSET = 88;

@@ -1,6 +1,6 @@
-import { showToast } from './toast';
 import { type ApiError, isApiError } from '../../api/errors';
 import { type Translate, useTranslation } from '../../i18n/useTranslation';
+import { showToast } from './toast';
 
 export function getErrorMessage(error: ApiError, t: Translate): string {
   const [fieldMessage] = Object.values(error.fields ?? {});

@@ -1,9 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { DateTimeSheet } from './DateTimeSheet';
-import type { FieldProps } from './FieldFrame';
-import { PickerField } from './PickerField';
 import {
   type CalendarDate,
   getKyivDate,
@@ -12,6 +9,9 @@ import {
 } from '../../i18n/calendarDates';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { DateTimeSheet } from './DateTimeSheet';
+import type { FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
 
 /** An optional CalendarDate from today on. The server rejects one that has passed since. */
 export function DateField<Values extends FieldValues>({

@@ -17,11 +17,11 @@ import {
   type ViewInstance,
 } from 'react-native';
 
-import { ScrollToFieldContext } from './FormContent';
 import { size, spacing } from '../../theme/tokens';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { ScrollToFieldContext } from './FormContent';
 
 const MIN_FIELD_WIDTH = 150;
 

@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { FieldValues, UseControllerReturn } from 'react-hook-form';
 
-import { FieldFrame } from './FieldFrame';
-import { useInputStyles } from './Input';
 import { size } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { FieldFrame } from './FieldFrame';
+import { useInputStyles } from './Input';
 
 interface PickerButtonProps {
   label: string;

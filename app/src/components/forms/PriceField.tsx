@@ -5,10 +5,10 @@ import {
   type UseControllerReturn,
 } from 'react-hook-form';
 
-import { FieldFrame, type FieldProps, FieldRow } from './FieldFrame';
-import { Input } from './Input';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Text } from '../primitives/Text';
+import { FieldFrame, type FieldProps, FieldRow } from './FieldFrame';
+import { Input } from './Input';
 
 interface PriceLimits {
   exclusiveMinimum?: number;

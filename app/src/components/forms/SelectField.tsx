@@ -1,10 +1,10 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { FieldProps } from './FieldFrame';
-import { PickerField } from './PickerField';
 import { useTranslation } from '../../i18n/useTranslation';
 import { type Option, OptionsSheet } from '../sheets/OptionsSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import type { FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
 
 interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option<string>[];

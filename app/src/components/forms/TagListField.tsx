@@ -3,9 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
-import { Input } from './Input';
-import { validateText } from './TextField';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -15,6 +12,9 @@ import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
+import { Input } from './Input';
+import { validateText } from './TextField';
 
 const SEPARATOR = /[,;\n]/;
 

@@ -1,8 +1,8 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { type Translate, useTranslation } from '../../i18n/useTranslation';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
-import { type Translate, useTranslation } from '../../i18n/useTranslation';
 
 const COUNTER_THRESHOLD = 0.8;
 

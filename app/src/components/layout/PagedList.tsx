@@ -4,7 +4,6 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, use
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePullToRefresh } from './usePullToRefresh';
 import { getPageItems, type Pages } from '../../api/pagination';
 import { useTranslation } from '../../i18n/useTranslation';
 import { SCREEN_PADDING, spacing, type SpacingName } from '../../theme/tokens';
@@ -12,6 +11,7 @@ import { useColors } from '../../theme/useColors';
 import { TextButton } from '../controls/TextButton';
 import { useReportFetchTime } from '../feedback/OfflineStrip';
 import { type QueryResult, QueryState } from '../feedback/QueryState';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const COLUMN_GAP = spacing.md;
 const DETACHED_REF = { current: null };

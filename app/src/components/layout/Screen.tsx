@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from './BackButton';
 import { createStyles } from '../../theme/createStyles';
 import { SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
+import { BackButton } from './BackButton';
 
 /** The background and the top safe area of a screen that draws its own header. */
 export function ScreenFrame({ children }: PropsWithChildren) {

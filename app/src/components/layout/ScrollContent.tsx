@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePullToRefresh } from './usePullToRefresh';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** The padded, scrolling body of a screen. */
 export function ScrollContent({

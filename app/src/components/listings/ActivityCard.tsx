@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ListingThumbnail } from './ListingCover';
 import type { ListingSummary } from '../../api/generated';
 import { spacing } from '../../theme/tokens';
 import { Card, CardActions } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { ListingThumbnail } from './ListingCover';
 
 interface ActivityCardProps {
   listing: Pick<ListingSummary, 'title' | 'category' | 'coverUrl'>;

@@ -1,9 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { type Category, type CategoryAppearances, useCategoryOptions } from './categories';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { FieldProps } from '../forms/FieldFrame';
 import { SelectField } from '../forms/SelectField';
+import { type Category, type CategoryAppearances, useCategoryOptions } from './categories';
 
 export function CategoryField<Values extends FieldValues, Key extends Category>({
   categories,

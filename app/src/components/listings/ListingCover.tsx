@@ -1,11 +1,11 @@
 import type { ImageStyle } from 'expo-image';
 
-import { type Category, getCategoryAppearance } from './categories';
 import { tones } from '../../theme/colors';
 import { radius } from '../../theme/tokens';
 import { Photo, type PhotoSize } from '../photos/Photo';
 import { Icon } from '../primitives/Icon';
 import { TintedCover } from '../primitives/TintedCover';
+import { type Category, getCategoryAppearance } from './categories';
 
 interface CoverSource {
   url: string | null | undefined;

@@ -3,8 +3,6 @@ import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-nat
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getListingContent, type ProfileListing } from './listingContent';
-import { ListingCover } from './ListingCover';
 import { useAccount } from '../../store/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { duration, radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
@@ -20,6 +18,8 @@ import { PhotoStatusBar } from '../photos/PhotoStatusBar';
 import { Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 import { MenuButton, type MenuItems } from '../sheets/MenuSheet';
+import { getListingContent, type ProfileListing } from './listingContent';
+import { ListingCover } from './ListingCover';
 
 const HEADER_HEIGHT = size.touchTarget + 2 * spacing.sm;
 

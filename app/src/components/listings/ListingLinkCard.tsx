@@ -1,8 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
-import { ListingThumbnail } from './ListingCover';
-import { useOpenListing } from './useOpenListing';
 import type { ListingSummary } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { size, spacing } from '../../theme/tokens';
@@ -10,6 +8,8 @@ import { Card } from '../primitives/Card';
 import { Column } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { ListingThumbnail } from './ListingCover';
+import { useOpenListing } from './useOpenListing';
 
 /** Links to the listing that a screen is about. For a deleted listing it is plain text. */
 export function ListingLinkCard({ listing }: { listing: ListingSummary }) {

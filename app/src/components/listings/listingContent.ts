@@ -1,5 +1,5 @@
-import type { Category } from './categories';
 import type { EquipmentResponse, EventResponse, ServiceResponse } from '../../api/generated';
+import type { Category } from './categories';
 
 /** A listing of a type that its owner's profile shows. */
 export type ProfileListing = ServiceResponse | EventResponse | EquipmentResponse;

@@ -7,11 +7,6 @@ import X from 'lucide-react-native/icons/x';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Photo } from './Photo';
-import { PhotoBadge } from './PhotoBadge';
-import { UploadOverlay } from './UploadOverlay';
-import { usePhotoField } from './usePhotoField';
-import { usePickPhotos } from './usePickPhotos';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, SCREEN_PADDING, size, spacing } from '../../theme/tokens';
@@ -22,6 +17,11 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { Photo } from './Photo';
+import { PhotoBadge } from './PhotoBadge';
+import { UploadOverlay } from './UploadOverlay';
+import { usePhotoField } from './usePhotoField';
+import { usePickPhotos } from './usePickPhotos';
 
 const MIN_TILE_SIZE = 76;
 const TILE_GAP = spacing.sm;

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { radius, spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
 import { PhotoBadge } from './PhotoBadge';
 import { PhotoLink } from './PhotoLink';
 import { PhotoPager } from './PhotoPager';
-import { radius, spacing } from '../../theme/tokens';
-import { useColors } from '../../theme/useColors';
 
 /** Swipeable photos at the top of a listing, which open the full-screen viewer. */
 export function PhotoGallery({ urls, height }: { urls: string[]; height: number }) {

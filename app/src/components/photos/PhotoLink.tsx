@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ImageProps } from 'expo-image';
 
-import { Photo, type PhotoSize } from './Photo';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Touchable } from '../primitives/Touchable';
+import { Photo, type PhotoSize } from './Photo';
 
 interface PhotoLinkProps extends Pick<ImageProps, 'style'> {
   urls: string[];

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { PhotoLink } from './PhotoLink';
 import { radius, SCREEN_PADDING, spacing } from '../../theme/tokens';
+import { PhotoLink } from './PhotoLink';
 
 /** A row of thumbnails that open the full-screen viewer. */
 export function PhotoStrip({ urls, isPrivate }: { urls: string[]; isPrivate?: boolean }) {

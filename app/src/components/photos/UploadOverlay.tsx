@@ -2,13 +2,13 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 
-import type { FieldPhoto } from './usePhotoField';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import type { FieldPhoto } from './usePhotoField';
 
 /** Covers a photo with the progress or failure of its upload. */
 export function UploadOverlay({ photo, onRetry }: { photo: FieldPhoto; onRetry: () => unknown }) {

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { isRemoteUrl } from './Photo';
 import { uploadPhoto } from '../../api/media';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/AppServices';
 import { useAppDispatch } from '../../store/hooks';
 import { useErrorToast } from '../feedback/useErrorToast';
 import type { FieldProps } from '../forms/FieldFrame';
+import { isRemoteUrl } from './Photo';
 
 export interface FieldPhoto {
   uri: string;

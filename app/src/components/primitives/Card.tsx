@@ -1,9 +1,9 @@
 import { Children, Fragment, type PropsWithChildren, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
+import { Touchable } from './Touchable';
 
 type CardProps = PropsWithChildren<
   Pick<ViewProps, 'style' | 'role' | 'aria-label' | 'aria-checked'>

@@ -1,8 +1,8 @@
 import { View, type ViewProps } from 'react-native';
 
-import { Text } from './Text';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
+import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 const BADGE_SIZE = 20;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Column, Row } from './Flex';
-import { Text } from './Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { TextButton } from '../controls/TextButton';
+import { Column, Row } from './Flex';
+import { Text } from './Text';
 
 const COLLAPSED_LINE_COUNT = 7;
 const MIN_COLLAPSED_LENGTH = 480;

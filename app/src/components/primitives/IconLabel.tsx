@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { size, spacing } from '../../theme/tokens';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { size, spacing } from '../../theme/tokens';
 
 export function IconLabel({ icon, label }: { icon: IconComponent; label: string }) {
   return (

@@ -1,8 +1,8 @@
-import { Column } from './Flex';
-import { Icon, type IconComponent } from './Icon';
 import { type Tone, tones } from '../../theme/colors';
 import { size as sizes } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { Column } from './Flex';
+import { Icon, type IconComponent } from './Icon';
 
 interface IconTileProps {
   icon: IconComponent;

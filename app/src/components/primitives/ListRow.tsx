@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '../../theme/colors';
+import { size, spacing } from '../../theme/tokens';
 import { Column, Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import type { ColorName } from '../../theme/colors';
-import { size, spacing } from '../../theme/tokens';
 
 type ListRowProps = Pick<TouchableProps, 'role' | 'aria-checked'> & {
   title: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from './Flex';
 import type { ColorName } from '../../theme/colors';
 import { radius } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { Row } from './Flex';
 
 interface ProgressStepsProps {
   label: string;

@@ -1,8 +1,8 @@
+import { createStyles } from '../../theme/createStyles';
+import { spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Flex';
 import { Text } from './Text';
-import { createStyles } from '../../theme/createStyles';
-import { spacing } from '../../theme/tokens';
 
 /** Two or three figures side by side, each above its label. */
 export function StatsCard({ stats }: { stats: { value: string; label: string }[] }) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Row } from './Flex';
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
 import { type Tone, tones } from '../../theme/colors';
 import { radius, size, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { Row } from './Flex';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
 
 export interface TagAppearance {
   tone?: Tone;

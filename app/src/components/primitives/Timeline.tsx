@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import { createStyles } from '../../theme/createStyles';
+import { radius, size, spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createStyles } from '../../theme/createStyles';
-import { radius, size, spacing } from '../../theme/tokens';
 
 export interface TimelineStep {
   state: 'completed' | 'current' | 'upcoming' | 'failed';

@@ -3,8 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Star from 'lucide-react-native/icons/star';
 
-import { useLeaveReviewAction } from './pendingReviews';
-import { ReviewCard } from './ReviewCard';
 import type { ReviewStateResponse } from '../../api/generated';
 import { type Engagement, useGetReviewStateQuery } from '../../api/reviews';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -14,6 +12,8 @@ import { EmptyState } from '../feedback/EmptyState';
 import { QueryState } from '../feedback/QueryState';
 import { CardListSkeleton } from '../feedback/Skeleton';
 import { Card } from '../primitives/Card';
+import { useLeaveReviewAction } from './pendingReviews';
+import { ReviewCard } from './ReviewCard';
 
 /** The reviews of a completed project or a returned booking, or the invitation to write one. */
 export function EngagementReviews(engagement: Engagement) {

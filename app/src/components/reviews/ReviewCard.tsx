@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Stars } from './Stars';
 import type { ReviewResponse } from '../../api/generated';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -15,6 +14,7 @@ import { useReportMenuItem } from '../safety/useSafetyMenuItems';
 import { MenuButton } from '../sheets/MenuSheet';
 import { Avatar } from '../users/Avatar';
 import { useUserName } from '../users/useUserName';
+import { Stars } from './Stars';
 
 export function ReviewCard({ review, children }: PropsWithChildren<{ review: ReviewResponse }>) {
   const { t, formatDate } = useTranslation();

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { NoReviews } from './NoReviews';
-import { ReviewCard } from './ReviewCard';
 import type { UserSummary } from '../../api/generated';
 import { getPageItems } from '../../api/pagination';
 import { useUserReviewsInfiniteQuery } from '../../api/reviews';
@@ -10,6 +8,8 @@ import { TextButton } from '../controls/TextButton';
 import { QueryState } from '../feedback/QueryState';
 import { CardListSkeleton } from '../feedback/Skeleton';
 import { Section } from '../layout/Section';
+import { NoReviews } from './NoReviews';
+import { ReviewCard } from './ReviewCard';
 
 const VISIBLE_REVIEW_COUNT = 2;
 

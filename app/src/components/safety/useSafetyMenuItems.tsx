@@ -1,13 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 
-import { ReportSheet } from './ReportSheet';
 import { useBlockUserMutation } from '../../api/blocks';
 import type { ReportTargetType, UserSummary } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItem } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { ReportSheet } from './ReportSheet';
 
 /** `onReported` runs once the target is hidden, for instance to leave its screen. */
 export function useReportMenuItem(

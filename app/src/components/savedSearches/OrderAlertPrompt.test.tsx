@@ -1,11 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { OrderAlertPrompt } from './OrderAlertPrompt';
 import { buildPage } from '../../../test-support/factories';
 import { buildSavedSearch, buildService } from '../../../test-support/listingFactories';
 import { flushUpdates, pressButton } from '../../../test-support/renderApp';
 import { createTestDevice } from '../../../test-support/testDevice';
 import { AppProviders } from '../../AppProviders';
+import { OrderAlertPrompt } from './OrderAlertPrompt';
 
 const TITLE = 'Hear about new orders first';
 

@@ -1,7 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 
-import { useSaveSearch } from './useSaveSearch';
 import type { ServiceResponse } from '../../api/generated';
 import { getPageItems } from '../../api/pagination';
 import { useSavedSearchesInfiniteQuery } from '../../api/savedSearches';
@@ -12,6 +11,7 @@ import { Card, CardActions } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
+import { useSaveSearch } from './useSaveSearch';
 
 /**
  * Offers the owner of `service` a saved search for orders in its category and city. It renders

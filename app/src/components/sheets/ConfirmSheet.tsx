@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 
-import { Sheet } from './Sheet';
-import { useCloseSheet } from './SheetProvider';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../controls/Button';
 import type { IconComponent } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { Text } from '../primitives/Text';
+import { Sheet } from './Sheet';
+import { useCloseSheet } from './SheetProvider';
 
 export interface Question {
   icon: IconComponent;

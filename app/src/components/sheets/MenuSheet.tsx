@@ -1,8 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 
-import { Sheet } from './Sheet';
-import { useCloseSheet, useOpenSheet } from './SheetProvider';
 import { useTranslation } from '../../i18n/useTranslation';
 import { opacity } from '../../theme/tokens';
 import { IconButton, type IconButtonVariant } from '../controls/IconButton';
@@ -10,6 +8,8 @@ import { type ActionProps, useAction } from '../controls/useAction';
 import { CardList } from '../primitives/Card';
 import type { IconComponent } from '../primitives/Icon';
 import { ListRow } from '../primitives/ListRow';
+import { Sheet } from './Sheet';
+import { useCloseSheet, useOpenSheet } from './SheetProvider';
 
 export interface MenuItem extends ActionProps {
   label: string;

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 
-import { Sheet } from './Sheet';
-import { useCloseSheet } from './SheetProvider';
 import { size } from '../../theme/tokens';
 import { CardList } from '../primitives/Card';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { ListRow } from '../primitives/ListRow';
+import { Sheet } from './Sheet';
+import { useCloseSheet } from './SheetProvider';
 
 export interface Option<Value> {
   value: Value;

@@ -1,9 +1,9 @@
-import { type Question, QuestionSheet } from './ConfirmSheet';
-import { useCloseSheet } from './SheetProvider';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { useTranslation } from '../../i18n/useTranslation';
 import { TextField } from '../forms/TextField';
 import { useDraftForm } from '../forms/useDraftForm';
+import { type Question, QuestionSheet } from './ConfirmSheet';
+import { useCloseSheet } from './SheetProvider';
 
 type ReasonSheetProps = Question & {
   draftKey: string;

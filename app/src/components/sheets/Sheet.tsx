@@ -14,14 +14,14 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useCloseSheet } from './SheetProvider';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { duration, radius, SCREEN_PADDING, spacing } from '../../theme/tokens';
 import { useHardwareBack } from '../layout/useHardwareBack';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
+import { useCloseSheet } from './SheetProvider';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const DISMISS_DISTANCE = 80;
 

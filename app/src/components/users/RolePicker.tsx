@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { OPTIONAL_ROLES, ROLE_APPEARANCES } from './roles';
 import type { Role } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
@@ -13,6 +12,7 @@ import { Icon } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { Tag } from '../primitives/Tag';
 import { Text } from '../primitives/Text';
+import { OPTIONAL_ROLES, ROLE_APPEARANCES } from './roles';
 
 export function RolePicker({
   roles,

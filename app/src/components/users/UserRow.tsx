@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Avatar } from './Avatar';
-import { Rating } from './Rating';
-import { useUserName } from './useUserName';
 import type { UserSummary } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
@@ -11,6 +8,9 @@ import { spacing } from '../../theme/tokens';
 import { Row } from '../primitives/Flex';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
+import { Avatar } from './Avatar';
+import { Rating } from './Rating';
+import { useUserName } from './useUserName';
 
 interface UserRowProps {
   user: UserSummary;

@@ -1,9 +1,9 @@
-import { type OptionalRole, ROLE_APPEARANCES } from './roles';
 import { useUpdateAccountMutation } from '../../api/account';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
+import { type OptionalRole, ROLE_APPEARANCES } from './roles';
 
 /** Returns a function that runs `action`, first offering to turn on `role` if the user lacks it. */
 export function useRoleGate() {

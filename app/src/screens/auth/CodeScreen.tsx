@@ -17,11 +17,11 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch } from '../../store/hooks';
 import { startSession } from '../../store/session';
+import { SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../routes';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { getInlineError } from './inlineError';
 import { formatCountdown, useCountdown } from './useCountdown';
-import { SCREEN_PADDING, size, spacing } from '../../theme/tokens';
 
 // Keeps the error and the resend button below the input above the keyboard.
 const KEYBOARD_OFFSET = 2 * size.button;

@@ -2,7 +2,6 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type OnboardingValues, ProfileStep, PushStep, RolesStep } from './OnboardingSteps';
 import { useUpdateAccountMutation } from '../../api/account';
 import { useRequestPushPermissionMutation } from '../../api/push';
 import { Button } from '../../components/controls/Button';
@@ -18,6 +17,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/session';
 import { spacing } from '../../theme/tokens';
+import { type OnboardingValues, ProfileStep, PushStep, RolesStep } from './OnboardingSteps';
 
 const STEPS = ['profile', 'roles', 'push'] as const;
 

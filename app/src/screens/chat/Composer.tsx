@@ -3,8 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { TextInput } from 'react-native';
 
-import { useEmitTyping } from './typing';
-import { useSendMessages } from './useSendMessages';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { IconButton } from '../../components/controls/IconButton';
 import { FieldError } from '../../components/forms/FieldFrame';
@@ -22,6 +20,8 @@ import { createStyles } from '../../theme/createStyles';
 import { size, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { useEmitTyping } from './typing';
+import { useSendMessages } from './useSendMessages';
 
 const TEXT_LIMITS = API_LIMITS.MessageSendRequest.text;
 const MAX_PHOTO_COUNT = 4;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useIsParticipantTyping } from './typing';
 import type { ConversationResponse } from '../../api/generated';
 import { useCityName } from '../../components/cities/cityNames';
 import { BackButton } from '../../components/layout/BackButton';
@@ -14,6 +13,7 @@ import { Avatar } from '../../components/users/Avatar';
 import { useUserName } from '../../components/users/useUserName';
 import { useTranslation } from '../../i18n/useTranslation';
 import { size, spacing } from '../../theme/tokens';
+import { useIsParticipantTyping } from './typing';
 
 const AVATAR_SIZE = 40;
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-import { ConversationListSkeleton, ConversationRow } from './ConversationRow';
 import { useConversationsInfiniteQuery } from '../../api/conversations';
 import type { ConversationResponse } from '../../api/generated';
 import { Button } from '../../components/controls/Button';
@@ -10,6 +9,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { TabScreen } from '../../components/layout/Screen';
 import { PushPermissionBanner } from '../../components/notifications/PushPermissionBanner';
 import { useTranslation } from '../../i18n/useTranslation';
+import { ConversationListSkeleton, ConversationRow } from './ConversationRow';
 
 export function ConversationListScreen() {
   const { t } = useTranslation();

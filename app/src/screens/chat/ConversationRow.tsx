@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo } from 'react';
 
-import { describeMessage } from './chatMessages';
-import { useDayLabel, useToday } from './useDayLabel';
 import type { ConversationResponse } from '../../api/generated';
 import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { CountBadge } from '../../components/primitives/CountBadge';
@@ -17,6 +15,8 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { type Translate, useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
+import { describeMessage } from './chatMessages';
+import { useDayLabel, useToday } from './useDayLabel';
 
 const AVATAR_SIZE = 52;
 const SKELETON_ROW_COUNT = 6;

@@ -2,12 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Composer } from './Composer';
-import { ConversationHeader } from './ConversationHeader';
-import { MessageList, MessageListSkeleton } from './MessageList';
-import { SendRestrictionBar } from './SendRestrictionBar';
-import { useMessageHistory } from './useMessageHistory';
-import { useReadReceipts } from './useReadReceipts';
 import { useGetConversationQuery } from '../../api/conversations';
 import type { ConversationResponse } from '../../api/generated';
 import { getVisibleData, QueryState } from '../../components/feedback/QueryState';
@@ -15,6 +9,12 @@ import { ScreenFrame, Toolbar } from '../../components/layout/Screen';
 import { ListingLinkCard } from '../../components/listings/ListingLinkCard';
 import { useListItemFallback } from '../../store/useListItemFallback';
 import type { RootScreenProps } from '../routes';
+import { Composer } from './Composer';
+import { ConversationHeader } from './ConversationHeader';
+import { MessageList, MessageListSkeleton } from './MessageList';
+import { SendRestrictionBar } from './SendRestrictionBar';
+import { useMessageHistory } from './useMessageHistory';
+import { useReadReceipts } from './useReadReceipts';
 
 export function ConversationScreen({ route }: RootScreenProps<'Conversation'>) {
   const { conversationId } = route.params;

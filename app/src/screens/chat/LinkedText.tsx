@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { splitTextAtLinks } from './textSegments';
-import { useOpenWebLink } from './useOpenWebLink';
 import { Text } from '../../components/primitives/Text';
 import type { ColorName } from '../../theme/colors';
+import { splitTextAtLinks } from './textSegments';
+import { useOpenWebLink } from './useOpenWebLink';
 
 interface LinkedTextProps {
   text: string;

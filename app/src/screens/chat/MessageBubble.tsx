@@ -6,17 +6,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { View } from 'react-native';
 
-import {
-  type ChatMessage,
-  type DeliveryStatus,
-  describeMessage,
-  getMessagePhotoUrl,
-  getMessageTime,
-  isHidden,
-  isUnsent,
-} from './chatMessages';
-import { LinkedText } from './LinkedText';
-import { MessageMenu } from './MessageMenu';
 import { Photo } from '../../components/photos/Photo';
 import { Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
@@ -29,6 +18,17 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
 import { fontFamily } from '../../theme/typography';
+import {
+  type ChatMessage,
+  type DeliveryStatus,
+  describeMessage,
+  getMessagePhotoUrl,
+  getMessageTime,
+  isHidden,
+  isUnsent,
+} from './chatMessages';
+import { LinkedText } from './LinkedText';
+import { MessageMenu } from './MessageMenu';
 
 const STATUS_ICONS = { sending: Clock, sent: Check, read: CheckCheck, failed: null };
 const MIN_PHOTO_ASPECT_RATIO = 3 / 4;

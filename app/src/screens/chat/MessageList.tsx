@@ -11,14 +11,6 @@ import {
 } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import {
-  type ChatMessage,
-  getDeliveryStatus,
-  getMessagePhotoUrl,
-  getSeparatorDate,
-  isUnsent,
-} from './chatMessages';
-import { MessageRow } from './MessageRow';
 import type { ConversationResponse, MessageResponse } from '../../api/generated';
 import { getFirstSequence } from '../../api/messages';
 import { IconButton } from '../../components/controls/IconButton';
@@ -31,6 +23,14 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fetchMessagePage } from '../../store/messageSync';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
+import {
+  type ChatMessage,
+  getDeliveryStatus,
+  getMessagePhotoUrl,
+  getSeparatorDate,
+  isUnsent,
+} from './chatMessages';
+import { MessageRow } from './MessageRow';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,

@@ -3,9 +3,6 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { type ChatMessage, isUnsent } from './chatMessages';
-import { splitTextAtLinks } from './textSegments';
-import { useOpenWebLink } from './useOpenWebLink';
 import type { MessageResponse } from '../../api/generated';
 import { showToast } from '../../components/feedback/toast';
 import { useReportMenuItem } from '../../components/safety/useSafetyMenuItems';
@@ -14,6 +11,9 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch } from '../../store/hooks';
 import { hideMessage } from '../../store/messageSync';
 import { type UnsentMessage, unsentMessageDeleted } from '../../store/unsentMessages';
+import { type ChatMessage, isUnsent } from './chatMessages';
+import { splitTextAtLinks } from './textSegments';
+import { useOpenWebLink } from './useOpenWebLink';
 
 export function MessageMenu({ message, isOwn }: { message: ChatMessage; isOwn: boolean }) {
   return isUnsent(message) ? (

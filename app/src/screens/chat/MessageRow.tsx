@@ -2,10 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ChatMessage, type DeliveryStatus, isUnsent } from './chatMessages';
-import { MessageBubble } from './MessageBubble';
-import { useDayLabel } from './useDayLabel';
-import { useSendMessages } from './useSendMessages';
 import { TextButton } from '../../components/controls/TextButton';
 import { Column, Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
@@ -14,6 +10,10 @@ import type { CalendarDate } from '../../i18n/calendarDates';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { UnsentMessage } from '../../store/unsentMessages';
 import { size, spacing } from '../../theme/tokens';
+import { type ChatMessage, type DeliveryStatus, isUnsent } from './chatMessages';
+import { MessageBubble } from './MessageBubble';
+import { useDayLabel } from './useDayLabel';
+import { useSendMessages } from './useSendMessages';
 
 interface MessageRowProps {
   message: ChatMessage;

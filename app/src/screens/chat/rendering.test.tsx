@@ -1,11 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { MessageBubble } from './MessageBubble';
 import { renderConversation } from '../../../test-support/chatScreen';
 import { createFakeChatServer } from '../../../test-support/fakeChatServer';
 import { pressButton } from '../../../test-support/renderApp';
 import { messagesApi } from '../../api/messages';
 import { Avatar } from '../../components/users/Avatar';
+import { MessageBubble } from './MessageBubble';
 
 // A row renders each of these once, so their calls count the renders of the rows.
 jest.mock('./MessageBubble', () => ({

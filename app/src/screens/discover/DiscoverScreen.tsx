@@ -1,13 +1,6 @@
 import { type PropsWithChildren, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { FilterChips } from './filters/FilterChips';
-import { NoResults } from './results/NoResults';
-import { SearchResults } from './results/SearchResults';
-import { RecentSearches } from './search/RecentSearches';
-import { SearchField } from './search/SearchField';
-import { LISTING_TYPES } from './searchCriteria';
-import { type DiscoverTabParams, useDiscoverState } from './useDiscoverState';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { TextButton } from '../../components/controls/TextButton';
 import { ScreenFrame, Toolbar } from '../../components/layout/Screen';
@@ -17,6 +10,13 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { searchRecorded } from '../../store/recentSearches';
 import { spacing } from '../../theme/tokens';
+import { FilterChips } from './filters/FilterChips';
+import { NoResults } from './results/NoResults';
+import { SearchResults } from './results/SearchResults';
+import { RecentSearches } from './search/RecentSearches';
+import { SearchField } from './search/SearchField';
+import { LISTING_TYPES } from './searchCriteria';
+import { type DiscoverTabParams, useDiscoverState } from './useDiscoverState';
 
 export function DiscoverScreen({ route }: { route: { params?: DiscoverTabParams } }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { getDateRange } from './searchCriteria';
 import type { ListingSearch } from '../../api/discovery';
 import { useCityName } from '../../components/cities/cityNames';
 import { useTranslation } from '../../i18n/useTranslation';
+import { getDateRange } from './searchCriteria';
 
 /** Returns the filters of `search` as the user reads them. Only the city always has a label. */
 export function useCriteriaLabels(search: ListingSearch) {

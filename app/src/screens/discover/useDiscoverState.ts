@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
+import type { ListingSearch } from '../../api/discovery';
+import type { ListingType, SavedSearchCreateRequest } from '../../api/generated';
+import { removePastDays } from '../../components/calendar/dateRange';
+import { useAccount } from '../../store/hooks';
 import {
   getDateRange,
   LISTING_TYPES,
@@ -8,10 +12,6 @@ import {
   omitEmptyValues,
   pickCriteria,
 } from './searchCriteria';
-import type { ListingSearch } from '../../api/discovery';
-import type { ListingType, SavedSearchCreateRequest } from '../../api/generated';
-import { removePastDays } from '../../components/calendar/dateRange';
-import { useAccount } from '../../store/hooks';
 
 export const DEBOUNCE_MILLISECONDS = 250;
 

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Ticket from 'lucide-react-native/icons/ticket';
 
-import { BrowseEventsButton } from './BrowseEventsButton';
-import { useEventText } from './useEventText';
 import { useOwnApplicationsInfiniteQuery } from '../../api/applications';
 import { useEventsAwaitingDecisionInfiniteQuery } from '../../api/events';
 import type { ApplicationResponse, EventResponse } from '../../api/generated';
@@ -19,6 +17,8 @@ import { Column } from '../../components/primitives/Flex';
 import { Tag } from '../../components/primitives/Tag';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BrowseEventsButton } from './BrowseEventsButton';
+import { useEventText } from './useEventText';
 
 const renderApplication = (application: ApplicationResponse) => (
   <ApplicationActivityCard application={application} />

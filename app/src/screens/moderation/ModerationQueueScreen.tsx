@@ -2,8 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
-import { ReportCard, ReportListSkeleton } from './ReportCard';
-import { SuspendedUserList } from './SuspendedUserList';
 import type { ReportStatus } from '../../api/generated';
 import { type ModerationReport, useReportsInfiniteQuery } from '../../api/moderation';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
@@ -12,6 +10,8 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen, Toolbar } from '../../components/layout/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
+import { ReportCard, ReportListSkeleton } from './ReportCard';
+import { SuspendedUserList } from './SuspendedUserList';
 
 const SEGMENTS = ['open', 'decided', 'suspended'] as const;
 

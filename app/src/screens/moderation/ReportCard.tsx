@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { ReportActions } from './ReportActions';
 import { type ModerationReport } from '../../api/moderation';
 import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
@@ -18,6 +17,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
+import { ReportActions } from './ReportActions';
 
 const SKELETON_CARD_COUNT = 2;
 

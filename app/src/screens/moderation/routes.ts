@@ -1,5 +1,5 @@
-import { ModerationQueueScreen } from './ModerationQueueScreen';
 import type { RouteTable } from '../routes';
+import { ModerationQueueScreen } from './ModerationQueueScreen';
 
 export type ModerationParams = {
   ModerationQueue: undefined;

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
 
-import { KIND_APPEARANCES } from './kindAppearances';
 import type { NotificationResponse } from '../../api/generated';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
@@ -12,6 +11,7 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
+import { KIND_APPEARANCES } from './kindAppearances';
 
 const UNREAD_DOT_SIZE = 10;
 // A newer server can send a kind that this version of the app does not know.

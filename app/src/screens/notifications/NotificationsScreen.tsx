@@ -3,7 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useCallback, useMemo } from 'react';
 
-import { NotificationRow } from './NotificationRow';
 import type { NotificationResponse } from '../../api/generated';
 import {
   useGetUnreadNotificationCountQuery,
@@ -22,6 +21,7 @@ import { PushPermissionBanner } from '../../components/notifications/PushPermiss
 import { Column } from '../../components/primitives/Flex';
 import { getLocalDate } from '../../i18n/calendarDates';
 import { useTranslation } from '../../i18n/useTranslation';
+import { NotificationRow } from './NotificationRow';
 
 function getGroupName(notification: NotificationResponse | undefined) {
   if (!notification) return undefined;

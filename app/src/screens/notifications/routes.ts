@@ -1,5 +1,5 @@
-import { NotificationsScreen } from './NotificationsScreen';
 import type { RouteTable } from '../routes';
+import { NotificationsScreen } from './NotificationsScreen';
 
 export type NotificationParams = {
   Notifications: undefined;

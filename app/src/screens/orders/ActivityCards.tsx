@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import TagIcon from 'lucide-react-native/icons/tag';
 
-import { OfferStatusTag, OrderStatusTag, ProjectStatusTag } from './StatusTags';
 import type { OfferResponse, OrderResponse, ProjectResponse } from '../../api/generated';
 import { useCityName } from '../../components/cities/cityNames';
 import { TextButton } from '../../components/controls/TextButton';
@@ -14,6 +13,7 @@ import { useUserName } from '../../components/users/useUserName';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
+import { OfferStatusTag, OrderStatusTag, ProjectStatusTag } from './StatusTags';
 
 export function OrderActivityCard({ order }: { order: OrderResponse }) {
   const { formatDate } = useTranslation();

@@ -4,7 +4,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import TagIcon from 'lucide-react-native/icons/tag';
 
-import { OfferActivityCard, OrderActivityCard, ProjectActivityCard } from './ActivityCards';
 import type { OfferResponse, OrderResponse, ProjectResponse } from '../../api/generated';
 import { useOwnOffersInfiniteQuery } from '../../api/offers';
 import { useOwnOrdersInfiniteQuery, useReceivedOrdersInfiniteQuery } from '../../api/orders';
@@ -15,6 +14,7 @@ import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { useRoleGate } from '../../components/users/useRoleGate';
 import { useTranslation } from '../../i18n/useTranslation';
+import { OfferActivityCard, OrderActivityCard, ProjectActivityCard } from './ActivityCards';
 
 const renderOrder = (order: OrderResponse) => <OrderActivityCard order={order} />;
 const renderOffer = (offer: OfferResponse) => <OfferActivityCard offer={offer} />;

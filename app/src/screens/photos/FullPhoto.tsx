@@ -2,7 +2,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { Dimensions } from './zoom';
 import { Button } from '../../components/controls/Button';
 import { Photo, type PhotoSize } from '../../components/photos/Photo';
 import { Column } from '../../components/primitives/Flex';
@@ -10,6 +9,7 @@ import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useColors } from '../../theme/useColors';
+import type { Dimensions } from './zoom';
 
 // Offline, a smaller version may still be in the image cache.
 const SIZES_BY_PREFERENCE: PhotoSize[] = ['full', 'medium', 'small'];

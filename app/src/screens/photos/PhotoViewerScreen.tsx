@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ZoomablePhoto } from './ZoomablePhoto';
 import { BackButton } from '../../components/layout/BackButton';
 import { PhotoBadge } from '../../components/photos/PhotoBadge';
 import { PhotoPager } from '../../components/photos/PhotoPager';
@@ -11,6 +10,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../routes';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
   const { urls, initialIndex, isPrivate } = route.params;

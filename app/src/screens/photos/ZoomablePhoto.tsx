@@ -10,9 +10,9 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { duration } from '../../theme/tokens';
 import { FullPhoto } from './FullPhoto';
 import { clampZoom, type Dimensions, NO_ZOOM, scaleZoom } from './zoom';
-import { duration } from '../../theme/tokens';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 24;

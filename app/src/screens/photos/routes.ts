@@ -1,5 +1,5 @@
-import { PhotoViewerScreen } from './PhotoViewerScreen';
 import type { RouteTable } from '../routes';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 
 export type PhotoParams = {
   PhotoViewer: { urls: string[]; initialIndex: number; isPrivate?: boolean };

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { AvatarField } from './AvatarField';
 import { useUpdateAccountMutation } from '../../api/account';
 import { API_LIMITS } from '../../api/generatedLimits';
 import { CityField } from '../../components/cities/CityField';
@@ -15,6 +14,7 @@ import { PhotoField } from '../../components/photos/PhotoField';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import type { RootScreenProps } from '../routes';
+import { AvatarField } from './AvatarField';
 
 const LIMITS = API_LIMITS.AccountUpdateRequest;
 

@@ -2,8 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LISTING_CREATION, type ProfileListingType, useAddListing } from './listingTypes';
-import { OwnListingRow } from './OwnListingRow';
 import { getPageItems } from '../../api/pagination';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -20,6 +18,8 @@ import { ROLE_APPEARANCES } from '../../components/users/roles';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
+import { LISTING_CREATION, type ProfileListingType, useAddListing } from './listingTypes';
+import { OwnListingRow } from './OwnListingRow';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -6,11 +6,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { CompletionCard } from './CompletionCard';
-import { LISTING_CREATION, PROFILE_LISTING_TYPES, useAddListing } from './listingTypes';
-import { OwnListingSection } from './OwnListingSection';
-import { ProfileAbout } from './ProfileAbout';
-import { ProfileStats } from './ProfileStats';
 import { useGetAccountQuery } from '../../api/account';
 import { useOwnEquipmentInfiniteQuery } from '../../api/equipment';
 import { useOwnEventsInfiniteQuery } from '../../api/events';
@@ -33,6 +28,11 @@ import { Avatar } from '../../components/users/Avatar';
 import { ROLE_APPEARANCES } from '../../components/users/roles';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
+import { CompletionCard } from './CompletionCard';
+import { LISTING_CREATION, PROFILE_LISTING_TYPES, useAddListing } from './listingTypes';
+import { OwnListingSection } from './OwnListingSection';
+import { ProfileAbout } from './ProfileAbout';
+import { ProfileStats } from './ProfileStats';
 
 export function OwnProfileScreen() {
   const { t } = useTranslation();

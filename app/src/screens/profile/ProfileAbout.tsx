@@ -1,8 +1,8 @@
-import { PortfolioSection } from './Portfolio';
 import type { ProfileResponse } from '../../api/generated';
 import { Description } from '../../components/primitives/Description';
 import { Row } from '../../components/primitives/Flex';
 import { Tag } from '../../components/primitives/Tag';
+import { PortfolioSection } from './Portfolio';
 
 /** The bio, skills and portfolio; each is left out if it is empty. */
 export function ProfileAbout({

@@ -1,6 +1,5 @@
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ProfileListingType } from './listingTypes';
 import { useListingsInfiniteQuery } from '../../api/discovery';
 import { getPageItems } from '../../api/pagination';
 import { ListingCard } from '../../components/cards/ListingCard';
@@ -9,6 +8,7 @@ import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Section } from '../../components/layout/Section';
 import { useTranslation } from '../../i18n/useTranslation';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
+import type { ProfileListingType } from './listingTypes';
 
 // The next card stays partly visible, which shows that the row scrolls.
 const CARD_WIDTH_FRACTIONS: Record<ProfileListingType, number> = {

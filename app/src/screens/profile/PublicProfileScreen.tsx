@@ -4,10 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { StyleSheet } from 'react-native';
 
-import { PROFILE_LISTING_TYPES } from './listingTypes';
-import { ProfileAbout } from './ProfileAbout';
-import { ProfileStats } from './ProfileStats';
-import { PublicListingSection } from './PublicListingSection';
 import type { ProfileResponse } from '../../api/generated';
 import { useGetProfileQuery } from '../../api/profiles';
 import { useCityName } from '../../components/cities/cityNames';
@@ -33,6 +29,10 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../routes';
+import { PROFILE_LISTING_TYPES } from './listingTypes';
+import { ProfileAbout } from './ProfileAbout';
+import { ProfileStats } from './ProfileStats';
+import { PublicListingSection } from './PublicListingSection';
 
 const AVATAR_SIZE = 88;
 

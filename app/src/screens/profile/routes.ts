@@ -1,8 +1,8 @@
+import type { RouteTable } from '../routes';
 import type { OptionalProfileField } from './CompletionCard';
 import { EditProfileScreen } from './EditProfileScreen';
 import { PortfolioScreen } from './Portfolio';
 import { PublicProfileScreen } from './PublicProfileScreen';
-import type { RouteTable } from '../routes';
 
 export type ProfileParams = {
   EditProfile: { focusedField: OptionalProfileField } | undefined;

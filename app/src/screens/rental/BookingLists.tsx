@@ -3,7 +3,6 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 
-import { BookingCard } from './booking/BookingCard';
 import { useOwnBookingsInfiniteQuery } from '../../api/bookings';
 import type { BookingDirection, BookingResponse } from '../../api/generated';
 import { Button } from '../../components/controls/Button';
@@ -12,6 +11,7 @@ import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { useRoleGate } from '../../components/users/useRoleGate';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BookingCard } from './booking/BookingCard';
 
 const renderBooking = (booking: BookingResponse) => <BookingCard booking={booking} />;
 

@@ -1,10 +1,10 @@
+import type { DateRange } from '../../components/calendar/dateRange';
+import type { RouteTable } from '../routes';
 import { BookingDetailScreen } from './booking/BookingDetailScreen';
 import { NewBookingScreen } from './booking/NewBookingScreen';
 import { NewDowntimeScreen } from './downtime/NewDowntimeScreen';
 import { EquipmentDetailScreen } from './equipment/EquipmentDetailScreen';
 import { EditEquipmentScreen, NewEquipmentScreen } from './equipment/EquipmentEditorScreens';
-import type { DateRange } from '../../components/calendar/dateRange';
-import type { RouteTable } from '../routes';
 
 /** The dates are selected in the calendar at first. A booking joins the plan of `eventId`. */
 type ReservationParams = Partial<DateRange> & { equipmentId: string; eventId?: string };

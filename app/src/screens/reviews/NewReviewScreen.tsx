@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
-import { RatingField } from './RatingField';
 import type { ReviewStateResponse } from '../../api/generated';
 import { API_LIMITS } from '../../api/generatedLimits';
 import {
@@ -22,6 +21,7 @@ import type { StarRating } from '../../components/reviews/Stars';
 import { UserRow } from '../../components/users/UserRow';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { RootScreenProps } from '../routes';
+import { RatingField } from './RatingField';
 
 export function NewReviewScreen({ route }: RootScreenProps<'NewReview'>) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { RatingSummary } from './RatingSummary';
 import type { ReviewResponse } from '../../api/generated';
 import { useGetProfileQuery } from '../../api/profiles';
 import { useUserReviewsInfiniteQuery } from '../../api/reviews';
@@ -9,6 +8,7 @@ import { NoReviews } from '../../components/reviews/NoReviews';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { RootScreenProps } from '../routes';
+import { RatingSummary } from './RatingSummary';
 
 const renderReview = (review: ReviewResponse) => <ReviewCard review={review} />;
 

@@ -1,7 +1,7 @@
-import { NewReviewScreen } from './NewReviewScreen';
-import { UserReviewsScreen } from './UserReviewsScreen';
 import type { Engagement } from '../../api/reviews';
 import type { RouteTable } from '../routes';
+import { NewReviewScreen } from './NewReviewScreen';
+import { UserReviewsScreen } from './UserReviewsScreen';
 
 export type ReviewParams = {
   NewReview: Engagement;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { PerformerRow, ServicePrice, ServiceSummary } from './ServiceSummary';
 import { type ServiceResponse, useGetServiceQuery } from '../../api/generated';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
@@ -20,6 +19,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { useListItemFallback } from '../../store/useListItemFallback';
 import type { RootScreenProps } from '../routes';
+import { PerformerRow, ServicePrice, ServiceSummary } from './ServiceSummary';
 
 export function ServiceDetailScreen({ route }: RootScreenProps<'ServiceDetail'>) {
   const { serviceId } = route.params;

@@ -1,4 +1,3 @@
-import { ServiceForm } from './ServiceForm';
 import {
   type ServiceCreateRequest,
   type ServiceUpdateRequest,
@@ -12,6 +11,7 @@ import { FormSkeleton } from '../../components/forms/FormContent';
 import { Screen } from '../../components/layout/Screen';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { RootScreenProps } from '../routes';
+import { ServiceForm } from './ServiceForm';
 
 export function NewServiceScreen({ navigation }: RootScreenProps<'NewService'>) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
+import type { RouteTable } from '../routes';
 import { ServiceDetailScreen } from './ServiceDetailScreen';
 import { EditServiceScreen, NewServiceScreen } from './ServiceEditorScreens';
-import type { RouteTable } from '../routes';
 
 export type ServiceParams = {
   NewService: undefined;

@@ -2,7 +2,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { DeletionEffects } from './DeletionEffects';
 import { useDeleteAccountMutation, useGetDeletionSummaryQuery } from '../../api/accountDeletion';
 import { getErrorCode } from '../../api/errors';
 import { Button } from '../../components/controls/Button';
@@ -20,6 +19,7 @@ import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount, useAppDispatch } from '../../store/hooks';
 import { eraseLocalData } from '../../store/session';
+import { DeletionEffects } from './DeletionEffects';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -8,8 +8,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
-import { NotificationPreferences } from './NotificationPreferences';
-import { RolesSheet } from './RolesSheet';
 import { LanguageSheet } from '../../components/account/LanguageSheet';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -24,6 +22,8 @@ import { LANGUAGE_NAMES } from '../../i18n/language';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount, useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/session';
+import { NotificationPreferences } from './NotificationPreferences';
+import { RolesSheet } from './RolesSheet';
 
 export function SettingsScreen() {
   const { t, language } = useTranslation();

@@ -1,8 +1,8 @@
+import type { RouteTable } from '../routes';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { HelpScreen } from './HelpScreen';
 import { SettingsScreen } from './SettingsScreen';
-import type { RouteTable } from '../routes';
 
 export type SettingsParams = {
   Settings: undefined;

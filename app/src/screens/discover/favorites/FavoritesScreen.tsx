@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 
-import { FavoriteCard } from './FavoriteCard';
 import type { Listing } from '../../../api/discovery';
 import { useFavoritesInfiniteQuery } from '../../../api/favorites';
 import { PhotoCardListSkeleton } from '../../../components/cards/CardSkeletons';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { FavoriteCard } from './FavoriteCard';
 
 const renderFavorite = (listing: Listing) => <FavoriteCard listing={listing} />;
 

@@ -4,9 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { shallowEqual } from 'react-redux';
 
-import { DateRangeSheet } from './DateRangeSheet';
-import { FilterSheet } from './FilterSheet';
-import { useCategoryFilterOptions } from './useCategoryFilterOptions';
 import type { ListingSearch } from '../../../api/discovery';
 import { CitySheet } from '../../../components/cities/CitySheet';
 import { Chip, ChipScroller } from '../../../components/controls/Chip';
@@ -14,6 +11,9 @@ import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { getDateRange, getWeekendRange, NO_DATES } from '../searchCriteria';
 import { useCriteriaLabels } from '../useCriteriaLabels';
+import { DateRangeSheet } from './DateRangeSheet';
+import { FilterSheet } from './FilterSheet';
+import { useCategoryFilterOptions } from './useCategoryFilterOptions';
 
 interface FilterChipsProps {
   search: ListingSearch;

@@ -1,8 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
-import { DateRangeSheet, getDatesTitleKey } from './DateRangeSheet';
-import { useCategoryFilterOptions } from './useCategoryFilterOptions';
 import type { ListingSearch, SortOrder } from '../../../api/discovery';
 import { CitySheet } from '../../../components/cities/CitySheet';
 import { Chip } from '../../../components/controls/Chip';
@@ -15,6 +13,8 @@ import { Text } from '../../../components/primitives/Text';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useCriteriaLabels } from '../useCriteriaLabels';
+import { DateRangeSheet, getDatesTitleKey } from './DateRangeSheet';
+import { useCategoryFilterOptions } from './useCategoryFilterOptions';
 
 const EVENT_SORT_ORDERS: SortOrder[] = ['soonest', 'newest'];
 const PRICED_SORT_ORDERS: SortOrder[] = ['newest', 'price_asc', 'price_desc'];

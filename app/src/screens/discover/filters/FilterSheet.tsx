@@ -1,13 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import {
-  CategoryFilter,
-  CityFilter,
-  DateFilter,
-  OpportunityFilter,
-  SortOrderField,
-} from './FilterFields';
 import type { ListingSearch } from '../../../api/discovery';
 import { API_LIMITS } from '../../../api/generatedLimits';
 import { Button } from '../../../components/controls/Button';
@@ -16,6 +9,13 @@ import { PriceRangeField } from '../../../components/forms/PriceField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
+import {
+  CategoryFilter,
+  CityFilter,
+  DateFilter,
+  OpportunityFilter,
+  SortOrderField,
+} from './FilterFields';
 
 interface FilterSheetProps {
   search: ListingSearch;

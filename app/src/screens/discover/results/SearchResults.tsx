@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { type ReactNode, useCallback, useMemo } from 'react';
 
-import { SaveSearchBanner } from './SaveSearchBanner';
 import { type Listing, type ListingSearch, useListingsInfiniteQuery } from '../../../api/discovery';
 import { getErrorCode } from '../../../api/errors';
 import { useGetEventQuery } from '../../../api/events';
@@ -16,6 +15,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { hasCriteriaBesides } from '../searchCriteria';
 import type { EventPlanLink } from '../useDiscoverState';
+import { SaveSearchBanner } from './SaveSearchBanner';
 
 const LIST_LAYOUTS = {
   service: { rowGap: 'xl', skeleton: <PhotoCardListSkeleton format="wide" /> },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 
-import { SavedSearchCard } from './SavedSearchCard';
 import type { SavedSearchResponse } from '../../../api/generated';
 import { useSavedSearchesInfiniteQuery } from '../../../api/savedSearches';
 import { Button } from '../../../components/controls/Button';
@@ -10,6 +9,7 @@ import { CardListSkeleton } from '../../../components/feedback/Skeleton';
 import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { SavedSearchCard } from './SavedSearchCard';
 
 const renderSavedSearch = (savedSearch: SavedSearchResponse) => (
   <SavedSearchCard key={savedSearch.id} savedSearch={savedSearch} />

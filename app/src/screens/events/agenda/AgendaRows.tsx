@@ -3,7 +3,6 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo from 'lucide-react-native/icons/undo-2';
 
-import type { AgendaEntry } from './agendaDays';
 import type {
   AgendaBookingEntry,
   AgendaEventEntry,
@@ -18,6 +17,7 @@ import type { CalendarDate } from '../../../i18n/calendarDates';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
+import type { AgendaEntry } from './agendaDays';
 
 /** Shows `entry` on `date`, which is one of its days. */
 export function AgendaRow({ entry, date }: { entry: AgendaEntry; date: CalendarDate }) {

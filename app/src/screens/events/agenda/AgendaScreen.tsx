@@ -5,9 +5,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type AgendaDay, DAYS_PER_WEEK, getConflictLabel, listWeekDays } from './agendaDays';
-import { AgendaRow } from './AgendaRows';
-import { DayStrip } from './DayStrip';
 import { useAgendaQuery } from '../../../components/agenda/useAgendaQuery';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -31,6 +28,9 @@ import {
 import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { BrowseEventsButton } from '../BrowseEventsButton';
+import { type AgendaDay, DAYS_PER_WEEK, getConflictLabel, listWeekDays } from './agendaDays';
+import { AgendaRow } from './AgendaRows';
+import { DayStrip } from './DayStrip';
 
 // How far past the selected week the screen searches for the next entry.
 const LOOKAHEAD_DAY_COUNT = 365;

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { type AgendaDay, getConflictLabel } from './agendaDays';
 import { Row } from '../../../components/primitives/Flex';
 import { Text } from '../../../components/primitives/Text';
 import { Touchable } from '../../../components/primitives/Touchable';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { createStyles } from '../../../theme/createStyles';
 import { radius, spacing } from '../../../theme/tokens';
+import { type AgendaDay, getConflictLabel } from './agendaDays';
 
 const DOT_SIZE = 6;
 

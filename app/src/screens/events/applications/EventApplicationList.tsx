@@ -5,7 +5,6 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
-import { ApplicantCard } from './ApplicantCard';
 import { useEventApplicationsInfiniteQuery } from '../../../api/applications';
 import type { ApplicationResponse, ApplicationStatus, EventResponse } from '../../../api/generated';
 import { getPageItems } from '../../../api/pagination';
@@ -20,6 +19,7 @@ import { useShareMenuItem } from '../../../components/listings/useShareMenuItem'
 import { OptionsSheet } from '../../../components/sheets/OptionsSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { ApplicantCard } from './ApplicantCard';
 
 const STATUSES: ApplicationStatus[] = ['pending', 'accepted', 'rejected', 'withdrawn'];
 

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EventOverview } from './EventOverview';
-import { OwnApplicationCard, WithdrawButton } from './OwnApplication';
 import { useEventApplicationsInfiniteQuery } from '../../../api/applications';
 import { useGetEventQuery } from '../../../api/events';
 import type { EventResponse } from '../../../api/generated';
@@ -19,6 +17,8 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
 import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
+import { EventOverview } from './EventOverview';
+import { OwnApplicationCard, WithdrawButton } from './OwnApplication';
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   const { eventId } = route.params;

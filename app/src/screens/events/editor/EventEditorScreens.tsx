@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
-import { EventFields } from './EventFields';
-import { buildEventRequest, type EventValues, useEventForm } from './useEventForm';
 import {
   useCreateEventMutation,
   useGetEventQuery,
@@ -20,6 +18,8 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { RootScreenProps } from '../../routes';
+import { EventFields } from './EventFields';
+import { buildEventRequest, type EventValues, useEventForm } from './useEventForm';
 
 // A change to any of these fields moves the event, and the server notifies everyone affected.
 const TIME_AND_LOCATION_FIELDS = ['startsAt', 'endsAt', 'city', 'venue'] as const;

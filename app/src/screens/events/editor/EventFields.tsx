@@ -1,8 +1,6 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type Control, useController } from 'react-hook-form';
 
-import { ScheduleFields } from './ScheduleFields';
-import type { EventValues } from './useEventForm';
 import type { EventResponse } from '../../../api/generated';
 import { API_LIMITS } from '../../../api/generatedLimits';
 import { CityField } from '../../../components/cities/CityField';
@@ -13,6 +11,8 @@ import { PhotoField } from '../../../components/photos/PhotoField';
 import { CardList } from '../../../components/primitives/Card';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { ScheduleFields } from './ScheduleFields';
+import type { EventValues } from './useEventForm';
 
 const LIMITS = API_LIMITS.EventCreateRequest;
 

@@ -3,13 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type Control, useController, type UseControllerReturn } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-  combineDateAndTime,
-  DEFAULT_DURATION_MILLISECONDS,
-  getDefaultStart,
-  isPastInstant,
-} from './eventTimes';
-import type { EventValues } from './useEventForm';
 import type { EventResponse } from '../../../api/generated';
 import { DateTimeSheet } from '../../../components/forms/DateTimeSheet';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
@@ -17,6 +10,13 @@ import { PickerButton } from '../../../components/forms/PickerField';
 import { Row } from '../../../components/primitives/Flex';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
+import {
+  combineDateAndTime,
+  DEFAULT_DURATION_MILLISECONDS,
+  getDefaultStart,
+  isPastInstant,
+} from './eventTimes';
+import type { EventValues } from './useEventForm';
 
 interface ScheduleFieldsProps {
   control: Control<EventValues>;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 
-import { PlanView } from './PlanView';
 import { useGetEventPlanQuery } from '../../../api/events';
 import type { EventResponse } from '../../../api/generated';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -20,6 +19,7 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import type { RootParams, RootScreenProps } from '../../routes';
 import { EventApplicationList } from '../applications/EventApplicationList';
 import { useEventText } from '../useEventText';
+import { PlanView } from './PlanView';
 
 const THUMBNAIL_SIZE = 64;
 

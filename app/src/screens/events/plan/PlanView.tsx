@@ -4,7 +4,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Speaker from 'lucide-react-native/icons/speaker';
 import Users from 'lucide-react-native/icons/users';
 
-import { PlanSummaryCard } from './PlanSummaryCard';
 import type { EventPlanResponse, EventResponse } from '../../../api/generated';
 import { removePastDays } from '../../../components/calendar/dateRange';
 import { TextButton } from '../../../components/controls/TextButton';
@@ -21,6 +20,7 @@ import { CardList } from '../../../components/primitives/Card';
 import { IconTile } from '../../../components/primitives/IconTile';
 import { ListRow } from '../../../components/primitives/ListRow';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { PlanSummaryCard } from './PlanSummaryCard';
 
 interface PlanSectionProps {
   plan: EventPlanResponse;

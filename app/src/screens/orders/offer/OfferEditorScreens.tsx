@@ -1,4 +1,3 @@
-import { OfferForm } from './OfferForm';
 import type { OfferCreateRequest } from '../../../api/generated';
 import {
   useCreateOfferMutation,
@@ -16,6 +15,7 @@ import { getKyivDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
+import { OfferForm } from './OfferForm';
 
 export function NewOfferScreen({ route, navigation }: RootScreenProps<'NewOffer'>) {
   const { orderId } = route.params;

@@ -1,6 +1,3 @@
-import { OrderMenu } from './OrderMenu';
-import { OwnerOrderView } from './OwnerOrderView';
-import { PerformerOrderView } from './PerformerOrderView';
 import { useGetOrderQuery } from '../../../api/orders';
 import { FavoriteButton } from '../../../components/cards/FavoriteButton';
 import { getVisibleData, QueryState } from '../../../components/feedback/QueryState';
@@ -9,6 +6,9 @@ import { Screen } from '../../../components/layout/Screen';
 import { useAccount } from '../../../store/hooks';
 import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
+import { OrderMenu } from './OrderMenu';
+import { OwnerOrderView } from './OwnerOrderView';
+import { PerformerOrderView } from './PerformerOrderView';
 
 export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
   const { orderId } = route.params;

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 
-import { OrderFields, useOrderForm } from './OrderFields';
-import { getSavedMessageKey } from './savedMessage';
 import type { OrderResponse } from '../../../api/generated';
 import {
   useCreateOrderMutation,
@@ -18,6 +16,8 @@ import { FormContent, FormSkeleton } from '../../../components/forms/FormContent
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { RootScreenProps } from '../../routes';
+import { OrderFields, useOrderForm } from './OrderFields';
+import { getSavedMessageKey } from './savedMessage';
 
 export function NewOrderScreen({ route, navigation }: RootScreenProps<'NewOrder'>) {
   const { targetPerformerId, targetPerformerName, eventId, ...initialValues } = route.params ?? {};

@@ -4,8 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 
-import { OrderSummary } from './OrderSummary';
-import { getSavedMessageKey } from './savedMessage';
 import type { OfferSort, OrderResponse } from '../../../api/generated';
 import { useOrderOffersInfiniteQuery } from '../../../api/offers';
 import { usePublishOrderMutation } from '../../../api/orders';
@@ -27,6 +25,8 @@ import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OfferCard } from '../offer/OfferCard';
 import { findOfferHighlight } from '../offer/offerHighlight';
+import { OrderSummary } from './OrderSummary';
+import { getSavedMessageKey } from './savedMessage';
 
 const OFFER_SORTS: OfferSort[] = ['price', 'rating'];
 

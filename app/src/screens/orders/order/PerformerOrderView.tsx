@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 
-import { OrderSummary } from './OrderSummary';
 import type { OrderResponse } from '../../../api/generated';
 import { useOrderOffersInfiniteQuery } from '../../../api/offers';
 import { useDeclineOrderMutation } from '../../../api/orders';
@@ -20,6 +19,7 @@ import { UserRow } from '../../../components/users/UserRow';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { OfferCard } from '../offer/OfferCard';
+import { OrderSummary } from './OrderSummary';
 
 export function PerformerOrderView({
   order,

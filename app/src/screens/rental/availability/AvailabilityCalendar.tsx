@@ -1,4 +1,3 @@
-import { getLastBookableDate, useShortageText } from './availability';
 import type { AvailabilityResponse } from '../../../api/generated';
 import type { DayNote } from '../../../components/calendar/CalendarDay';
 import type { DateRange } from '../../../components/calendar/dateRange';
@@ -8,6 +7,7 @@ import { SkeletonBlock } from '../../../components/feedback/Skeleton';
 import { showToast } from '../../../components/feedback/toast';
 import type { CalendarDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { getLastBookableDate, useShortageText } from './availability';
 
 const CALENDAR_HEIGHT = 320;
 

@@ -1,13 +1,13 @@
 import { type Control, type FieldPath, useController, useWatch } from 'react-hook-form';
 
-import { getBookableRange, useAvailabilityQuery, useShortageText } from './availability';
-import { AvailabilityCalendar } from './AvailabilityCalendar';
 import type { EquipmentResponse } from '../../../api/generated';
 import { type DateRange, includesDate } from '../../../components/calendar/dateRange';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { countDays } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { parseQuantity, QuantityField } from '../QuantityField';
+import { getBookableRange, useAvailabilityQuery, useShortageText } from './availability';
+import { AvailabilityCalendar } from './AvailabilityCalendar';
 
 const MAX_RESERVATION_DAY_COUNT = 365;
 

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { hasOwnerActions, OwnerActions } from './OwnerActions';
-import { ShortageBanner } from './ShortageBanner';
 import type { BookingResponse } from '../../../api/generated';
 import { getBookingStage } from '../../../components/bookings/bookingStage';
 import { BookingStatusTag } from '../../../components/bookings/BookingStatusTag';
@@ -12,6 +10,8 @@ import { useUserName } from '../../../components/users/useUserName';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
+import { hasOwnerActions, OwnerActions } from './OwnerActions';
+import { ShortageBanner } from './ShortageBanner';
 
 export function BookingCard({ booking }: { booking: BookingResponse }) {
   const { formatDateRange, formatPrice } = useTranslation();

@@ -3,11 +3,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
-import { BookingMenu } from './BookingMenu';
-import { BookingTimeline } from './BookingTimeline';
-import { hasOwnerActions, OwnerActions } from './OwnerActions';
-import { PriceBreakdown } from './PriceBreakdown';
-import { ShortageBanner } from './ShortageBanner';
 import { useGetBookingQuery } from '../../../api/bookings';
 import type { BookingResponse } from '../../../api/generated';
 import { getBookingStage } from '../../../components/bookings/bookingStage';
@@ -30,6 +25,11 @@ import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
 import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
+import { BookingMenu } from './BookingMenu';
+import { BookingTimeline } from './BookingTimeline';
+import { hasOwnerActions, OwnerActions } from './OwnerActions';
+import { PriceBreakdown } from './PriceBreakdown';
+import { ShortageBanner } from './ShortageBanner';
 
 export function BookingDetailScreen({ route }: RootScreenProps<'BookingDetail'>) {
   const { bookingId } = route.params;

@@ -1,7 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import { calculateTotal, PriceBreakdown } from './PriceBreakdown';
-import { PriceSummary } from './PriceSummary';
 import { useCreateBookingMutation } from '../../../api/bookings';
 import { useGetEquipmentQuery } from '../../../api/equipment';
 import type { EquipmentResponse } from '../../../api/generated';
@@ -22,6 +20,8 @@ import {
   type ReservationValues,
 } from '../availability/ReservationFields';
 import { parseQuantity } from '../QuantityField';
+import { calculateTotal, PriceBreakdown } from './PriceBreakdown';
+import { PriceSummary } from './PriceSummary';
 
 export function NewBookingScreen(screenProps: RootScreenProps<'NewBooking'>) {
   const { t } = useTranslation();

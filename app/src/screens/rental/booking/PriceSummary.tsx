@@ -1,8 +1,8 @@
-import { calculateTotal } from './PriceBreakdown';
 import type { DateRange } from '../../../components/calendar/dateRange';
 import { ActionBarSummary } from '../../../components/layout/ActionBar';
 import { countDays } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { calculateTotal } from './PriceBreakdown';
 
 interface PriceSummaryProps {
   dailyPrice: number;

@@ -1,4 +1,3 @@
-import { EquipmentForm } from './EquipmentForm';
 import {
   useCreateEquipmentMutation,
   useGetEquipmentQuery,
@@ -11,6 +10,7 @@ import { FormSkeleton } from '../../../components/forms/FormContent';
 import { Screen } from '../../../components/layout/Screen';
 import { useTranslation } from '../../../i18n/useTranslation';
 import type { RootScreenProps } from '../../routes';
+import { EquipmentForm } from './EquipmentForm';
 
 export function NewEquipmentScreen({ navigation }: RootScreenProps<'NewEquipment'>) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pressButton, renderApp } from '../../../test-support/renderApp';
 
@@ -15,6 +15,7 @@ test('the title of an opened sheet is announced to screen readers', async () => 
 });
 
 test('the hardware back button closes the sheet', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   await openLanguageSheet();
   const [, newestListener] = addBackListener.mock.lastCall;

@@ -19,7 +19,7 @@ def build_server_commands(*, reloads_code: bool) -> list[list[str]]:
         f"--bind={'127.0.0.1' if is_loopback_only else '0.0.0.0'}:{get_api_port()}",
         "--workers=1",
         "--graceful-timeout=1",
-        "--log-level=warning",
+        "--log-level=error",
         *(["--reload"] if reloads_code else []),
     ]
     return [

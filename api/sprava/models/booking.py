@@ -39,12 +39,14 @@ class Booking(Reservation):
             "start_date",
             "quantity",
         ),
+        # Covers the counts of an owner's bookings.
+        Index("ix_bookings_owner", "owner_id", "status", "start_date", "end_date", "renter_id"),
         Index(None, "cancelled_by_id", postgresql_where=text("cancelled_by_id IS NOT NULL")),
         Index("ix_bookings_requested", "start_date", postgresql_where=text("status = 'requested'")),
         Index("ix_bookings_approved", "end_date", postgresql_where=text("status = 'approved'")),
     )
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     renter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # The renter's event whose plan includes this booking.
     event_id: Mapped[UUID | None] = mapped_column(ForeignKey("listings.id"), index=True)

@@ -6,11 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import (
     CheckConstraint,
+    ColumnElement,
     Computed,
     Connection,
     Double,
     ForeignKey,
     Index,
+    and_,
     event,
     inspect,
     text,
@@ -139,6 +141,11 @@ class Listing(Entity):
     def get_listing_type(cls) -> ListingType:
         return ListingType(str(cls.__mapper__.polymorphic_identity))
 
+    @classmethod
+    def build_owner_filter(cls, owner: User) -> ColumnElement[bool]:
+        """Match the listings of `owner`. With `listing_type`, the index skips the other types."""
+        return and_(cls.owner_id == owner.id, cls.listing_type == cls.get_listing_type())
+
     @property
     def is_deleted(self) -> bool:
         return self.deleted_at is not None
@@ -169,6 +176,17 @@ class Listing(Entity):
             value = getattr(self, name) or []
             texts += value if isinstance(value, list) else [value]
         return texts
+
+
+# The columns from which the schema `ListingSummary` is built.
+LISTING_SUMMARY_COLUMNS = (
+    Listing.listing_type,
+    Listing.title,
+    Listing.category,
+    Listing.city,
+    Listing.photos,
+    Listing.deleted_at,
+)
 
 
 @event.listens_for(Listing, "before_insert", propagate=True)

@@ -45,26 +45,36 @@ def get_deletion_summary(session: Session, user: User) -> DeletionSummary:
     def count_rows(statement: Select[Any]) -> int:
         return session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
-    listings = _select_listings(user)
+    counts_by_type = (
+        _select_listings(user)
+        .with_only_columns(Listing.listing_type, func.count())
+        .group_by(Listing.listing_type)
+    )
+    listing_counts = dict(session.execute(counts_by_type).all())
     offers = select(Offer).filter_by(performer_id=user.id, status=OfferStatus.PENDING)
     applications = (
         select(Application)
-        .join(Application.event)
+        # Joining the entity would also read `listings`.
+        .join(Event.__table__)
         .where(
             Application.applicant_id == user.id,
             Application.status.in_(ACTIVE_APPLICATION_STATUSES),
             Event.is_scheduled,
         )
     )
+    bookings = _select_cancellable_bookings(user)
+    # Counted separately, the incoming bookings need only their index.
+    incoming_booking_count = count_rows(bookings.filter_by(owner_id=user.id))
+    outgoing_booking_count = count_rows(bookings.filter_by(renter_id=user.id))
     return DeletionSummary(
-        service_count=count_rows(listings.filter_by(listing_type=ListingType.SERVICE)),
-        order_count=count_rows(listings.filter_by(listing_type=ListingType.ORDER)),
-        event_count=count_rows(listings.filter_by(listing_type=ListingType.EVENT)),
-        equipment_count=count_rows(listings.filter_by(listing_type=ListingType.EQUIPMENT)),
+        service_count=listing_counts.get(ListingType.SERVICE, 0),
+        order_count=listing_counts.get(ListingType.ORDER, 0),
+        event_count=listing_counts.get(ListingType.EVENT, 0),
+        equipment_count=listing_counts.get(ListingType.EQUIPMENT, 0),
         offer_count=count_rows(offers),
         application_count=count_rows(applications),
         project_count=count_rows(_select_ongoing_projects(user)),
-        booking_count=count_rows(_select_cancellable_bookings(user)),
+        booking_count=incoming_booking_count + outgoing_booking_count,
     )
 
 

@@ -34,7 +34,7 @@ def get_action_counts(session: Session, *, user: User) -> ActionCounts:
     due_return_count = _count_rows(session, Booking, build_awaiting_return_filter(user))
     return ActionCounts(
         orders=_count_rows(
-            session, Order, Order.owner_id == user.id, Order.pending_offer_count > 0
+            session, Order, Order.build_owner_filter(user), Order.pending_offer_count > 0
         ),
         offers=_count_rows(session, Order, build_received_order_filter(user)),
         applications=_count_rows(session, Application, build_awaiting_decision_filter(user)),

@@ -81,7 +81,7 @@ def build_awaiting_decision_filter(organizer: User) -> ColumnElement[bool]:
     return and_(
         Application.status == ApplicationStatus.PENDING,
         Application.event_id.in_(
-            select(Event.id).where(Event.owner_id == organizer.id, Event.is_scheduled)
+            select(Event.id).where(Event.build_owner_filter(organizer), Event.is_scheduled)
         ),
         build_unhidden_application_filter(organizer),
     )

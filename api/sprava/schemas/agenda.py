@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from sprava.core.clock import MARKET_TIME_ZONE
-from sprava.schemas.base import RequestSchema, ResponseSchema
+from sprava.schemas.base import RequestSchema, ResponseSchema, build_memoizing_validator
 from sprava.schemas.bookings import BookingResponse
 from sprava.schemas.events import EventResponse
 from sprava.schemas.projects import ProjectResponse
@@ -49,7 +49,9 @@ class AgendaProjectEntry(AgendaEntryResponse):
 
 class AgendaBookingEntry(AgendaEntryResponse):
     kind: Literal[AgendaEntryKind.PICK_UP, AgendaEntryKind.RETURN]
-    booking: Annotated[BookingResponse, Field(validation_alias="subject")]
+    booking: Annotated[
+        BookingResponse, Field(validation_alias="subject"), build_memoizing_validator()
+    ]
 
 
 class AgendaEventEntry(AgendaEntryResponse):

@@ -1,7 +1,16 @@
+from dataclasses import dataclass, field
 from typing import Annotated, Any, Generic, Self, TypeVar
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field, ValidationInfo, field_validator
+from pydantic import (
+    BaseModel,
+    ConfigDict,
+    Field,
+    ValidationInfo,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    field_validator,
+)
 from pydantic.alias_generators import to_camel
 from pydantic.aliases import AliasGenerator
 from pydantic_core import PydanticCustomError
@@ -51,6 +60,12 @@ class PageQuery(RequestSchema):
         return PageRequest(cursor=self.cursor, limit=self.limit)
 
 
+@dataclass(frozen=True)
+class _ResponseContext:
+    viewer_id: UUID
+    validated_entities: dict[tuple[object, object], object] = field(default_factory=dict)
+
+
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(
         alias_generator=AliasGenerator(serialization_alias=to_camel),
@@ -61,12 +76,28 @@ class ResponseSchema(BaseModel):
     @classmethod
     def build_for_viewer(cls, source: object, viewer: User) -> Self:
         """Validate `source`, keeping the fields that only `viewer` may see."""
-        return cls.model_validate(source, context=viewer.id)
+        return cls.model_validate(source, context=_ResponseContext(viewer.id))
 
 
 def is_viewer(user_id: UUID, info: ValidationInfo) -> bool:
     """Return whether `user_id` is the viewer passed to `build_for_viewer`."""
-    return user_id == info.context
+    return info.context is not None and user_id == info.context.viewer_id
+
+
+def build_memoizing_validator() -> WrapValidator:
+    """Annotate a field whose entity recurs in a response, so that it is validated only once."""
+    field_key = object()
+
+    def validate_entity(
+        entity: object, handler: ValidatorFunctionWrapHandler, info: ValidationInfo
+    ) -> object:
+        context = info.context
+        assert isinstance(context, _ResponseContext), "the schema requires build_for_viewer"
+        if (field_key, entity) not in context.validated_entities:
+            context.validated_entities[field_key, entity] = handler(entity)
+        return context.validated_entities[field_key, entity]
+
+    return WrapValidator(validate_entity)
 
 
 class PageResponse(ResponseSchema, Generic[ItemT]):

@@ -5,16 +5,17 @@ from datetime import date, datetime, time, timedelta
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, and_, cast, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Date, and_, cast, func, or_, select
+from sqlalchemy.orm import Session, joinedload
 
 from sprava.core.clock import MARKET_TIME_ZONE
 from sprava.models.application import Application, ApplicationStatus
 from sprava.models.booking import CONFIRMED_BOOKING_STATUSES, Booking
 from sprava.models.event import Event, EventStatus
+from sprava.models.listing import LISTING_SUMMARY_COLUMNS, Listing
 from sprava.models.project import Project, ProjectStatus
 from sprava.models.reservation import count_days
-from sprava.models.user import User
+from sprava.models.user import USER_SUMMARY_COLUMNS, User
 from sprava.services.availability import validate_date_range
 from sprava.services.booking_queries import select_own_bookings
 from sprava.services.projects import select_own_projects
@@ -57,6 +58,9 @@ class AgendaPeriod:
         day_count = count_days(self.start_date, self.end_date)
         return [self.start_date + timedelta(days=offset) for offset in range(day_count)]
 
+    def contains_date(self, day: date) -> bool:
+        return self.start_date <= day <= self.end_date
+
     def convert_to_date(self, instant: datetime) -> date:
         return instant.astimezone(self.time_zone).date()
 
@@ -84,20 +88,22 @@ class Agenda:
 
 def get_agenda(session: Session, *, user: User, period: AgendaPeriod) -> Agenda:
     validate_date_range(period.start_date, period.end_date, max_day_count=MAX_AGENDA_DAYS)
+    pick_ups, returns = _list_booking_entries(session, user, period)
     # The sort is stable, so this is also the order within a day.
     entries = [
-        *_list_booking_entries(session, user, period, AgendaEntryKind.PICK_UP),
+        *pick_ups,
         *_list_event_entries(session, user, period),
         *_list_project_entries(session, user, period),
-        *_list_booking_entries(session, user, period, AgendaEntryKind.RETURN),
+        *returns,
     ]
     entries.sort(key=lambda entry: entry.start_date)
-    conflict_dates = [day for day in period.list_dates() if _count_jobs(entries, day) > 1]
+    jobs = [entry for entry in entries if entry.is_job]
+    conflict_dates = [day for day in period.list_dates() if _count_entries(jobs, day) > 1]
     return Agenda(items=entries, conflict_dates=conflict_dates)
 
 
-def _count_jobs(entries: list[AgendaEntry], day: date) -> int:
-    return sum(entry.is_job and entry.start_date <= day <= entry.end_date for entry in entries)
+def _count_entries(entries: list[AgendaEntry], day: date) -> int:
+    return sum(entry.start_date <= day <= entry.end_date for entry in entries)
 
 
 def _list_project_entries(session: Session, user: User, period: AgendaPeriod) -> list[AgendaEntry]:
@@ -124,22 +130,42 @@ def _list_project_entries(session: Session, user: User, period: AgendaPeriod) ->
 
 
 def _list_booking_entries(
-    session: Session, user: User, period: AgendaPeriod, kind: AgendaEntryKind
-) -> list[AgendaEntry]:
-    entry_date = Booking.start_date if kind is AgendaEntryKind.PICK_UP else _RETURN_DATE
+    session: Session, user: User, period: AgendaPeriod
+) -> tuple[list[AgendaEntry], list[AgendaEntry]]:
+    """Return the pick-ups and the returns."""
     rows = session.execute(
         select_own_bookings(user)
-        .add_columns(entry_date)
+        .add_columns(_RETURN_DATE)
+        .options(
+            joinedload(Booking.equipment).load_only(*LISTING_SUMMARY_COLUMNS),
+            joinedload(Booking.equipment).lazyload(Listing.owner),
+            joinedload(Booking.owner).load_only(*USER_SUMMARY_COLUMNS),
+            joinedload(Booking.renter).load_only(*USER_SUMMARY_COLUMNS),
+        )
         .where(
             Booking.status.in_(CONFIRMED_BOOKING_STATUSES),
-            entry_date.between(period.start_date, period.end_date),
+            or_(
+                Booking.start_date.between(period.start_date, period.end_date),
+                _RETURN_DATE.between(period.start_date, period.end_date),
+            ),
         )
         .order_by(Booking.created_at)
-    )
-    return [
-        AgendaEntry(kind, booking, booking.equipment_name, start_date=day, end_date=day)
-        for booking, day in rows
+    ).all()
+    pick_ups = [
+        _build_booking_entry(AgendaEntryKind.PICK_UP, booking, booking.start_date)
+        for booking, _ in rows
+        if period.contains_date(booking.start_date)
     ]
+    returns = [
+        _build_booking_entry(AgendaEntryKind.RETURN, booking, return_date)
+        for booking, return_date in rows
+        if period.contains_date(return_date)
+    ]
+    return pick_ups, returns
+
+
+def _build_booking_entry(kind: AgendaEntryKind, booking: Booking, day: date) -> AgendaEntry:
+    return AgendaEntry(kind, booking, booking.equipment_name, start_date=day, end_date=day)
 
 
 def _list_event_entries(session: Session, user: User, period: AgendaPeriod) -> list[AgendaEntry]:
@@ -149,7 +175,9 @@ def _list_event_entries(session: Session, user: User, period: AgendaPeriod) -> l
         Event.ends_at > period.starts_at,
         build_readable_listing_filter(user),
     )
-    own_events = session.scalars(select(Event).where(Event.owner_id == user.id, event_filter)).all()
+    own_events = session.scalars(
+        select(Event).where(Event.build_owner_filter(user), event_filter)
+    ).all()
     applications = session.scalars(
         select(Application)
         .join(Application.event)

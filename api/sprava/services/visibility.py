@@ -111,7 +111,8 @@ def build_discoverable_listing_filter(viewer: Viewer) -> ColumnElement[bool]:
     )
     return and_(
         Listing.visibility == Visibility.PUBLIC,
-        or_(Listing.expires_at.is_(None), Listing.expires_at > current_time),
+        # Also matches NULL. With an OR, PostgreSQL can scan the sort index once for each operand.
+        (Listing.expires_at <= current_time).is_not(True),
         build_content_filter(viewer, content_id=Listing.id, author_id=Listing.owner_id),
     )
 

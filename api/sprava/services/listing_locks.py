@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, union_all
 from sqlalchemy.orm import Session
 
 from sprava.models.application import Application
@@ -26,7 +26,9 @@ def lock_involved_listings(session: Session, *users: User) -> None:
     session.expire_all()
 
 
-def build_involved_listing_filter(*user_ids: UUID) -> ColumnElement[bool]:
+def build_involved_listing_filter(
+    *user_ids: UUID | SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
     """Match the listings that one of `user_ids` owns, received or responded to.
 
     Unlike an OR across these tables, the union uses their indexes.

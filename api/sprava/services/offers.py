@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, or_, select
 from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.clock import get_current_date
@@ -22,7 +23,7 @@ from sprava.services.dates import reject_past_date
 from sprava.services.entities import FieldValues, apply_changes, fetch_entity, lock_entity
 from sprava.services.notifications import notify_user
 from sprava.services.users import require_role
-from sprava.services.visibility import build_content_filter
+from sprava.services.visibility import BOUND_VIEWER, Viewer, build_content_filter
 
 
 class OfferSort(StrEnum):
@@ -174,18 +175,23 @@ def notify_pending_performers(session: Session, order: Order, kind: Notification
 
 def update_offer_counts(session: Session, order: Order) -> None:
     """Recount the offers of the locked `order`."""
-    is_unhidden = build_unhidden_offer_filter(order.owner)
     order.offer_count, order.owner_offer_count, order.pending_offer_count = session.execute(
-        select(
-            func.count().filter(Offer.status != OfferStatus.WITHDRAWN),
-            func.count().filter(Offer.status != OfferStatus.WITHDRAWN, is_unhidden),
-            func.count().filter(Offer.status == OfferStatus.PENDING, is_unhidden),
-        ).where(Offer.order_id == order.id)
+        _select_offer_counts(), {"order_id": order.id, "viewer_id": order.owner_id}
     ).one()
 
 
-def build_unhidden_offer_filter(viewer: User) -> ColumnElement[bool]:
+def build_unhidden_offer_filter(viewer: Viewer) -> ColumnElement[bool]:
     return build_content_filter(viewer, content_id=Offer.id, author_id=Offer.performer_id)
+
+
+@cache
+def _select_offer_counts() -> Select[int, int, int]:
+    is_unhidden = build_unhidden_offer_filter(BOUND_VIEWER)
+    return select(
+        func.count().filter(Offer.status != OfferStatus.WITHDRAWN),
+        func.count().filter(Offer.status != OfferStatus.WITHDRAWN, is_unhidden),
+        func.count().filter(Offer.status == OfferStatus.PENDING, is_unhidden),
+    ).where(Offer.order_id == bindparam("order_id"))
 
 
 def _select_visible_offers(viewer: User) -> Select[Offer]:

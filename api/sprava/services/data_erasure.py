@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import Text, cast, delete, exists, or_, select, union_all, update
+from sqlalchemy import cast, delete, exists, or_, select, union_all, update
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
@@ -90,9 +90,7 @@ def erase_account(session: Session, user: User) -> None:
         # A queued one-time code has no `user_id`.
         delete(OutboxEntry).where(OutboxEntry.payload["recipient"].astext == email),
         # The stored responses of other users embed this user's name and photos.
-        delete(IdempotencyRecord).where(
-            cast(IdempotencyRecord.response_body, Text).contains(str(user.id))
-        ),
+        delete(IdempotencyRecord).where(IdempotencyRecord.referenced_ids.contains([str(user.id)])),
     ):
         session.execute(statement)
 

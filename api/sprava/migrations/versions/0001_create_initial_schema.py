@@ -119,6 +119,15 @@ def upgrade() -> None:
         sa.Column("path", sa.Text(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("response_body", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column(
+            "referenced_ids",
+            postgresql.JSONB(astext_type=sa.Text()),
+            sa.Computed(
+                "jsonb_path_query_array(response_body, 'strict $.** ? (@ like_regex \"^[0-9a-f-]{36}$\")')",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")
@@ -133,6 +142,13 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_referenced_ids"),
+        "idempotency_records",
+        ["referenced_ids"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "listings",
@@ -862,7 +878,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("cancelled_by_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
-    op.create_index(op.f("ix_bookings_owner_id"), "bookings", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_bookings_owner",
+        "bookings",
+        ["owner_id", "status", "start_date", "end_date", "renter_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_bookings_renter_id"), "bookings", ["renter_id"], unique=False)
     op.create_index(
         "ix_bookings_requested",
@@ -1198,7 +1219,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'requested'"),
     )
     op.drop_index(op.f("ix_bookings_renter_id"), table_name="bookings")
-    op.drop_index(op.f("ix_bookings_owner_id"), table_name="bookings")
+    op.drop_index("ix_bookings_owner", table_name="bookings")
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
     op.drop_index(
         op.f("ix_bookings_cancelled_by_id"),
@@ -1316,6 +1337,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("visibility = 'public' AND true"),
     )
     op.drop_table("listings")
+    op.drop_index(
+        op.f("ix_idempotency_records_referenced_ids"),
+        table_name="idempotency_records",
+        postgresql_using="gin",
+    )
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")

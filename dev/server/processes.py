@@ -18,6 +18,8 @@ def build_server_commands(*, reloads_code: bool) -> list[list[str]]:
         f"--config={API_DIRECTORY / 'gunicorn.conf.py'}",
         f"--bind={'127.0.0.1' if is_loopback_only else '0.0.0.0'}:{get_api_port()}",
         "--workers=1",
+        # Without a proxy, a client can reuse a connection just as the default 2 s close it.
+        "--keep-alive=330",
         "--graceful-timeout=1",
         "--log-level=error",
         *(["--reload"] if reloads_code else []),

@@ -1,9 +1,10 @@
 """Loading, locking and updating of any entity."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any, TypeVar
+from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, literal, select
 from sqlalchemy.orm import Session, object_mapper
 
 from sprava.core.errors import ApiError, ErrorCode
@@ -21,6 +22,13 @@ def fetch_entity(session: Session, statement: Select[EntityT], **parameters: obj
     if entity is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     return entity
+
+
+def list_entities(session: Session, model: type[EntityT], ids: Sequence[UUID]) -> Sequence[EntityT]:
+    if not ids:
+        return []
+    # One array parameter, because a statement takes at most 65,535 parameters.
+    return session.scalars(select(model).where(model.id == any_(literal(ids, ARRAY(Uuid))))).all()
 
 
 def lock_entity(session: Session, entity: Entity) -> None:

@@ -1,6 +1,15 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from sprava.models.application import Application
@@ -10,17 +19,15 @@ from sprava.models.offer import Offer
 from sprava.models.user import User
 
 
-def lock_involved_listings(session: Session, *users: User) -> None:
-    """Lock every listing that one of `users` owns, received or responded to.
+def lock_involved_listings(session: Session, user: User, other_user: User | None = None) -> None:
+    """Lock every listing that `user` or `other_user` owns, received or responded to.
 
     A transaction that changes several listings calls this first: one ascending lock order rules
     out deadlocks.
     """
     session.execute(
-        select(Listing.id)
-        .where(build_involved_listing_filter(*(user.id for user in users)))
-        .order_by(Listing.id)
-        .with_for_update(key_share=True)
+        _select_involved_ids_for_update(),
+        {"user_id": user.id, "other_user_id": (other_user or user).id},
     )
     # Entities loaded before the lock may be stale.
     session.expire_all()
@@ -41,3 +48,14 @@ def build_involved_listing_filter(
         select(Booking.equipment_id).where(Booking.renter_id.in_(user_ids)),
     )
     return Listing.id.in_(listing_ids)
+
+
+@cache
+def _select_involved_ids_for_update() -> Select[UUID]:
+    user_ids = (bindparam("user_id", type_=Uuid), bindparam("other_user_id", type_=Uuid))
+    return (
+        select(Listing.id)
+        .where(build_involved_listing_filter(*user_ids))
+        .order_by(Listing.id)
+        .with_for_update(key_share=True)
+    )

@@ -31,6 +31,7 @@ from sprava.models.user import User
 from sprava.services.application_cleanup import end_hidden_applications
 from sprava.services.applications import update_application_counts
 from sprava.services.bookings import mark_booking_cancelled, mark_booking_declined
+from sprava.services.entities import list_entities
 from sprava.services.listing_locks import build_involved_listing_filter
 from sprava.services.notifications import notify_user
 from sprava.services.offers import (
@@ -67,9 +68,12 @@ def refresh_proposal_counts(
 ) -> None:
     """Recount the offers and applications between `user_id` and `other_user_id` or anyone."""
     parties = _bind_parties(user_id, other_user_id)
-    for order in session.scalars(_select_orders_with_offers(), parties).all():
+    # Selecting the entities directly would add joins that take longer to plan than to run.
+    order_ids = session.scalars(_select_offer_order_ids(), parties).all()
+    for order in list_entities(session, Order, order_ids):
         update_offer_counts(session, order)
-    for event in session.scalars(_select_events_with_applications(), parties).all():
+    event_ids = session.scalars(_select_application_event_ids(), parties).all()
+    for event in list_entities(session, Event, event_ids):
         update_application_counts(session, event)
 
 
@@ -143,21 +147,23 @@ def _select_booking_requests() -> Select[Booking]:
 
 
 @cache
-def _select_orders_with_offers() -> Select[Order]:
-    order_ids = (
-        select(Offer.order_id).join(Offer.order).where(_build_response_filter(Offer.performer_id))
+def _select_offer_order_ids() -> Select[UUID]:
+    return (
+        select(Offer.order_id)
+        .distinct()
+        .join(Listing, Listing.id == Offer.order_id)
+        .where(_build_response_filter(Offer.performer_id))
     )
-    return select(Order).where(Order.id.in_(order_ids))
 
 
 @cache
-def _select_events_with_applications() -> Select[Event]:
-    event_ids = (
+def _select_application_event_ids() -> Select[UUID]:
+    return (
         select(Application.event_id)
-        .join(Application.event)
+        .distinct()
+        .join(Listing, Listing.id == Application.event_id)
         .where(_build_response_filter(Application.applicant_id))
     )
-    return select(Event).where(Event.id.in_(event_ids))
 
 
 def _build_response_filter(sender_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:

@@ -2,10 +2,12 @@ import { en } from '../../app/src/i18n/en';
 import { uk } from '../../app/src/i18n/uk';
 import { API_URL, ROOT_DIRECTORY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { scaleText } from './scaleText';
 
 // Longer than the image fade-in and the interval between writes of the cache.
 const SETTLE_MILLISECONDS = 600;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 1.3;
 
 export async function waitForContent(page) {
   await expect(page.getByRole('button').first()).toBeVisible();
@@ -40,6 +42,7 @@ async function reloadWithoutCache(page, handleApiRequest) {
 }
 
 async function saveThemesAndSizes(page, name) {
+  const regularViewport = page.viewportSize();
   await saveScreenshot(page, name);
 
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -50,6 +53,15 @@ async function saveThemesAndSizes(page, name) {
   await page.setViewportSize(SMALL_VIEWPORT);
   await page.waitForTimeout(SETTLE_MILLISECONDS);
   await saveScreenshot(page, `${name}.small`);
+
+  // Ukrainian has the longer labels.
+  if (test.info().project.name === 'uk') {
+    await page.setViewportSize(regularViewport);
+    await page.waitForTimeout(SETTLE_MILLISECONDS);
+    await scaleText(page, LARGE_FONT_SCALE);
+    await page.waitForTimeout(SETTLE_MILLISECONDS);
+    await saveScreenshot(page, `${name}.large-text`);
+  }
 }
 
 async function saveQueryStates(page, name) {
@@ -69,7 +81,7 @@ async function saveQueryStates(page, name) {
   await saveScreenshot(page, `${name}-loading`);
 }
 
-/** Captures the page that `openScreen` returns in each language, theme and size. */
+/** Captures the page that `openScreen` returns in each language, theme, window and text size. */
 export function captureScreen(name, openScreen) {
   defineCapture(name, {}, openScreen, saveThemesAndSizes);
 }

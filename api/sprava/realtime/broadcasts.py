@@ -7,18 +7,23 @@ from flask import current_app
 from flask_socketio import SocketIO
 from pydantic import BaseModel
 
+from sprava.models.conversation import Conversation
 from sprava.models.message import Message
 from sprava.models.notification import Notification
 from sprava.realtime.rooms import get_auth_session_room, get_user_room
 from sprava.schemas.chat import MessageResponse
 from sprava.schemas.notifications import NotificationResponse
+from sprava.schemas.socket_payloads import ConversationChangedEvent
 from sprava.services.auth_sessions import auth_sessions_revoked
-from sprava.services.messages import message_created
+from sprava.services.conversations import conversation_changed
+from sprava.services.messages import message_created, message_removed
 from sprava.services.notifications import notification_created
 
 
 def connect_broadcast_signals() -> None:
     message_created.connect(_broadcast_message)
+    message_removed.connect(_broadcast_message_removal)
+    conversation_changed.connect(_broadcast_conversation_change)
     notification_created.connect(_broadcast_notification)
     auth_sessions_revoked.connect(_disconnect_auth_sessions)
 
@@ -39,6 +44,16 @@ def _get_socket_server() -> SocketIO:
 def _broadcast_message(message: Message) -> None:
     payload = MessageResponse.model_validate(message)
     emit_to_users("message:new", payload, message.conversation.participant_ids)
+
+
+def _broadcast_message_removal(message: Message) -> None:
+    payload = MessageResponse.model_validate(message)
+    emit_to_users("message:removed", payload, message.conversation.participant_ids)
+
+
+def _broadcast_conversation_change(conversation: Conversation) -> None:
+    payload = ConversationChangedEvent(conversation_id=conversation.id)
+    emit_to_users("conversation:changed", payload, conversation.participant_ids)
 
 
 def _broadcast_notification(notification: Notification) -> None:

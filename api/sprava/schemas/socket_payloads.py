@@ -61,6 +61,12 @@ class TypingEvent(ResponseSchema):
     conversation_id: UUID
 
 
+class ConversationChangedEvent(ResponseSchema):
+    """`conversation:changed`, from the server to both participants, who then fetch it again."""
+
+    conversation_id: UUID
+
+
 # Added to the OpenAPI components, from which the app's socket types are generated.
 SOCKET_PAYLOAD_SCHEMAS: tuple[type[BaseModel], ...] = (
     SocketAuthRequest,
@@ -71,4 +77,5 @@ SOCKET_PAYLOAD_SCHEMAS: tuple[type[BaseModel], ...] = (
     ErrorAcknowledgement,
     MessageReadEvent,
     TypingEvent,
+    ConversationChangedEvent,
 )

@@ -23,6 +23,7 @@ from sprava.services.auth_sessions import find_user_by_email
 from sprava.services.booking_queries import select_own_bookings
 from sprava.services.bookings import mark_booking_cancelled
 from sprava.services.content_removal import remove_listing
+from sprava.services.conversations import announce_restriction_change
 from sprava.services.entities import lock_entity
 from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.projects import cancel_project, select_own_projects
@@ -104,6 +105,7 @@ def delete_account(session: Session, user_id: UUID) -> None:
         remove_listing(session, listing)
 
     data_erasure.erase_account(session, user)
+    announce_restriction_change(session, user)
 
 
 def delete_account_by_email(session: Session, email: str) -> bool:

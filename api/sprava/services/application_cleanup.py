@@ -15,6 +15,12 @@ def withdraw_user_applications(session: Session, applicant: User) -> None:
     _end_applications(session, applicant, Application.applicant_id == applicant.id)
 
 
+def reject_received_applications(session: Session, organizer: User) -> None:
+    """Reject the pending applications to the events of `organizer`; accepted ones remain."""
+    is_pending = Application.status == ApplicationStatus.PENDING
+    _end_applications(session, organizer, is_pending, Event.owner_id == organizer.id)
+
+
 def end_applications_between(session: Session, *, blocker: User, blocked_user: User) -> None:
     user_ids = (blocker.id, blocked_user.id)
     _end_applications(

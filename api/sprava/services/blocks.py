@@ -10,6 +10,7 @@ from sprava.models.block import Block
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.application_cleanup import end_applications_between
+from sprava.services.conversations import announce_restriction_change
 from sprava.services.entities import fetch_entity
 from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.proposal_cleanup import end_pending_proposals, refresh_proposal_counts
@@ -39,11 +40,12 @@ def block_user(session: Session, *, user_id: UUID, blocker: User) -> None:
     end_pending_proposals(session, blocker, other_user=blocked_user)
     end_applications_between(session, blocker=blocker, blocked_user=blocked_user)
     refresh_proposal_counts(session, blocker.id, user_id)
+    announce_restriction_change(session, blocker, user_id)
 
 
 def unblock_user(session: Session, *, user_id: UUID, blocker: User) -> None:
     lock_involved_listings(session, blocker)
-    session.execute(
-        delete(Block).where(Block.blocker_id == blocker.id, Block.blocked_id == user_id)
-    )
-    refresh_proposal_counts(session, blocker.id, user_id)
+    statement = delete(Block).filter_by(blocker_id=blocker.id, blocked_id=user_id)
+    if session.scalar(statement.returning(Block.id)):
+        refresh_proposal_counts(session, blocker.id, user_id)
+        announce_restriction_change(session, blocker, user_id)

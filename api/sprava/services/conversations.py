@@ -2,13 +2,15 @@
 
 from collections.abc import Sequence
 from enum import StrEnum
-from functools import cache
+from functools import cache, partial
 from uuid import UUID
 
+from blinker import Signal
 from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, lazyload
 
+from sprava.core.database import run_after_commit
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.models.application import Application
 from sprava.models.block import Block
@@ -35,6 +37,9 @@ _SELECT_BLOCKS = select(Block.blocker_id, Block.blocked_id).where(
         and_(Block.blocked_id == _SENDER_ID, Block.blocker_id.in_(_RECIPIENT_IDS)),
     )
 )
+
+# Sent after commit. The sender is the Conversation whose SendRestriction may have changed.
+conversation_changed = Signal()
 
 
 class SendRestriction(StrEnum):
@@ -123,6 +128,27 @@ def require_available_recipient(session: Session, *, sender: User, recipient: Us
     restrictions = get_send_restrictions(session, sender=sender, recipients=[recipient])
     if restriction := restrictions.get(recipient.id):
         raise ApiError(ErrorCode.RECIPIENT_UNAVAILABLE, f"chat.recipient_{restriction}")
+
+
+def announce_restriction_change(
+    session: Session, user: User, other_user_id: UUID | None = None
+) -> None:
+    """Signal each conversation of `user` with `other_user_id`, or with anyone."""
+    statement = (
+        select_own_conversations(user)
+        # A conversation without messages is known only to the user who opened it.
+        .where(Conversation.last_sequence > 0)
+        .options(lazyload(Conversation.participants))
+    )
+    if other_user_id:
+        statement = statement.where(
+            or_(
+                Conversation.lower_user_id == other_user_id,
+                Conversation.higher_user_id == other_user_id,
+            )
+        )
+    for conversation in session.scalars(statement):
+        run_after_commit(session, partial(conversation_changed.send, conversation))
 
 
 def build_visible_message_filter(viewer: User) -> ColumnElement[bool]:

@@ -32,6 +32,7 @@ _SELECT_SENT_MESSAGE = select(Message).where(
 
 # Sent after commit. The sender is the Message.
 message_created = Signal()
+message_removed = Signal()
 
 
 def get_message(session: Session, *, message_id: UUID, viewer: User) -> Message:
@@ -149,3 +150,4 @@ def remove_message(session: Session, message: Message) -> None:
     message.text = ""
     message.photo = message.photo_width = message.photo_height = None
     message.removed_at = get_current_time()
+    run_after_commit(session, lambda: message_removed.send(message))

@@ -15,9 +15,11 @@ from sprava.models.report import Report, ReportDecision
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
 from sprava.services.application_cleanup import (
+    reject_received_applications,
     withdraw_user_applications,
 )
 from sprava.services.auth_sessions import revoke_all_auth_sessions
+from sprava.services.conversations import announce_restriction_change
 from sprava.services.entities import fetch_entity
 from sprava.services.listing_locks import lock_involved_listings
 from sprava.services.outbox import enqueue_mail
@@ -41,6 +43,7 @@ def suspend_user(session: Session, user: User, *, reason: str) -> None:
 
     end_pending_proposals(session, user)
     withdraw_user_applications(session, user)
+    reject_received_applications(session, user)
     _set_suspension(session, user, suspended_at=get_current_time(), reason=reason)
     revoke_all_auth_sessions(session, user)
     _enqueue_notice(session, user, "moderation.suspended_subject", "errors.account_suspended")
@@ -73,6 +76,7 @@ def _set_suspension(
     refresh_proposal_counts(session, user.id)
     for reviewed_user in reviewed_users:
         update_rating(session, reviewed_user)
+    announce_restriction_change(session, user)
 
 
 def _select_suspended_users() -> Select[User]:

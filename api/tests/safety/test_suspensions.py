@@ -55,6 +55,15 @@ def test_suspension_withdraws_sent_proposal(proposal_type, user):
     assert proposal.status == proposal_type.withdrawn_status
 
 
+@pytest.mark.parametrize("proposal_type", PROPOSAL_TYPES, ids=str)
+def test_suspension_declines_received_proposal(proposal_type, user):
+    proposal = proposal_type.create(UserFactory(), user)
+
+    suspend_user(user)
+
+    assert proposal.status == proposal_type.declined_status
+
+
 def test_offer_during_suspension_is_refused(session, user):
     path = f"/orders/{OrderFactory().id}/offers"
     post_offer = partial(create_client(user).post, path, json={"price": 900})

@@ -1,6 +1,9 @@
 // Generated from api/openapi.json by `npm run generate:api`.
 import type * as Api from './generated';
 
+export type ConversationChangedEvent = {
+  conversationId: string;
+};
 export type ErrorAcknowledgement = {
   error: Api.ErrorResponse;
 };

@@ -3,6 +3,7 @@ import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createOrder } from './support/orders';
 import {
+  backgroundAndResumeApp,
   findField,
   findTabBarItem,
   findText,
@@ -34,6 +35,8 @@ async function openCachedOrderList(openApp) {
   const order = await createOrder(owner, { description: ORDER_DESCRIPTION });
   const page = await openApp({ user: viewer });
   await selectSegment(page, 'Orders');
+  await findCard(page, order.title).waitFor();
+  await backgroundAndResumeApp(page);
   await page.waitForFunction((id) => localStorage.getItem('persist:cache')?.includes(id), order.id);
   return { page, order };
 }

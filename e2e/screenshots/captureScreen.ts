@@ -4,7 +4,7 @@ import { API_URL, ROOT_DIRECTORY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { scaleText } from './scaleText';
 
-// Longer than the image fade-in and the interval between writes of the cache.
+// Longer than the image fade-in.
 const SETTLE_MILLISECONDS = 600;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_FONT_SCALE = 1.3;

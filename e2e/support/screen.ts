@@ -37,3 +37,13 @@ export async function pickDateTime(page, value) {
   await findSheet(page).locator('input').fill(value);
   await pressButton(findSheet(page), 'Done');
 }
+
+/** Sends the app to the background, where it writes its offline cache, and brings it back. */
+export function backgroundAndResumeApp(page) {
+  return page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}

@@ -55,8 +55,7 @@ export function Photo({ url, size, isPrivate, fallback, style, ...imageProps }: 
         headers: token ? { Authorization: `Bearer ${token}` } : undefined,
       }}
       recyclingKey={url}
-      // The disk cache would keep a private photo after sign-out.
-      cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+      cachePolicy="memory-disk"
       transition={duration.medium}
       onError={() => setFailedAttemptKey(attemptKey)}
       style={[{ backgroundColor }, style]}

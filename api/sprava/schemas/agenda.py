@@ -11,7 +11,8 @@ from sprava.schemas.bookings import BookingResponse
 from sprava.schemas.events import EventResponse
 from sprava.schemas.projects import ProjectResponse
 from sprava.schemas.request_fields import CalendarDate
-from sprava.services.agenda import AgendaEntryKind, AgendaPeriod
+from sprava.services.agenda import AgendaEntryKind
+from sprava.services.agenda_statements import AgendaPeriod
 
 _TIME_ZONE_NAMES = available_timezones()
 
@@ -73,3 +74,9 @@ class AgendaResponse(ResponseSchema):
         ]
     ]
     conflict_dates: list[date]
+
+
+class FirstAgendaDateResponse(ResponseSchema):
+    """`firstDate` is the first day of the period that has an item, if there is one."""
+
+    first_date: date | None

@@ -62,7 +62,7 @@ class BookingResponse(ResponseSchema):
     renter: UserSummary
     start_date: date
     end_date: date
-    day_count: int
+    day_count: int = Field(ge=1, le=MAX_RESERVATION_DAYS)
     quantity: int
     daily_price: Money
     deposit: Money

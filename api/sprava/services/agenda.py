@@ -1,32 +1,36 @@
 """The agenda: one dated list across all roles of a user."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from enum import StrEnum
-from zoneinfo import ZoneInfo
+from typing import Any
 
-from sqlalchemy import Date, and_, cast, func, or_, select
+from sqlalchemy import (
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    case,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session, joinedload
 
-from sprava.core.clock import MARKET_TIME_ZONE
-from sprava.models.application import Application, ApplicationStatus
-from sprava.models.booking import CONFIRMED_BOOKING_STATUSES, Booking
-from sprava.models.event import Event, EventStatus
+from sprava.models.booking import Booking
+from sprava.models.event import Event
 from sprava.models.listing import LISTING_SUMMARY_COLUMNS, Listing
 from sprava.models.project import Project, ProjectStatus
-from sprava.models.reservation import count_days
 from sprava.models.user import USER_SUMMARY_COLUMNS, User
+from sprava.services.agenda_statements import (
+    RETURN_DATE,
+    AgendaPeriod,
+    select_applications,
+    select_bookings,
+    select_own_events,
+    select_projects,
+)
 from sprava.services.availability import validate_date_range
-from sprava.services.booking_queries import select_own_bookings
-from sprava.services.projects import select_own_projects
-from sprava.services.visibility import build_readable_listing_filter
 
 MAX_AGENDA_DAYS = 400
-
-# The actual date for a returned booking, the agreed one otherwise.
-_RETURN_DATE = func.coalesce(
-    cast(func.timezone(MARKET_TIME_ZONE.key, Booking.returned_at), Date), Booking.end_date
-)
 
 
 class AgendaEntryKind(StrEnum):
@@ -35,34 +39,6 @@ class AgendaEntryKind(StrEnum):
     RETURN = "return"
     OWN_EVENT = "own_event"
     APPLICATION = "application"
-
-
-@dataclass(frozen=True)
-class AgendaPeriod:
-    """The days from `start_date` to `end_date` in `time_zone`, both inclusive."""
-
-    start_date: date
-    end_date: date
-    time_zone: ZoneInfo
-
-    @property
-    def starts_at(self) -> datetime:
-        return datetime.combine(self.start_date, time.min, self.time_zone)
-
-    @property
-    def ends_at(self) -> datetime:
-        """The exclusive upper bound."""
-        return datetime.combine(self.end_date + timedelta(days=1), time.min, self.time_zone)
-
-    def list_dates(self) -> list[date]:
-        day_count = count_days(self.start_date, self.end_date)
-        return [self.start_date + timedelta(days=offset) for offset in range(day_count)]
-
-    def contains_date(self, day: date) -> bool:
-        return self.start_date <= day <= self.end_date
-
-    def convert_to_date(self, instant: datetime) -> date:
-        return instant.astimezone(self.time_zone).date()
 
 
 @dataclass(frozen=True)
@@ -102,19 +78,41 @@ def get_agenda(session: Session, *, user: User, period: AgendaPeriod) -> Agenda:
     return Agenda(items=entries, conflict_dates=conflict_dates)
 
 
+def find_first_date(session: Session, *, user: User, period: AgendaPeriod) -> date | None:
+    """Return the first day of `period` that has an entry, without loading the entries."""
+    validate_date_range(period.start_date, period.end_date, max_day_count=MAX_AGENDA_DAYS)
+    booking_date = case(
+        (Booking.start_date >= period.start_date, Booking.start_date), else_=RETURN_DATE
+    )
+    statement = select(
+        func.least(
+            _select_minimum(select_projects(user, period), Project.date),
+            _select_minimum(select_bookings(user, period), booking_date),
+        ),
+        func.least(
+            _select_minimum(select_own_events(user, period), Event.starts_at),
+            _select_minimum(select_applications(user, period), Event.starts_at),
+        ),
+    )
+    first_date, first_event_time = session.execute(statement).one()
+    dates: list[date] = [first_date] if first_date else []
+    if first_event_time:
+        dates.append(period.convert_to_date(max(first_event_time, period.starts_at)))
+    return min(dates, default=None)
+
+
+def _select_minimum(statement: Select[Any], column: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+    return statement.with_only_columns(
+        func.min(column), maintain_column_froms=True
+    ).scalar_subquery()
+
+
 def _count_entries(entries: list[AgendaEntry], day: date) -> int:
     return sum(entry.start_date <= day <= entry.end_date for entry in entries)
 
 
 def _list_project_entries(session: Session, user: User, period: AgendaPeriod) -> list[AgendaEntry]:
-    projects = session.scalars(
-        select_own_projects(user)
-        .where(
-            Project.status != ProjectStatus.CANCELLED,
-            Project.date.between(period.start_date, period.end_date),
-        )
-        .order_by(Project.created_at)
-    )
+    projects = session.scalars(select_projects(user, period).order_by(Project.created_at))
     return [
         AgendaEntry(
             kind=AgendaEntryKind.PROJECT,
@@ -134,20 +132,13 @@ def _list_booking_entries(
 ) -> tuple[list[AgendaEntry], list[AgendaEntry]]:
     """Return the pick-ups and the returns."""
     rows = session.execute(
-        select_own_bookings(user)
-        .add_columns(_RETURN_DATE)
+        select_bookings(user, period)
+        .add_columns(RETURN_DATE)
         .options(
             joinedload(Booking.equipment).load_only(*LISTING_SUMMARY_COLUMNS),
             joinedload(Booking.equipment).lazyload(Listing.owner),
             joinedload(Booking.owner).load_only(*USER_SUMMARY_COLUMNS),
             joinedload(Booking.renter).load_only(*USER_SUMMARY_COLUMNS),
-        )
-        .where(
-            Booking.status.in_(CONFIRMED_BOOKING_STATUSES),
-            or_(
-                Booking.start_date.between(period.start_date, period.end_date),
-                _RETURN_DATE.between(period.start_date, period.end_date),
-            ),
         )
         .order_by(Booking.created_at)
     ).all()
@@ -169,24 +160,8 @@ def _build_booking_entry(kind: AgendaEntryKind, booking: Booking, day: date) -> 
 
 
 def _list_event_entries(session: Session, user: User, period: AgendaPeriod) -> list[AgendaEntry]:
-    event_filter = and_(
-        Event.status == EventStatus.PUBLISHED,
-        Event.starts_at < period.ends_at,
-        Event.ends_at > period.starts_at,
-        build_readable_listing_filter(user),
-    )
-    own_events = session.scalars(
-        select(Event).where(Event.build_owner_filter(user), event_filter)
-    ).all()
-    applications = session.scalars(
-        select(Application)
-        .join(Application.event)
-        .where(
-            Application.applicant_id == user.id,
-            Application.status == ApplicationStatus.ACCEPTED,
-            event_filter,
-        )
-    )
+    own_events = session.scalars(select_own_events(user, period)).all()
+    applications = session.scalars(select_applications(user, period))
     roles_by_event = {application.event: application.role for application in applications}
     return [
         AgendaEntry(

@@ -22,6 +22,7 @@ RULES = [
     Rule("GET /me/deletion-summary", unrelated=200),
     Rule("GET /me/action-counts", unrelated=200),
     Rule("GET /me/agenda", query=bodies.DATE_RANGE, unrelated=200),
+    Rule("GET /me/agenda/first-date", query=bodies.DATE_RANGE, unrelated=200),
     Rule("POST /media", body=PHOTO_FORM, unrelated=201),
 
     # Notifications

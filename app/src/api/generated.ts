@@ -314,6 +314,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getFirstAgendaDate: build.query<GetFirstAgendaDateApiResponse, GetFirstAgendaDateApiArg>({
+      query: (queryArg) => ({
+        url: `/me/agenda/first-date`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          timeZone: queryArg.timeZone,
+        },
+      }),
+    }),
     listOwnApplications: build.query<ListOwnApplicationsApiResponse, ListOwnApplicationsApiArg>({
       query: (queryArg) => ({
         url: `/me/applications`,
@@ -1026,6 +1036,12 @@ export type GetActionCountsApiResponse = /** status 200 OK */ ActionCountsRespon
 export type GetActionCountsApiArg = void;
 export type GetAgendaApiResponse = /** status 200 OK */ AgendaResponse;
 export type GetAgendaApiArg = {
+  startDate: string;
+  endDate: string;
+  timeZone?: string;
+};
+export type GetFirstAgendaDateApiResponse = /** status 200 OK */ FirstAgendaDateResponse;
+export type GetFirstAgendaDateApiArg = {
   startDate: string;
   endDate: string;
   timeZone?: string;
@@ -1891,6 +1907,9 @@ export type AgendaResponse = {
       } & AgendaBookingEntry)
   )[];
 };
+export type FirstAgendaDateResponse = {
+  firstDate: string | null;
+};
 export type BlockResponse = {
   createdAt: number;
   id: string;
@@ -2320,6 +2339,7 @@ export const {
   useUpdateAccountMutation,
   useGetActionCountsQuery,
   useGetAgendaQuery,
+  useGetFirstAgendaDateQuery,
   useListOwnApplicationsQuery,
   useListBlocksQuery,
   useUnblockUserMutation,

@@ -80,6 +80,12 @@ export const API_LIMITS = {
       "minimum": 1
     }
   },
+  "BookingResponse": {
+    "dayCount": {
+      "maximum": 365,
+      "minimum": 1
+    }
+  },
   "CancelRequest": {
     "reason": {
       "maxLength": 500,

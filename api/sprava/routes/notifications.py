@@ -50,7 +50,7 @@ def mark_notifications_read(body: MarkNotificationsReadRequest) -> UnreadNotific
 @blueprint.get("/me/notification-preferences")
 @define_endpoint(access=Access.SIGNED_IN)
 def get_notification_preferences() -> NotificationPreferencesResponse:
-    preferences = preference_service.get_preferences(get_session(), user=get_current_user())
+    preferences = preference_service.get_preferences(get_session(), user_id=get_current_user().id)
     return NotificationPreferencesResponse.model_validate(preferences)
 
 

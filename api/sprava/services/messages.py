@@ -120,12 +120,11 @@ def append_message(session: Session, conversation: Conversation, message: Messag
     message.sequence = conversation.last_sequence
     message.created_at = conversation.last_message_at
     session.add(message)
-    session.flush()
-
-    run_after_commit(session, lambda: message_created.send(message))
     notify_message_recipient(
         session, recipient=recipient, sender=sender, link_path=conversation.link_path
     )
+    session.flush()
+    run_after_commit(session, lambda: message_created.send(message))
 
 
 def mark_messages_read(

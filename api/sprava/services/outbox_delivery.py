@@ -14,6 +14,7 @@ from sprava.integrations.registry import get_integrations
 from sprava.models.device import Device
 from sprava.models.outbox import OutboxChannel, OutboxEntry
 from sprava.services.devices import list_active_devices
+from sprava.services.push import is_push_allowed
 
 logger = logging.getLogger(__name__)
 
@@ -65,7 +66,7 @@ def _try_send_to_devices(session: Session, entry: OutboxEntry) -> bool:
     for device in list_active_devices(session, user_id=entry.user_id):
         if str(device.id) in entry.delivered_device_ids:
             continue
-        if _try_call_sender(entry, partial(_send_push, entry, device)):
+        if _try_call_sender(entry, partial(_send_push, session, entry, device)):
             entry.delivered_device_ids = [*entry.delivered_device_ids, str(device.id)]
         else:
             is_complete = False
@@ -93,14 +94,15 @@ def _send_mail(entry: OutboxEntry) -> None:
     get_integrations().mail_sender.send_mail(MailMessage(**entry.payload))
 
 
-def _send_push(entry: OutboxEntry, device: Device) -> None:
+def _send_push(session: Session, entry: OutboxEntry, device: Device) -> None:
     message = PushMessage(
         user_id=str(entry.user_id),
         device_token=device.token,
         platform=device.platform,
         **entry.payload,
     )
-    get_integrations().push_sender.send_push(message)
+    if is_push_allowed(session, user_id=device.user_id, kind=message.kind):
+        get_integrations().push_sender.send_push(message)
 
 
 def _schedule_retry(entry: OutboxEntry, error: Exception) -> None:

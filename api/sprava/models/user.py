@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, query_expression
 from sprava.core.i18n import Language
 from sprava.models.base import Entity
 
+# The large columns that only a profile shows. They load together on first access.
+PROFILE_COLUMN_GROUP = "profile"
+
 
 class Role(StrEnum):
     CLIENT = "client"
@@ -30,11 +33,11 @@ class User(Entity):
     # `display_name` and `city` are empty until onboarding.
     display_name: Mapped[str] = mapped_column(default="")
     city: Mapped[str] = mapped_column(default="")
-    bio: Mapped[str | None]
-    skills: Mapped[list[str]] = mapped_column(default=list)
+    bio: Mapped[str | None] = mapped_column(deferred_group=PROFILE_COLUMN_GROUP)
+    skills: Mapped[list[str]] = mapped_column(default=list, deferred_group=PROFILE_COLUMN_GROUP)
     # `avatar` and `portfolio` hold values of `Upload.file_name`.
     avatar: Mapped[str | None]
-    portfolio: Mapped[list[str]] = mapped_column(default=list)
+    portfolio: Mapped[list[str]] = mapped_column(default=list, deferred_group=PROFILE_COLUMN_GROUP)
 
     # Denormalized, because every card shows them.
     rating: Mapped[Decimal | None] = mapped_column(Numeric(3, 2))

@@ -15,14 +15,13 @@ from sprava.core.database import get_session
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.i18n import Language
 from sprava.core.logs import assign_request_id
-from sprava.models.auth import AuthSession
 from sprava.models.user import User
 from sprava.realtime.rate_limits import enforce_event_rate_limit
 from sprava.realtime.rooms import get_auth_session_room, get_user_room
 from sprava.schemas.errors import ErrorResponse, describe_api_error, describe_validation_error
 from sprava.schemas.socket_payloads import ErrorAcknowledgement, SocketAuthRequest
 from sprava.services.account_locks import acquire_shared_account_lock
-from sprava.services.auth_sessions import authenticate_token, get_valid_auth_session
+from sprava.services.auth_sessions import Identity, authenticate_token, get_authenticated_user
 
 logger = logging.getLogger(__name__)
 
@@ -34,7 +33,7 @@ def accept_connection(auth: object) -> None:
     """Refuses with the error code as the client's `error.message`, and an ErrorResponse as data."""
     assign_request_id()
     try:
-        auth_session = _authenticate_connection(auth)
+        identity = _authenticate_connection(auth)
     except Exception as error:
         response = _describe_error(error, Language.EN)
         raise SocketConnectionRefusedError(
@@ -43,12 +42,12 @@ def accept_connection(auth: object) -> None:
 
     # Flask-SocketIO keeps `flask.session` in memory, per socket.
     flask.session.update(
-        auth_session_id=auth_session.id,
-        user_id=auth_session.user_id,
-        language=auth_session.user.language,
+        auth_session_id=identity.auth_session_id,
+        user_id=identity.user.id,
+        language=identity.user.language,
     )
-    join_room(get_auth_session_room(auth_session.id))
-    join_room(get_user_room(auth_session.user_id))
+    join_room(get_auth_session_room(identity.auth_session_id))
+    join_room(get_user_room(identity.user.id))
 
 
 def define_event(*, rate_limit: str) -> Callable[[EventView], EventHandler]:
@@ -79,7 +78,7 @@ def define_event(*, rate_limit: str) -> Callable[[EventView], EventHandler]:
     return decorate_view
 
 
-def _authenticate_connection(auth: object) -> AuthSession:
+def _authenticate_connection(auth: object) -> Identity:
     try:
         token = SocketAuthRequest.model_validate(auth).token
     except ValidationError as error:
@@ -92,7 +91,7 @@ def _authenticate_event() -> User:
     session, user_id = get_session(), flask.session["user_id"]
     acquire_shared_account_lock(session, user_id)
     try:
-        user = get_valid_auth_session(session, flask.session["auth_session_id"]).user
+        user = get_authenticated_user(session, flask.session["auth_session_id"])
     except ApiError:
         # The socket stays open for the acknowledgement; the auth session sweep disconnects it.
         leave_room(get_user_room(user_id))

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache
 from uuid import UUID
@@ -20,10 +21,25 @@ from sprava.services.account_locks import acquire_shared_account_lock
 AUTH_SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
-_SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
+_SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(
+        AuthSession.id == bindparam("auth_session_id"),
+        AuthSession.expires_at > bindparam("now", callable_=get_current_time),
+    )
+)
 
 # Sent after commit. The sender is the list of revoked `AuthSession.id` values.
 auth_sessions_revoked = Signal()
+
+
+@dataclass(frozen=True)
+class Identity:
+    """The bearer of a valid token."""
+
+    auth_session_id: UUID
+    user: User
 
 
 def find_user_by_email(session: Session, email: str) -> User | None:
@@ -56,8 +72,8 @@ def issue_token(auth_session: AuthSession) -> str:
     return jwt.encode(claims, _load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, token: str, *, for_write: bool = False) -> AuthSession:
-    """Return the auth session of `token`. `for_write` takes the shared account lock first."""
+def authenticate_token(session: Session, token: str, *, for_write: bool = False) -> Identity:
+    """Check `token` and its auth session. `for_write` takes the shared account lock first."""
     try:
         claims = jwt.decode(
             token,
@@ -69,18 +85,16 @@ def authenticate_token(session: Session, token: str, *, for_write: bool = False)
         raise ApiError(ErrorCode.UNAUTHENTICATED) from error
     if for_write:
         acquire_shared_account_lock(session, UUID(claims["sub"]))
-    return get_valid_auth_session(session, UUID(claims["sid"]))
+    auth_session_id = UUID(claims["sid"])
+    return Identity(auth_session_id, get_authenticated_user(session, auth_session_id))
 
 
-def get_valid_auth_session(session: Session, auth_session_id: UUID) -> AuthSession:
-    auth_session = session.scalar(_SELECT_AUTH_SESSION, {"id": auth_session_id})
-    if (
-        auth_session is None
-        or auth_session.expires_at <= get_current_time()
-        or not auth_session.user.is_active
-    ):
+def get_authenticated_user(session: Session, auth_session_id: UUID) -> User:
+    """Raise UNAUTHENTICATED unless the auth session is valid and its user is active."""
+    user = session.scalar(_SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
+    if user is None or not user.is_active:
         raise ApiError(ErrorCode.UNAUTHENTICATED)
-    return auth_session
+    return user
 
 
 def find_invalid_auth_session_ids(session: Session, auth_session_ids: set[UUID]) -> set[UUID]:
@@ -93,8 +107,8 @@ def find_invalid_auth_session_ids(session: Session, auth_session_ids: set[UUID])
     return auth_session_ids.difference(valid_ids)
 
 
-def revoke_auth_session(session: Session, auth_session: AuthSession) -> None:
-    _revoke_matching_sessions(session, AuthSession.id == auth_session.id)
+def revoke_auth_session(session: Session, auth_session_id: UUID) -> None:
+    _revoke_matching_sessions(session, AuthSession.id == auth_session_id)
 
 
 def revoke_all_auth_sessions(session: Session, user: User) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.clock import get_current_time
 from sprava.core.errors import ApiError, ErrorCode
@@ -12,15 +12,15 @@ from sprava.models.device import Device, DevicePlatform
 
 
 def register_device(
-    session: Session, *, auth_session: AuthSession, token: str, platform: DevicePlatform
+    session: Session, *, auth_session_id: UUID, token: str, platform: DevicePlatform
 ) -> Device:
-    """Make `token` the only token of `auth_session`, taking it from any other session."""
-    _lock_auth_session(session, auth_session)
+    """Make `token` the only token of the auth session, taking it from any other session."""
+    _lock_auth_session(session, auth_session_id)
     session.execute(
-        delete(Device).where(Device.auth_session_id == auth_session.id, Device.token != token)
+        delete(Device).where(Device.auth_session_id == auth_session_id, Device.token != token)
     )
     values = {
-        "auth_session_id": auth_session.id,
+        "auth_session_id": auth_session_id,
         "platform": platform,
         "updated_at": get_current_time(),
     }
@@ -36,13 +36,14 @@ def list_active_devices(session: Session, *, user_id: UUID) -> Sequence[Device]:
     return session.scalars(
         select(Device)
         .join(Device.auth_session)
+        .options(contains_eager(Device.auth_session))
         .where(AuthSession.user_id == user_id, AuthSession.expires_at > get_current_time())
         .order_by(Device.created_at)
     ).all()
 
 
-def _lock_auth_session(session: Session, auth_session: AuthSession) -> None:
-    """Raise UNAUTHENTICATED if a concurrent request has revoked `auth_session`."""
-    statement = select(AuthSession.id).where(AuthSession.id == auth_session.id)
+def _lock_auth_session(session: Session, auth_session_id: UUID) -> None:
+    """Raise UNAUTHENTICATED if a concurrent request has revoked the auth session."""
+    statement = select(AuthSession.id).where(AuthSession.id == auth_session_id)
     if session.scalar(statement.with_for_update()) is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED)

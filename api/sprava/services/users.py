@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.orm import Session, with_expression
+from sqlalchemy.orm import Session, undefer_group, with_expression
 
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.models.listing import Listing, ListingType
-from sprava.models.user import Role, User
+from sprava.models.user import PROFILE_COLUMN_GROUP, Role, User
 from sprava.services.entities import FieldValues, apply_changes, fetch_entity
 from sprava.services.uploads import require_own_upload, require_own_uploads
 from sprava.services.visibility import build_discoverable_listing_filter, build_profile_filter
@@ -23,6 +23,7 @@ def get_profile(session: Session, *, user_id: UUID, viewer: User) -> User:
         select(User)
         .where(User.id == user_id, build_profile_filter(viewer))
         .options(
+            undefer_group(PROFILE_COLUMN_GROUP),
             with_expression(User.service_count, _count_listings(ListingType.SERVICE, viewer)),
             with_expression(User.event_count, _count_listings(ListingType.EVENT, viewer)),
             with_expression(User.equipment_count, _count_listings(ListingType.EQUIPMENT, viewer)),

@@ -62,7 +62,7 @@ def test_expired_token_cannot_connect(connect_socket):
 
 def test_revoked_token_cannot_connect(session, connect_socket, auth_session):
     token = issue_token(auth_session)
-    revoke_auth_session(session, auth_session)
+    revoke_auth_session(session, auth_session.id)
     session.commit()
 
     assert connect_socket(auth={"token": token}).connect_error == "unauthenticated"
@@ -94,7 +94,7 @@ def test_sign_out_keeps_other_device_connected(
         connect_socket(sender),
     )
 
-    revoke_auth_session(session, auth_session)
+    revoke_auth_session(session, auth_session.id)
     session.commit()
     phone.wait_for_disconnection()
 

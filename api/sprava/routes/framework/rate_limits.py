@@ -8,7 +8,7 @@ from sprava.routes.framework.request_context import get_current_user
 
 
 def _get_rate_limit_key() -> str:
-    return str(get_current_user().id) if "auth_session" in g else get_remote_address()
+    return str(get_current_user().id) if "identity" in g else get_remote_address()
 
 
 limiter = Limiter(

@@ -5,9 +5,8 @@ from flask import g, request
 from sprava.core.database import get_session
 from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.i18n import Language
-from sprava.models.auth import AuthSession
 from sprava.models.user import User
-from sprava.services.auth_sessions import authenticate_token
+from sprava.services.auth_sessions import Identity, authenticate_token
 
 
 class Access(Enum):
@@ -31,7 +30,7 @@ def authorize_request(access: Access) -> None:
         # Under READ COMMITTED each statement has its own snapshot even inside a transaction. BEGIN
         # and ROLLBACK would add two round trips, and ROLLBACK drops psycopg's prepared statements.
         session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    g.auth_session = authenticate_token(session, authorization.token, for_write=not is_read)
+    g.identity = authenticate_token(session, authorization.token, for_write=not is_read)
 
     user = get_current_user()
     if access is Access.ONBOARDED and not user.is_onboarded:
@@ -40,13 +39,13 @@ def authorize_request(access: Access) -> None:
         raise ApiError(ErrorCode.FORBIDDEN)
 
 
-def get_current_auth_session() -> AuthSession:
-    auth_session: AuthSession = g.auth_session
-    return auth_session
+def get_current_identity() -> Identity:
+    identity: Identity = g.identity
+    return identity
 
 
 def get_current_user() -> User:
-    return get_current_auth_session().user
+    return get_current_identity().user
 
 
 def get_request_language() -> Language:

@@ -25,6 +25,8 @@ MAX_OUTPUT_SIDE_PIXELS = 1600
 JPEG_QUALITY = 85
 # Pairs of scale and WebP quality, tried in order until a thumbnail fits its `target_bytes`.
 THUMBNAIL_ENCODINGS = ((1.0, 75), (1.0, 55), (0.9, 45), (0.75, 35))
+# About twice as fast as the default of 4, for a few percent more bytes.
+WEBP_METHOD = 2
 
 register_heif_opener()
 
@@ -162,9 +164,10 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 
 def _encode_thumbnail(image: Image.Image, thumbnail_format: ThumbnailFormat) -> bytes:
+    full_thumbnail = _downscale_image(image, thumbnail_format.max_side_pixels)
     for scale, quality in THUMBNAIL_ENCODINGS:
-        thumbnail = _downscale_image(image, thumbnail_format.max_side_pixels * scale)
-        content = _encode_image(thumbnail, "WEBP", quality=quality)
+        thumbnail = _downscale_image(full_thumbnail, thumbnail_format.max_side_pixels * scale)
+        content = _encode_image(thumbnail, "WEBP", quality=quality, method=WEBP_METHOD)
         if len(content) <= thumbnail_format.target_bytes:
             break
     return content

@@ -1,7 +1,7 @@
 """Availability of equipment. Every answer derives from `_select_reserved_quantities`.
 
-Approved bookings and downtimes reserve units. A caller that writes on the strength of an answer
-must already hold the lock of the equipment.
+Approved bookings and downtimes reserve units. A caller that writes based on an answer must
+already hold the lock of the equipment.
 """
 
 from collections.abc import Sequence

@@ -57,11 +57,7 @@ def list_own_listings(
     priority_keys: tuple[SortKey, ...] = (),
 ) -> Page[ListingT]:
     """List by descending `priority_keys`, then newest first."""
-    statement = select(model).where(
-        Listing.owner_id == owner.id,
-        Listing.listing_type == model.get_listing_type(),
-        Listing.deleted_at.is_(None),
-    )
+    statement = select(model).where(model.build_owner_filter(owner), Listing.deleted_at.is_(None))
     sort_keys = (*priority_keys, Listing.created_at, Listing.id)
     return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
 

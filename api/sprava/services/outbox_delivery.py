@@ -29,7 +29,7 @@ MAIL_LOCK_NAME = "outbox.mail"
 def lock_due_entry(session: Session, channel: OutboxChannel) -> OutboxEntry | None:
     """Lock a due entry of `channel` that no other worker holds.
 
-    The entry that expires first is taken first, so a sign-in code overtakes queued digests.
+    The entry that expires first is taken first, so a sign-in code is sent before queued digests.
     """
     if channel is OutboxChannel.MAIL and not _try_acquire_mail_lock(session):
         return None

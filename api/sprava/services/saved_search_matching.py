@@ -23,8 +23,8 @@ def lock_next_job(session: Session) -> MatchingJob | None:
     return session.scalar(statement.with_for_update(skip_locked=True))
 
 
-def process_job_batch(session: Session, job: MatchingJob) -> int:
-    """Notify the next batch of recipients and return its size. The last batch deletes `job`."""
+def process_job_batch(session: Session, job: MatchingJob) -> None:
+    """Notify the next batch of recipients. The last batch deletes `job`."""
     listing = job.listing
     recipients = find_recipients(session, listing, limit=RECIPIENT_BATCH_SIZE)
     notify_users(
@@ -37,7 +37,6 @@ def process_job_batch(session: Session, job: MatchingJob) -> int:
     )
     if len(recipients) < RECIPIENT_BATCH_SIZE:
         session.delete(job)
-    return len(recipients)
 
 
 def find_recipients(session: Session, listing: Listing, *, limit: int) -> Sequence[User]:

@@ -1,4 +1,4 @@
-"""The single definition of what a viewer may see."""
+"""The filters for blocks, reports, suspensions and listing visibility that all services share."""
 
 from dataclasses import dataclass
 from datetime import datetime

@@ -122,7 +122,7 @@ def test_concurrent_sweeps_push_once(user, sweep_task, push_sender):
     assert len(push_sender.messages) == 1
 
 
-def test_short_lived_mail_overtakes_backlog(session, mail_sender):
+def test_short_lived_mail_is_sent_before_backlog(session, mail_sender):
     code_mail = replace(MAIL, subject="Code")
     enqueue_mail(session, MAIL, user_id=None)
     enqueue_mail(session, code_mail, user_id=None, lifetime=timedelta(minutes=10))

@@ -4,7 +4,8 @@ from sprava.core.clock import get_current_time
 from sprava.models.notification import Notification, NotificationKind
 from sprava.models.outbox import OutboxEntry
 from sprava.services.notifications import notification_created, notify_users
-from tests.factories.notifications import NotificationPreferencesFactory
+from sprava.tasks.outbox import sweep_outbox
+from tests.factories.notifications import DeviceFactory, NotificationPreferencesFactory
 from tests.factories.orders import OrderFactory
 from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
@@ -73,10 +74,14 @@ def test_listing_of_blocked_user_notifies_nobody(count_effects):
     assert count_effects() == {"rows": 0, "signals": 0, "pushes": 0}
 
 
-def test_disabled_switch_suppresses_only_push(count_effects):
-    send_notification(NotificationPreferencesFactory(offers=False).user)
+def test_disabled_switch_suppresses_only_push(signals, push_sender):
+    user = NotificationPreferencesFactory(offers=False).user
+    DeviceFactory(user=user)
 
-    assert count_effects() == {"rows": 1, "signals": 1, "pushes": 0}
+    send_notification(user)
+    sweep_outbox()
+
+    assert (count_rows(Notification), len(signals), push_sender.messages) == (1, 1, [])
 
 
 def test_batch_skips_only_already_notified_recipients(session, signals):

@@ -191,11 +191,6 @@ input[aria-invalid='true'] {
   font-size: 1.0625rem;
 }
 
-.caption {
-  color: var(--text-muted);
-  font-size: 0.875rem;
-}
-
 .error {
   margin: 8px 0 0;
   color: var(--danger-text);

@@ -59,7 +59,8 @@ def get_availability(
     for day_offset in range(count_days(start_date, end_date)):
         day = start_date + timedelta(days=day_offset)
         reserved_quantity = reserved_quantities.get(day, reserved_quantity)
-        days.append(DayAvailability(day, equipment.quantity - reserved_quantity))
+        # A past day can have more reservations than the current quantity.
+        days.append(DayAvailability(day, max(0, equipment.quantity - reserved_quantity)))
     return Availability(equipment.quantity, days)
 
 

@@ -86,3 +86,9 @@ def test_filter_matches_equipment_with_free_unit_on_every_day(session):
     statement = select(Equipment).where(build_available_equipment_filter(**build_dates(10, 12)))
 
     assert set(session.scalars(statement)) == {partly_booked_equipment, later_booked_equipment}
+
+
+def test_past_day_has_no_negative_availability():
+    booking = create_approved_booking(-2, -2, quantity=5, equipment__quantity=1)
+
+    assert get_available_quantities(booking.equipment, -2, -2) == [0]

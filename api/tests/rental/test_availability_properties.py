@@ -107,7 +107,10 @@ def test_calendar_matches_daily_count(session, inventory, interval):
     with store_inventory(session, inventory) as equipment:
         calendar = availability.get_availability(session, equipment, **interval.dates)
 
-    assert calendar.days == inventory.list_days(interval.days)
+    assert calendar.days == [
+        DayAvailability(day.date, max(0, day.available_quantity))
+        for day in inventory.list_days(interval.days)
+    ]
 
 
 @seed(SEED)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import BigInteger, case, cast, extract, select
+from sqlalchemy import Numeric, case, cast, extract, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
@@ -27,7 +27,7 @@ _TIME_AND_LOCATION_NAMES = {"starts_at", "ends_at", "city", "venue"}
 
 def list_own_events(session: Session, *, organizer: User, page_request: PageRequest) -> Page[Event]:
     """List scheduled events soonest first, then ended and cancelled ones latest first."""
-    start_seconds = cast(extract("epoch", Event.starts_at), BigInteger)
+    start_seconds = cast(extract("epoch", Event.starts_at), Numeric)
     priority_keys = (
         case((Event.is_scheduled, 1), else_=0),
         case((Event.is_scheduled, -start_seconds), else_=start_seconds),

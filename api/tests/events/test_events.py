@@ -219,3 +219,14 @@ def test_own_events_exclude_events_of_other_users():
     EventFactory()
 
     assert get_item_ids(create_client(UserFactory()).get("/me/events")) == []
+
+
+def test_own_events_are_paged_beyond_32_bit_epoch_seconds():
+    organizer = UserFactory()
+    EventFactory(owner=organizer, starts_at=datetime(2039, 1, 1, tzinfo=UTC))
+    later_event = EventFactory(owner=organizer, starts_at=datetime(2040, 1, 1, tzinfo=UTC))
+    client = create_client(organizer)
+
+    cursor = client.get("/me/events?limit=1").json["nextCursor"]
+
+    assert get_item_ids(client.get(f"/me/events?cursor={cursor}")) == [str(later_event.id)]

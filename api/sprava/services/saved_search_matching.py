@@ -6,11 +6,13 @@ from functools import partial
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from sprava.core.clock import get_current_time
 from sprava.models.listing import Listing
 from sprava.models.notification import Notification, NotificationKind
 from sprava.models.saved_search import MatchingJob, SavedSearch
 from sprava.models.user import User
 from sprava.services.notifications import notify_users
+from sprava.services.retention import NOTIFICATION_LIFETIME
 from sprava.services.search_filters import build_search_filters
 from sprava.services.visibility import ViewerExpression, build_discoverable_listing_filter
 
@@ -48,6 +50,8 @@ def find_recipients(session: Session, listing: Listing, *, limit: int) -> Sequen
         .join_from(type(listing), SavedSearch, SavedSearch.listing_type == listing.listing_type)
         .where(
             Listing.id == listing.id,
+            # The notifications that record who knows an older listing may have been deleted.
+            Listing.created_at > get_current_time() - NOTIFICATION_LIFETIME,
             SavedSearch.active,
             SavedSearch.user_id != listing.owner_id,
             # An edit does not make a listing new to a search that was saved after its creation.

@@ -10,6 +10,7 @@ from sprava.models.order import OrderStatus
 from sprava.models.saved_search import MatchingJob
 from sprava.services import saved_search_matching
 from sprava.services.listings import MATCH_SAVED_SEARCHES_TASK, save_listing
+from sprava.tasks.retention import delete_expired_records
 from sprava.tasks.saved_searches import match_saved_searches
 from tests.factories.equipment import DowntimeFactory, EquipmentFactory
 from tests.factories.events import EventFactory
@@ -20,6 +21,7 @@ from tests.factories.services import ServiceFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client
 from tests.support.concurrency import run_concurrently
+from tests.support.notifications import advance_time
 from tests.support.queries import count_rows
 
 
@@ -268,3 +270,14 @@ def test_saving_a_listing_publishes_the_task(redis):
 
 def test_beat_runs_the_task_for_unpublished_jobs(app):
     assert MATCH_SAVED_SEARCHES_TASK in app.extensions["celery"].conf.beat_schedule
+
+
+def test_listing_is_not_announced_again_after_notification_expires():
+    user, order = create_subscriber(), OrderFactory()
+    match_listing(order)
+
+    with advance_time(days=181):
+        delete_expired_records()
+        match_listing(order)
+
+    assert count_matches(user) == 0

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
+from sprava.core.i18n import translate_text
 from sprava.core.text_analysis import split_words
 from sprava.models.application import Application
 from sprava.models.auth import EmailCode
@@ -53,7 +54,7 @@ def erase_content(session: Session, user: User) -> None:
     ):
         session.execute(statement)
     for booking in session.scalars(select(Booking).filter_by(owner_id=user.id)):
-        booking.equipment_name = _redact_identity(booking.equipment_name, user)
+        booking.equipment_name = _redact_title(booking.equipment_name, booking.equipment)
     for report in session.scalars(select(Report).filter_by(reporter_id=user.id)):
         report.reason = _redact_identity(report.reason, user)
 
@@ -98,7 +99,7 @@ def erase_account(session: Session, user: User) -> None:
 def _erase_listing_content(session: Session, owner: User) -> None:
     """Keep each title, by which the other parties recognize their projects and bookings."""
     for listing in session.scalars(select(Listing).filter_by(owner_id=owner.id)).all():
-        listing.title = _redact_identity(listing.title, owner)
+        listing.title = _redact_title(listing.title, listing)
         listing.city = _redact_identity(listing.city, owner)
         listing.description = ""
         listing.photos = []
@@ -124,6 +125,14 @@ def _is_stem_in_use(session: Session, stem: str) -> bool:
     matches = union_all(*(statement.filter_by(listing_type=value) for value in ListingType))
     # Without MATERIALIZED, EXISTS would scan the table instead of each type's text index.
     return bool(session.scalar(select(exists(matches.cte().prefix_with("MATERIALIZED").select()))))
+
+
+def _redact_title(title: str, listing: Listing) -> str:
+    """Use the category name if `title` consists of the owner's name, as a company's can."""
+    redacted_title = _redact_identity(title, listing.owner)
+    if listing.category and not split_words(redacted_title):
+        return translate_text(f"categories.{listing.category}", listing.owner.language)
+    return redacted_title
 
 
 def _redact_identity(text: str, user: User) -> str:

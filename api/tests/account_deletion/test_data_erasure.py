@@ -192,3 +192,14 @@ def test_listing_title_loses_name_of_owner(display_name, title, expected_title):
     create_client(service.owner).delete("/me")
 
     assert service.title == expected_title
+
+
+def test_title_that_consists_of_name_becomes_category_name():
+    owner = UserFactory(display_name="Stage Speakers Rental", language="en")
+    booking = BookingFactory(
+        equipment__owner=owner, equipment__title="Stage speakers", equipment__category="sound"
+    )
+
+    create_client(owner).delete("/me")
+
+    assert booking.equipment_name == "Sound"

@@ -15,6 +15,7 @@ from sprava.models.user import User
 class NotificationKind(StrEnum):
     ORDER_REQUESTED = "order_requested"
     ORDER_REQUEST_DECLINED = "order_request_declined"
+    ORDER_REQUEST_WITHDRAWN = "order_request_withdrawn"
     ORDER_UPDATED = "order_updated"
     OFFER_RECEIVED = "offer_received"
     OFFER_UPDATED = "offer_updated"
@@ -77,7 +78,7 @@ MODERATION_KINDS = (NotificationKind.CONTENT_APPROVED, NotificationKind.CONTENT_
 
 
 class Notification(Entity):
-    """Holds no text: it is rendered from `kind` in the reader's language."""
+    """Its text is rendered from `kind` in the reader's language."""
 
     __tablename__ = "notifications"
     __table_args__ = (
@@ -92,6 +93,8 @@ class Notification(Entity):
     # The path of the `sprava://` link that opens the subject.
     link_path: Mapped[str]
     listing_id: Mapped[UUID | None] = mapped_column(ForeignKey("listings.id"))
+    # The title that a listing had before a moderator removed it, for its owner.
+    removed_title: Mapped[str | None]
     # The NotificationSource. The notification is hidden from a user who cannot see it.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     content_id: Mapped[UUID | None]

@@ -52,6 +52,8 @@ class Report(Entity):
     snapshot_text: Mapped[str]
     # File names of copies in the private media directory.
     snapshot_photos: Mapped[list[str]] = mapped_column(default=list)
+    # File names of the originals, which removing the target deletes.
+    reported_photos: Mapped[list[str]] = mapped_column(server_default="{}")
 
     decision: Mapped[ReportDecision | None]
     decided_at: Mapped[datetime | None]

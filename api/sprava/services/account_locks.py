@@ -23,5 +23,11 @@ def acquire_exclusive_account_lock(session: Session, user_id: UUID) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("accounts", 0))))
 
 
+def acquire_user_pair_lock(session: Session, user_id: UUID, other_user_id: UUID) -> None:
+    """Serialize the writes of two users that have no common row to lock."""
+    lock_name = f"{min(user_id, other_user_id)} {max(user_id, other_user_id)}"
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
 def _compute_lock_key(user_id: UUID) -> int:
     return int.from_bytes(user_id.bytes[8:], signed=True)

@@ -15,10 +15,8 @@ def withdraw_user_applications(session: Session, applicant: User) -> None:
     _end_applications(session, applicant, Application.applicant_id == applicant.id)
 
 
-def reject_received_applications(session: Session, organizer: User) -> None:
-    """Reject the pending applications to the events of `organizer`; accepted ones remain."""
-    is_pending = Application.status == ApplicationStatus.PENDING
-    _end_applications(session, organizer, is_pending, Event.owner_id == organizer.id)
+def end_user_applications(session: Session, user: User) -> None:
+    _end_applications(session, user, _build_party_filter(user))
 
 
 def end_applications_between(session: Session, *, blocker: User, blocked_user: User) -> None:
@@ -34,7 +32,7 @@ def end_hidden_applications(session: Session, user: User) -> None:
         session,
         user,
         Application.status == ApplicationStatus.PENDING,
-        or_(Application.applicant_id == user.id, Event.owner_id == user.id),
+        _build_party_filter(user),
         or_(
             ~build_readable_listing_filter(user),
             ~application_service.build_unhidden_application_filter(user),
@@ -48,6 +46,10 @@ def remove_application(session: Session, application: Application) -> None:
     application.note = ""
     if application.status in ACTIVE_APPLICATION_STATUSES:
         application_service.mark_application_withdrawn(session, application)
+
+
+def _build_party_filter(user: User) -> ColumnElement[bool]:
+    return or_(Application.applicant_id == user.id, Event.owner_id == user.id)
 
 
 def _end_applications(session: Session, user: User, *conditions: ColumnElement[bool]) -> None:

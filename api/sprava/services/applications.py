@@ -18,6 +18,7 @@ from sprava.services.notifications import notify_user, notify_users
 from sprava.services.visibility import (
     ViewerExpression,
     build_content_filter,
+    build_unreported_filter,
 )
 
 
@@ -51,7 +52,15 @@ def list_own_applications(
     session: Session, *, applicant: User, page_request: PageRequest
 ) -> Page[Application]:
     statement = (
-        select(Application).join(Application.event).where(Application.applicant_id == applicant.id)
+        select(Application)
+        .join(Application.event)
+        .where(
+            Application.applicant_id == applicant.id,
+            or_(
+                Application.status == ApplicationStatus.ACCEPTED,
+                build_unreported_filter(applicant, Application.event_id),
+            ),
+        )
     )
     is_current = and_(Application.status.in_(ACTIVE_APPLICATION_STATUSES), Event.is_scheduled)
     sort_keys = (case((is_current, 1), else_=0), Application.created_at, Application.id)
@@ -103,8 +112,8 @@ def create_application(
     application = Application(event=event, applicant=applicant, note=note, role=role)
     session.add(application)
     update_application_counts(session, event)
-    source = NotificationSource(actor_id=applicant.id, content_id=application.id)
-    _notify_organizer(session, event, NotificationKind.APPLICATION_RECEIVED, source=source)
+    source = _build_notification_source(application)
+    _notify_organizer(session, event, NotificationKind.APPLICATION_RECEIVED, source)
     return application
 
 
@@ -153,8 +162,11 @@ def mark_application_rejected(session: Session, application: Application) -> Non
 
 def mark_application_withdrawn(session: Session, application: Application) -> None:
     """Withdraw the active `application` of a locked event."""
+    # Without a source, the organizer learns of an ended agreement even after a block or a report.
+    was_accepted = application.status is ApplicationStatus.ACCEPTED
+    source = None if was_accepted else _build_notification_source(application)
     _set_status(session, application, ApplicationStatus.WITHDRAWN)
-    _notify_organizer(session, application.event, NotificationKind.APPLICATION_WITHDRAWN)
+    _notify_organizer(session, application.event, NotificationKind.APPLICATION_WITHDRAWN, source)
 
 
 def reject_pending_applications(session: Session, event: Event) -> None:
@@ -197,12 +209,12 @@ def _notify_applicant(session: Session, application: Application, kind: Notifica
     notify_user(session, application.applicant, kind, link_path=event.link_path, listing=event)
 
 
+def _build_notification_source(application: Application) -> NotificationSource:
+    return NotificationSource(actor_id=application.applicant_id, content_id=application.id)
+
+
 def _notify_organizer(
-    session: Session,
-    event: Event,
-    kind: NotificationKind,
-    *,
-    source: NotificationSource | None = None,
+    session: Session, event: Event, kind: NotificationKind, source: NotificationSource | None
 ) -> None:
     link_path = f"{event.link_path}/applications"
     notify_user(session, event.owner, kind, link_path=link_path, listing=event, source=source)

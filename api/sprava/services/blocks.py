@@ -8,7 +8,7 @@ from sprava.core.errors import ApiError, ErrorCode
 from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.block import Block
 from sprava.models.user import User
-from sprava.services.account_locks import acquire_shared_account_lock
+from sprava.services.account_locks import acquire_shared_account_lock, acquire_user_pair_lock
 from sprava.services.application_cleanup import end_applications_between
 from sprava.services.conversations import announce_restriction_change
 from sprava.services.entities import fetch_entity
@@ -29,6 +29,7 @@ def block_user(session: Session, *, user_id: UUID, blocker: User) -> None:
     if user_id == blocker.id:
         raise ApiError(ErrorCode.OWN_RESOURCE, "moderation.own_block")
     acquire_shared_account_lock(session, user_id)
+    acquire_user_pair_lock(session, blocker.id, user_id)
     blocked_user = fetch_entity(
         session, select(User).where(User.id == user_id, User.deleted_at.is_(None))
     )

@@ -5,9 +5,10 @@ The caller holds `lock_involved_listings` for the content's author.
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from sprava.core.i18n import translate_text
 from sprava.models.application import Application
 from sprava.models.equipment import Equipment
 from sprava.models.event import Event
@@ -15,7 +16,7 @@ from sprava.models.listing import Listing
 from sprava.models.message import Message
 from sprava.models.offer import Offer, OfferStatus
 from sprava.models.order import Order
-from sprava.models.report import Report, ReportTargetType
+from sprava.models.report import Report, ReportDecision, ReportTargetType
 from sprava.models.review import Review
 from sprava.models.service import Service
 from sprava.models.upload import Upload
@@ -35,6 +36,7 @@ from sprava.services.uploads import delete_uploads
 def remove_report_target(session: Session, report: Report) -> None:
     match report.target_type:
         case ReportTargetType.USER:
+            _remove_reported_photos(session, report)
             _clear_profile(session, report.author)
         case ReportTargetType.OFFER:
             _remove_offer(session, session.get_one(Offer, report.target_id))
@@ -46,7 +48,9 @@ def remove_report_target(session: Session, report: Report) -> None:
             remove_review(session, session.get_one(Review, report.target_id))
         case _:
             listing = session.get_one(Listing, report.target_id)
-            _remove_photos(session, listing.owner, listing.photos)
+            _remove_reported_photos(session, report)
+            # Offers, projects, conversations and notifications keep showing the title.
+            listing.title = translate_text("moderation.removed_title", report.author.language)
             remove_listing(session, listing)
 
 
@@ -75,6 +79,14 @@ def _remove_offer(session: Session, offer: Offer) -> None:
     offer.message = ""
     if offer.status is OfferStatus.PENDING:
         mark_offer_withdrawn(session, offer)
+
+
+def _remove_reported_photos(session: Session, report: Report) -> None:
+    """Include the target's other upheld reports. The author may have replaced the photos since."""
+    statement = select(func.unnest(Report.reported_photos)).where(
+        Report.target_id == report.target_id, Report.decision == ReportDecision.CONTENT_REMOVED
+    )
+    _remove_photos(session, report.author, session.scalars(statement).all())
 
 
 def _remove_photos(session: Session, owner: User, file_names: Sequence[str]) -> None:

@@ -12,6 +12,7 @@ from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.conversation import Conversation, Participant
 from sprava.models.listing import Listing, ListingType
 from sprava.models.message import Message
+from sprava.models.report import Report
 from sprava.models.user import User
 from sprava.services.conversations import (
     SendRestriction,
@@ -72,6 +73,7 @@ def _build_summaries(
     others = [conversation.get_other_participant(viewer) for conversation in conversations]
     last_messages = _fetch_last_messages(session, conversation_ids, viewer)
     unread_counts = _fetch_unread_counts(session, conversation_ids, viewer)
+    reported_ids = _fetch_reported_context_ids(session, conversations, viewer)
     restrictions = get_send_restrictions(
         session, sender=viewer, recipients=[other.user for other in others]
     )
@@ -82,7 +84,7 @@ def _build_summaries(
             participant=other.user,
             context_type=conversation.context.listing_type if conversation.context else None,
             context_id=conversation.context_id,
-            context=conversation.context,
+            context=None if conversation.context_id in reported_ids else conversation.context,
             last_message=last_messages.get(conversation.id),
             last_message_at=conversation.last_message_at,
             last_sequence=conversation.last_sequence,
@@ -114,6 +116,16 @@ def _fetch_last_messages(
         .options(immediateload(Message.conversation))
     )
     return {message.conversation_id: message for message in messages}
+
+
+def _fetch_reported_context_ids(
+    session: Session, conversations: Sequence[Conversation], viewer: User
+) -> set[UUID]:
+    context_ids = [conversation.context_id for conversation in conversations]
+    statement = select(Report.target_id).where(
+        Report.reporter_id == viewer.id, Report.target_id.in_(context_ids)
+    )
+    return set(session.scalars(statement))
 
 
 def _fetch_unread_counts(

@@ -65,12 +65,14 @@ def dismiss_report(session: Session, *, report_id: UUID, moderator: User) -> Rep
 def remove_reported_content(session: Session, *, report_id: UUID, moderator: User) -> Report:
     report = _record_decision(session, report_id, moderator, ReportDecision.CONTENT_REMOVED)
     remove_report_target(session, report)
+    listing = session.get(Listing, report.target_id)
     notify_user(
         session,
         report.author,
         NotificationKind.CONTENT_REMOVED,
         link_path="help",
-        listing=session.get(Listing, report.target_id),
+        listing=listing,
+        removed_title=report.snapshot_title if listing else None,
     )
     return report
 

@@ -61,7 +61,7 @@ def _render_title(notification: Notification, language: Language) -> str:
 
 def _render_body(notification: Notification, language: Language) -> str:
     if notification.listing is not None:
-        return notification.listing.title
+        return notification.removed_title or notification.listing.title
     if notification.kind in MODERATION_KINDS:
         return translate_text(f"notifications.{notification.kind}_body", language)
     return ""

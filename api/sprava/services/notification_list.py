@@ -42,6 +42,7 @@ _ALWAYS_VISIBLE_KINDS = (
     *(kind for kind in NotificationKind if kind.prefix in ("project", "booking")),
     NotificationKind.OFFER_ACCEPTED,
     NotificationKind.APPLICATION_REJECTED,
+    NotificationKind.EVENT_MOVED,
     NotificationKind.EVENT_CANCELLED,
 )
 # These only invite the user to open a listing, so they disappear with it.

@@ -29,6 +29,7 @@ def notify_user(
     listing: Listing | None,
     source: NotificationSource | None = None,
     amount: Decimal | None = None,
+    removed_title: str | None = None,
     deduplication_key: str | None = None,
 ) -> None:
     """Call `notify_users` for `recipient`, unless `listing` or `source` is hidden from them."""
@@ -43,6 +44,7 @@ def notify_user(
             listing=listing,
             source=source,
             amount=amount,
+            removed_title=removed_title,
             deduplication_key=deduplication_key,
         )
 
@@ -56,6 +58,7 @@ def notify_users(
     listing: Listing | None,
     source: NotificationSource | None = None,
     amount: Decimal | None = None,
+    removed_title: str | None = None,
     deduplication_key: str | None = None,
 ) -> None:
     """Give each recipient a list row, a socket event, a push and a digest trigger.
@@ -70,6 +73,7 @@ def notify_users(
         "actor_id": source.actor_id if source else None,
         "content_id": source.content_id if source else None,
         "amount": amount,
+        "removed_title": removed_title,
         "deduplication_key": deduplication_key,
     }
     rows = [{"user_id": user.id, **shared_values} for user in recipients if not user.is_deleted]

@@ -23,7 +23,12 @@ from sprava.services.dates import reject_past_date
 from sprava.services.entities import FieldValues, apply_changes, fetch_entity, lock_entity
 from sprava.services.notifications import notify_user
 from sprava.services.users import require_role
-from sprava.services.visibility import BOUND_VIEWER, Viewer, build_content_filter
+from sprava.services.visibility import (
+    BOUND_VIEWER,
+    Viewer,
+    build_content_filter,
+    build_unreported_filter,
+)
 
 
 class OfferSort(StrEnum):
@@ -59,7 +64,9 @@ def list_order_offers(
 
 
 def list_own_offers(session: Session, *, performer: User, page_request: PageRequest) -> Page[Offer]:
-    statement = select(Offer).where(Offer.performer_id == performer.id)
+    statement = select(Offer).where(
+        Offer.performer_id == performer.id, build_unreported_filter(performer, Offer.order_id)
+    )
     priority = case((Offer.status == OfferStatus.PENDING, 1), else_=0)
     sort_keys = (priority, Offer.created_at, Offer.id)
     return fetch_page(session, statement, page_request, sort_keys=sort_keys, descending=True)
@@ -73,7 +80,7 @@ def create_offer(
         raise ApiError(ErrorCode.OWN_RESOURCE, "orders.offer_on_own_order")
     require_role(performer, Role.PERFORMER)
     require_open_order(order)
-    if session.scalar(_select_pending_offers(order).where(Offer.performer_id == performer.id)):
+    if has_pending_offer(session, order, performer):
         raise ApiError(ErrorCode.ALREADY_EXISTS, "orders.offer_already_pending")
 
     offer = Offer(order=order, performer=performer, project=None, **values)
@@ -142,6 +149,11 @@ def accept_offer(
         amount=offer.price,
     )
     return offer
+
+
+def has_pending_offer(session: Session, order: Order, performer: User) -> bool:
+    statement = _select_pending_offers(order).where(Offer.performer_id == performer.id)
+    return bool(session.scalar(select(statement.exists())))
 
 
 def require_open_order(order: Order) -> None:

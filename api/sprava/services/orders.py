@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy import ColumnElement, and_, case, exists, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
@@ -8,11 +8,12 @@ from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
 from sprava.core.pagination import Page, PageRequest, fetch_page
 from sprava.models.listing import Listing
 from sprava.models.notification import NotificationKind
+from sprava.models.offer import Offer, OfferStatus
 from sprava.models.order import Order, OrderStatus
 from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services import offers as offer_service
-from sprava.services.account_locks import acquire_shared_account_lock
+from sprava.services.account_locks import acquire_shared_account_lock, acquire_user_pair_lock
 from sprava.services.dates import reject_past_date
 from sprava.services.entities import FieldValues, apply_changes
 from sprava.services.notifications import notify_user
@@ -34,7 +35,7 @@ def build_received_order_filter(performer: User) -> ColumnElement[bool]:
     return and_(
         Order.target_user_id == performer.id,
         Order.status == OrderStatus.OPEN,
-        Order.pending_offer_count == 0,
+        ~exists().where(Offer.order_id == Order.id, Offer.status == OfferStatus.PENDING),
         build_readable_listing_filter(performer),
     )
 
@@ -50,14 +51,14 @@ def list_received_orders(
 def create_order(session: Session, *, owner: User, values: FieldValues) -> Order:
     if target_id := values.get("target_performer_id"):
         acquire_shared_account_lock(session, target_id)
+        acquire_user_pair_lock(session, owner.id, target_id)
     order = Order(owner=owner, **values)
     _validate_budget(order)
     reject_past_date(order.needed_date, field="neededDate")
     listing_service.require_own_event(session, event_id=order.event_id, owner=owner)
     order.target_performer = _get_target_performer(session, order)
     listing_service.save_listing(session, order)
-    if order.status is OrderStatus.OPEN:
-        _notify_target_performer(session, order)
+    _notify_target_performer(session, order, NotificationKind.ORDER_REQUESTED)
     return order
 
 
@@ -75,6 +76,7 @@ def update_order(session: Session, *, order_id: UUID, owner: User, values: Field
             listing_service.require_own_event(session, event_id=order.event_id, owner=owner)
     listing_service.save_listing(session, order)
     if changed_names - {"event_id"}:
+        _notify_target_performer(session, order, NotificationKind.ORDER_UPDATED)
         offer_service.notify_pending_performers(session, order, NotificationKind.ORDER_UPDATED)
     return order
 
@@ -90,13 +92,14 @@ def publish_order(session: Session, *, order_id: UUID, owner: User) -> Order:
     # Discover sorts by `created_at`, and an old draft is a new order to everyone else.
     order.created_at = get_current_time()
     listing_service.save_listing(session, order)
-    _notify_target_performer(session, order)
+    _notify_target_performer(session, order, NotificationKind.ORDER_REQUESTED)
     return order
 
 
 def close_order(session: Session, *, order_id: UUID, owner: User) -> Order:
     order = _lock_order_without_project(session, order_id=order_id, owner=owner)
     offer_service.require_open_order(order)
+    _notify_target_performer(session, order, NotificationKind.ORDER_REQUEST_WITHDRAWN)
     order.status = OrderStatus.CLOSED
     offer_service.decline_pending_offers(session, order)
     return order
@@ -108,7 +111,7 @@ def decline_order(session: Session, *, order_id: UUID, performer: User) -> Order
     if order.target_performer_id != performer.id:
         raise ApiError(ErrorCode.FORBIDDEN)
     offer_service.require_open_order(order)
-    if order.pending_offer_count > 0:
+    if offer_service.has_pending_offer(session, order, performer):
         raise ApiError(ErrorCode.INVALID_STATUS, "orders.withdraw_offer_first")
 
     order.status = OrderStatus.CLOSED
@@ -122,6 +125,7 @@ def delete_order(session: Session, *, order_id: UUID, owner: User) -> None:
 
 def remove_order(session: Session, order: Order) -> None:
     """Soft-delete the locked `order` without checking permissions or projects."""
+    _notify_target_performer(session, order, NotificationKind.ORDER_REQUEST_WITHDRAWN)
     offer_service.decline_pending_offers(session, order)
     listing_service.mark_listing_deleted(order)
 
@@ -158,11 +162,15 @@ def _require_available_target(session: Session, order: Order) -> None:
         raise ApiError(ErrorCode.RECIPIENT_UNAVAILABLE, "orders.target_unavailable")
 
 
-def _notify_target_performer(session: Session, order: Order) -> None:
-    if order.target_performer is not None:
-        _notify_about_order(
-            session, order.target_performer, NotificationKind.ORDER_REQUESTED, order
-        )
+def _notify_target_performer(session: Session, order: Order, kind: NotificationKind) -> None:
+    """Skip a target with a pending offer, who is notified as the author of that offer."""
+    target = order.target_performer
+    if (
+        target is not None
+        and order.status is OrderStatus.OPEN
+        and not offer_service.has_pending_offer(session, order, target)
+    ):
+        _notify_about_order(session, target, kind, order)
 
 
 def _notify_about_order(

@@ -40,6 +40,7 @@ def create_report(
             snapshot_title=snapshot.title,
             snapshot_text=snapshot.text,
             snapshot_photos=photo_copies,
+            reported_photos=snapshot.photos,
         )
         .on_conflict_do_nothing()
     )

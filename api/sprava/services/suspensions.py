@@ -14,10 +14,7 @@ from sprava.integrations.mail import MailMessage
 from sprava.models.report import Report, ReportDecision
 from sprava.models.user import User
 from sprava.services.account_locks import acquire_shared_account_lock
-from sprava.services.application_cleanup import (
-    reject_received_applications,
-    withdraw_user_applications,
-)
+from sprava.services.application_cleanup import end_user_applications
 from sprava.services.auth_sessions import revoke_all_auth_sessions
 from sprava.services.conversations import announce_restriction_change
 from sprava.services.entities import fetch_entity
@@ -42,8 +39,7 @@ def suspend_user(session: Session, user: User, *, reason: str) -> None:
         return
 
     end_pending_proposals(session, user)
-    withdraw_user_applications(session, user)
-    reject_received_applications(session, user)
+    end_user_applications(session, user)
     _set_suspension(session, user, suspended_at=get_current_time(), reason=reason)
     revoke_all_auth_sessions(session, user)
     _enqueue_notice(session, user, "moderation.suspended_subject", "errors.account_suspended")

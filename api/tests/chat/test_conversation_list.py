@@ -7,6 +7,7 @@ from tests.factories.safety import BlockFactory
 from tests.factories.users import UserFactory
 from tests.support.api_client import create_client, get_error, get_item_ids
 from tests.support.chat import get_unread_count
+from tests.support.reports import post_report
 
 
 def list_conversations(viewer, **query):
@@ -140,3 +141,13 @@ def test_blocked_user_is_not_told_about_block(conversation, sender, recipient):
 
 def test_non_participant_cannot_get_conversation(conversation):
     assert get_error(get_conversation(UserFactory(), conversation)) == (404, "not_found")
+
+
+def test_reported_context_is_hidden_from_reporter(sender, recipient):
+    order = OrderFactory(owner=sender)
+    conversation = ConversationFactory(users=[sender, recipient], context=order)
+    MessageFactory(conversation=conversation, sender=sender)
+
+    post_report("order", order, recipient)
+
+    assert list_conversations(recipient).json["items"][0]["context"] is None

@@ -10,7 +10,8 @@ from tests.factories.orders import OfferFactory, OrderFactory
 from tests.factories.reviews import CompletedProjectFactory
 from tests.factories.safety import ReportFactory
 from tests.factories.users import UserFactory
-from tests.support.api_client import create_client
+from tests.support.api_client import create_client, get_item_ids
+from tests.support.notifications import list_notification_kinds
 from tests.support.proposals import PROPOSAL_TYPES
 from tests.support.reports import decide_report, post_report
 from tests.support.reviews import write_review
@@ -46,10 +47,6 @@ def send_offer(sender, recipient):
 def send_application(sender, recipient):
     event = EventFactory(owner=recipient)
     return create_client(sender).post(f"/events/{event.id}/applications", json={}).json
-
-
-def list_notification_kinds(user):
-    return [item["kind"] for item in create_client(user).get("/notifications").json["items"]]
 
 
 def get_offer_count(order, viewer):
@@ -130,6 +127,50 @@ def test_applicant_learns_of_cancellation_of_reported_event():
     create_client(application.organizer).delete(f"/events/{application.event_id}")
 
     assert list_notification_kinds(application.applicant) == ["event_cancelled"]
+
+
+def test_accepted_applicant_learns_of_move_of_reported_event():
+    application = ApplicationFactory(status=ApplicationStatus.ACCEPTED)
+    post_report("event", application.event, application.applicant)
+
+    create_client(application.organizer).patch(
+        f"/events/{application.event_id}", json={"venue": "Another hall"}
+    )
+
+    assert list_notification_kinds(application.applicant) == ["event_moved"]
+
+
+def test_accepted_applicant_learns_that_suspension_rejected_application():
+    application = ApplicationFactory(status=ApplicationStatus.ACCEPTED)
+
+    suspend_user(application.organizer, application.applicant)
+
+    assert list_notification_kinds(application.applicant) == ["application_rejected"]
+
+
+def test_withdrawal_by_reported_applicant_does_not_notify_reporter(sender, recipient):
+    report_user(sender, recipient)
+    application_id = send_application(sender, recipient)["id"]
+
+    create_client(sender).post(f"/applications/{application_id}/withdraw")
+
+    assert list_notification_kinds(recipient) == []
+
+
+def test_own_offers_exclude_reported_order():
+    offer = OfferFactory()
+
+    post_report("order", offer.order, offer.performer)
+
+    assert get_item_ids(create_client(offer.performer).get("/me/offers")) == []
+
+
+def test_own_applications_exclude_reported_event():
+    application = ApplicationFactory()
+
+    post_report("event", application.event, application.applicant)
+
+    assert get_item_ids(create_client(application.applicant).get("/me/applications")) == []
 
 
 def test_action_count_excludes_offer_of_reported_user(sender, recipient):

@@ -10,6 +10,7 @@ from sprava.tasks.digests import send_digests
 from sprava.tasks.outbox import sweep_outbox
 from tests.factories.chat import MessageFactory
 from tests.factories.orders import OrderFactory
+from tests.support.api_client import create_client
 
 
 def advance_time(**duration):
@@ -32,6 +33,10 @@ def send_chat_message(recipient, **fields):
     )
     session.commit()
     return message
+
+
+def list_notification_kinds(user):
+    return [item["kind"] for item in create_client(user).get("/notifications").json["items"]]
 
 
 def deliver_digests(*, after_minutes=15):

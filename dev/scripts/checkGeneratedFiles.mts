@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 const GENERATED_PATHS = [
   'api/openapi.json',
   'app/src/api/generated.ts',
+  'app/src/api/generatedCities.ts',
   'app/src/api/generatedLimits.ts',
   'app/src/api/generatedSocketPayloads.ts',
 ];

@@ -22,6 +22,7 @@ async function openCitySheet({ openApp, t }) {
 
 async function openRolesStep({ openApp, t }) {
   const page = await openCitySheet({ openApp, t });
+  await findField(page, t('common.city.search')).fill('Kyiv');
   await findField(page, t('common.city.search')).press('Enter');
   await pressButton(page, t('common.continue'));
   await page.getByRole('checkbox').first().click();
@@ -31,6 +32,8 @@ async function openRolesStep({ openApp, t }) {
 captureScreen('welcome', ({ openApp }) => openApp());
 
 captureState('welcome-invalid', (context) => requestCode(context, 'maria@'));
+
+captureState('code', (context) => requestCode(context, generateEmail()));
 
 captureScreen('code-incorrect', async (context) => {
   const page = await requestCode(context, generateEmail());

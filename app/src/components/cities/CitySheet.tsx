@@ -46,6 +46,10 @@ export function CitySheet({ onSelect, allowsAllCities }: CitySheetProps) {
     onSelect(city);
   }
 
+  function selectBestMatch() {
+    if (typedCity && options[0]) selectCity(options[0].city);
+  }
+
   return (
     <Sheet title={t('common.city.label')} isFullHeight>
       <Input
@@ -57,9 +61,10 @@ export function CitySheet({ onSelect, allowsAllCities }: CitySheetProps) {
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => options[0] && selectCity(options[0].city)}
+        onSubmitEditing={selectBestMatch}
       />
       {options.length > 0 ? (
         <CardList>

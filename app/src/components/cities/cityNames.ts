@@ -1,12 +1,11 @@
 import { useCachedCities } from '../../api/cities';
 import type { CityResponse } from '../../api/generated';
+import { BUNDLED_CITIES } from '../../api/generatedCities';
 import { useTranslation } from '../../i18n/useTranslation';
-
-const NO_CITIES: CityResponse[] = [];
 
 export function useCities(): CityResponse[] {
   return useCachedCities(undefined, {
-    selectFromResult: ({ data }) => ({ cities: data?.items ?? NO_CITIES }),
+    selectFromResult: ({ data }) => ({ cities: data?.items ?? BUNDLED_CITIES }),
   }).cities;
 }
 

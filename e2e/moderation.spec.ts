@@ -29,9 +29,9 @@ test('the author is told when a moderator removes a reported order', async ({ op
 
   const moderatorPage = await openApp({
     user: await signInByApi('moderator@example.com'),
-    path: 'settings',
+    path: 'profile',
   });
-  await pressButton(moderatorPage, 'Moderation');
+  await pressButton(moderatorPage, /^Moderation/);
   await pressButton(await scrollToReport(moderatorPage, order.title), 'Remove content');
   await pressButton(findSheet(moderatorPage), 'Remove content');
 

@@ -37,6 +37,24 @@ test('a report shows its snapshot', async () => {
   expect(await screen.findByText('Send the deposit to my card.')).toBeOnTheScreen();
 });
 
+test.each([
+  ['equipment', 'Kyiv'],
+  ['message', 'Київ'],
+])('in a snapshot of type %s the paragraph Київ reads %s', async (targetType, expectedText) => {
+  const report = { ...REPORT, targetType, snapshotText: 'Prepayment only.\n\nКиїв' };
+  await renderQueue({ 'GET /moderation/reports': buildPage([report]) });
+
+  expect(await screen.findByText(`Prepayment only. ${expectedText}`)).toBeOnTheScreen();
+});
+
+test('a press on the author of an open report loads their profile', async () => {
+  const { server } = await renderQueue();
+
+  await pressButton(/Best Rent/);
+
+  expect(server.getRequests(`GET /users/${REPORT.author.id}`)).toHaveLength(1);
+});
+
 test('the details of a report show apart from its reason', async () => {
   const report = { ...REPORT, reason: 'Scam or fraud\nAsks for a fee.' };
   await renderQueue({ 'GET /moderation/reports': buildPage([report]) });

@@ -1,25 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { type ModerationReport } from '../../api/moderation';
+import { useCityName } from '../../components/cities/cityNames';
 import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { Card } from '../../components/primitives/Card';
 import { Description } from '../../components/primitives/Description';
 import { Column, Row } from '../../components/primitives/Flex';
+import { Icon } from '../../components/primitives/Icon';
 import { Tag } from '../../components/primitives/Tag';
 import { Text } from '../../components/primitives/Text';
+import { Touchable } from '../../components/primitives/Touchable';
 import { Avatar } from '../../components/users/Avatar';
 import { useUserName } from '../../components/users/useUserName';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, size, spacing } from '../../theme/tokens';
 import { ReportActions } from './ReportActions';
 
+const AVATAR_SIZE = 28;
 const SKELETON_CARD_COUNT = 2;
+/** Their `snapshotText` has the stored city as one of its paragraphs. */
+const TARGET_TYPES_WITH_CITY = ['user', 'service', 'order', 'event', 'equipment'];
 
 const DECISION_APPEARANCES = {
   dismissed: { icon: Check, tone: 'success' },
@@ -68,21 +76,47 @@ export function ReportCard({ report }: { report: ModerationReport }) {
 
 /** The target as it was at the time of the report. */
 function Snapshot({ report }: { report: ModerationReport }) {
-  const { t } = useTranslation();
-  const { author, snapshotAuthorName, snapshotTitle, snapshotText, snapshotPhotoUrls } = report;
+  const getCityName = useCityName();
+  const { snapshotTitle, snapshotText, snapshotPhotoUrls } = report;
+  const text = TARGET_TYPES_WITH_CITY.includes(report.targetType)
+    ? snapshotText.split('\n\n').map(getCityName).join('\n\n')
+    : snapshotText;
 
   return (
     <Column gap="sm" style={useStyles().snapshot}>
-      <Row gap="sm">
-        <Avatar user={author} size={28} />
-        <Text variant="smallStrong" fill>
-          {joinDetails(snapshotAuthorName, author.isDeleted && t('common.user.deleted'))}
-        </Text>
-      </Row>
+      <SnapshotAuthor report={report} />
       {snapshotTitle !== null && <Text variant="bodyStrong">{snapshotTitle}</Text>}
-      <Description text={snapshotText} />
+      <Description text={text} />
       <PhotoStrip urls={snapshotPhotoUrls} isPrivate />
     </Column>
+  );
+}
+
+/** While the report is open, it leads to the author's profile and their other listings. */
+function SnapshotAuthor({ report }: { report: ModerationReport }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { author, snapshotAuthorName, decision } = report;
+  const isLink = decision === null && !author.isDeleted;
+
+  const content = (
+    <Row gap="sm">
+      <Avatar user={author} size={AVATAR_SIZE} />
+      <Text variant="smallStrong" fill>
+        {joinDetails(snapshotAuthorName, author.isDeleted && t('common.user.deleted'))}
+      </Text>
+      {isLink && <Icon icon={ChevronRight} size={size.iconMedium} color="textMuted" />}
+    </Row>
+  );
+  if (!isLink) return content;
+
+  return (
+    <Touchable
+      hitSlop={(size.touchTarget - AVATAR_SIZE) / 2}
+      onPress={() => navigation.navigate('PublicProfile', { userId: author.id })}
+    >
+      {content}
+    </Touchable>
   );
 }
 

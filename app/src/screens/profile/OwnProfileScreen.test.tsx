@@ -7,7 +7,13 @@ import { buildEquipment, buildEvent, buildService } from '../../../test-support/
 import { buildPhotoUrl } from '../../../test-support/photos';
 import { fillField, pressButton, renderApp } from '../../../test-support/renderApp';
 
-function renderOwnProfile({ services = [], events = [], equipment = [], ...accountFields } = {}) {
+function renderOwnProfile({
+  services = [],
+  events = [],
+  equipment = [],
+  reports = [],
+  ...accountFields
+} = {}) {
   return renderApp({
     screenName: 'Home',
     params: { screen: 'Profile' },
@@ -16,6 +22,7 @@ function renderOwnProfile({ services = [], events = [], equipment = [], ...accou
       'GET /me/services': buildPage(services),
       'GET /me/events': buildPage(events),
       'GET /me/equipment': buildPage(equipment),
+      'GET /moderation/reports': buildPage(reports),
     },
   });
 }
@@ -47,6 +54,21 @@ test('without its role a section shows only if it has listings', async () => {
 
   expect(screen.getByText('My services')).toBeOnTheScreen();
   expect(screen.queryByText('My events')).toBeNull();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('isModerator=%s gives %i Moderation rows', async (isModerator, expectedRowCount) => {
+  await renderOwnProfile({ isModerator });
+
+  expect(screen.queryAllByRole('button', { name: 'Moderation' })).toHaveLength(expectedRowCount);
+});
+
+test('the Moderation row counts the open reports', async () => {
+  await renderOwnProfile({ isModerator: true, reports: [{ id: 'first' }, { id: 'second' }] });
+
+  expect(screen.getByRole('button', { name: 'Moderation 2' })).toBeOnTheScreen();
 });
 
 test('the completion card counts the filled fields', async () => {

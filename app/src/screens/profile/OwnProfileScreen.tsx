@@ -9,6 +9,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useGetAccountQuery } from '../../api/account';
 import { useOwnEquipmentInfiniteQuery } from '../../api/equipment';
 import { useOwnEventsInfiniteQuery } from '../../api/events';
+import { useReportsInfiniteQuery } from '../../api/moderation';
 import { useOwnServicesInfiniteQuery } from '../../api/services';
 import { useCityName } from '../../components/cities/cityNames';
 import { IconButton } from '../../components/controls/IconButton';
@@ -30,6 +31,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { CompletionCard } from './CompletionCard';
 import { LISTING_CREATION, PROFILE_LISTING_TYPES, useAddListing } from './listingTypes';
+import { ModerationLink } from './ModerationLink';
 import { OwnListingSection } from './OwnListingSection';
 import { ProfileAbout } from './ProfileAbout';
 import { ProfileStats } from './ProfileStats';
@@ -44,9 +46,11 @@ export function OwnProfileScreen() {
     event: useOwnEventsInfiniteQuery(),
     equipment: useOwnEquipmentInfiniteQuery(),
   };
+  const reportsQuery = useReportsInfiniteQuery('open', { skip: !account.isModerator });
   useReportFetchTime(accountQuery.fulfilledTimeStamp);
 
   function refreshProfile() {
+    if (account.isModerator) void reportsQuery.refetch();
     return Promise.all(
       [accountQuery, ...Object.values(listingQueries)].map((query) => query.refetch()),
     );
@@ -74,6 +78,7 @@ export function OwnProfileScreen() {
     >
       <ScrollContent onRefresh={refreshProfile}>
         <AccountHeader />
+        {account.isModerator && <ModerationLink query={reportsQuery} />}
         <CompletionCard />
         <ProfileStats user={account} />
         <ProfileAbout user={account} />

@@ -37,15 +37,6 @@ test('a saved role appears in the Roles row', async () => {
   expect(await screen.findByText('Client, Performer')).toBeOnTheScreen();
 });
 
-test.each([
-  [true, 1],
-  [false, 0],
-])('isModerator=%s gives %i Moderation rows', async (isModerator, expectedRowCount) => {
-  await renderSettings({ account: { ...VIEWER, isModerator } });
-
-  expect(screen.queryAllByRole('button', { name: 'Moderation' })).toHaveLength(expectedRowCount);
-});
-
 test('the banner of a denied permission opens system settings', async () => {
   const services = { pushService: createFakePushService('denied'), openSystemSettings: jest.fn() };
   await renderSettings({ services });

@@ -4,7 +4,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +28,7 @@ export function SettingsScreen() {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { email, roles, isModerator } = useAccount();
+  const { email, roles } = useAccount();
 
   return (
     <Screen title={t('settings.title')}>
@@ -61,14 +60,6 @@ export function SettingsScreen() {
               hasChevron
               onPress={() => navigation.navigate('BlockedUsers')}
             />
-            {isModerator && (
-              <ListRow
-                icon={ShieldCheck}
-                title={t('moderation.title')}
-                hasChevron
-                onPress={() => navigation.navigate('ModerationQueue')}
-              />
-            )}
           </CardList>
         </Section>
         <Section variant="label" title={t('notifications.title')}>

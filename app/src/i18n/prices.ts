@@ -32,13 +32,18 @@ export function createPriceFormatters(language: Language) {
     return language === 'uk' ? `${amountText}\u00A0₴` : `₴${amountText}`;
   }
 
+  /** Formats the text of a price field. Ungrouped, it parses after a change of language. */
+  function formatPriceInput(amount: number | null | undefined): string {
+    return amount == null ? '' : formatAmount(amount).replace(GROUP_SEPARATORS, '');
+  }
+
   return {
     formatPrice: (amount: number) => addCurrencySign(formatAmount(amount)),
     formatPriceRange: (minimum: number, maximum: number) =>
       addCurrencySign(`${formatAmount(minimum)}–${formatAmount(maximum)}`),
-    /** Formats the initial text of a price field. Ungrouped, it parses after a change of language. */
-    formatPriceInput: (amount: number | null | undefined) =>
-      amount == null ? '' : formatAmount(amount).replace(GROUP_SEPARATORS, ''),
+    formatPriceInput,
+    /** Rewrites a valid `text` as `formatPriceInput` would, and leaves any other unchanged. */
+    normalizePriceInput: (text: string) => formatPriceInput(parsePrice(text, language)) || text,
     /** Parses the text of a validated price field; an empty field gives null. */
     parsePriceInput: (text: string) => parsePrice(text, language) ?? null,
   };

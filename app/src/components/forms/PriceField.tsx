@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   type FieldPath,
   type FieldValues,
@@ -35,7 +36,7 @@ interface PriceFieldProps<Values extends FieldValues> extends FieldProps<Values>
   hint?: string;
 }
 
-/** Its value is the typed text; convert it with `formatPriceInput` and `parsePriceInput`. */
+/** Its value is text; convert it with `formatPriceInput` and `parsePriceInput`. */
 export function PriceField<Values extends FieldValues>({
   control,
   name,
@@ -112,19 +113,29 @@ interface PriceInputProps<Values extends FieldValues> {
   prefix?: string;
 }
 
+/** Shows the text as typed. The form gets it normalized, so its draft parses in either language. */
 function PriceInput<Values extends FieldValues>({
   controller,
   label,
   prefix,
 }: PriceInputProps<Values>) {
+  const { normalizePriceInput } = useTranslation();
   const { ref, value, onChange, onBlur } = controller.field;
+  const [typedText, setTypedText] = useState('');
+  const isValueTyped = normalizePriceInput(typedText) === value;
+
+  function changeText(text: string) {
+    setTypedText(text);
+    onChange(normalizePriceInput(text));
+  }
+
   return (
     <Input
       ref={ref}
       aria-label={prefix ? `${label}: ${prefix}` : label}
       inputMode="decimal"
-      value={value}
-      onChangeText={onChange}
+      value={isValueTyped ? typedText : value}
+      onChangeText={changeText}
       onBlur={onBlur}
       isInvalid={controller.fieldState.invalid}
       leading={

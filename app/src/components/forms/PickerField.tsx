@@ -1,10 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { FieldValues, UseControllerReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { size } from '../../theme/tokens';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { ClearButton } from './ClearButton';
 import { FieldFrame } from './FieldFrame';
 import { useInputStyles } from './Input';
 
@@ -17,6 +20,8 @@ interface PickerButtonProps {
   hasChevron?: boolean;
   isInvalid?: boolean;
   onPress: () => void;
+  /** Replaces the chevron with a × while a value is chosen. */
+  onClear?: () => void;
 }
 
 /** A button that looks like an input and opens a picker. */
@@ -28,22 +33,33 @@ export function PickerButton({
   hasChevron,
   isInvalid,
   onPress,
+  onClear,
 }: PickerButtonProps) {
-  const styles = useInputStyles();
+  const { t } = useTranslation();
+  const inputStyles = useInputStyles();
   const color = valueText ? 'text' : 'textMuted';
+  const isClearable = onClear !== undefined && Boolean(valueText);
 
   return (
-    <Touchable
-      aria-label={`${label}: ${valueText || placeholder}`}
-      onPress={onPress}
-      style={[styles.box, isInvalid && styles.invalid]}
-    >
-      {icon && <Icon icon={icon} size={size.iconMedium} color={color} />}
-      <Text color={color} fill>
-        {valueText || placeholder}
-      </Text>
-      {hasChevron && <Icon icon={ChevronDown} size={size.iconMedium} />}
-    </Touchable>
+    <View>
+      <Touchable
+        aria-label={`${label}: ${valueText || placeholder}`}
+        onPress={onPress}
+        style={[inputStyles.box, isInvalid && inputStyles.invalid, isClearable && styles.clearable]}
+      >
+        {icon && <Icon icon={icon} size={size.iconMedium} color={color} />}
+        <Text color={color} fill>
+          {valueText || placeholder}
+        </Text>
+        {hasChevron && !isClearable && <Icon icon={ChevronDown} size={size.iconMedium} />}
+      </Touchable>
+      {/* A sibling of the picker's button, because VoiceOver cannot reach a nested one. */}
+      {isClearable && (
+        <View style={styles.clearButton}>
+          <ClearButton label={t('common.form.clearField', { label })} onPress={onClear} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -59,3 +75,16 @@ export function PickerField<Values extends FieldValues>({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  clearable: { paddingRight: size.field },
+  clearButton: {
+    position: 'absolute',
+    right: 0,
+    width: size.field,
+    top: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

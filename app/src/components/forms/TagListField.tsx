@@ -89,7 +89,7 @@ export function TagListField<Values extends FieldValues>({
   return (
     <FieldFrame
       label={label}
-      hint={t('photos.count', { current: tags.length, total: limits.maxItems })}
+      hint={t('common.form.itemCount', { current: tags.length, total: limits.maxItems })}
     >
       <Input
         ref={ref}

@@ -80,7 +80,11 @@ export function PhotoField<Values extends FieldValues>({
   return (
     <FieldFrame
       label={label}
-      hint={isSingle ? undefined : t('photos.count', { current: photos.length, total: maxCount })}
+      hint={
+        isSingle
+          ? undefined
+          : t('common.form.itemCount', { current: photos.length, total: maxCount })
+      }
       error={errorMessage}
       focusRef={focusRef}
     >

@@ -40,6 +40,8 @@ export const common = {
   form: {
     choose: 'Choose',
     choiceRequired: 'Choose one of the options.',
+    clearField: 'Clear “%{label}”',
+    itemCount: '%{current} of %{total}',
     discardDraft: 'Discard',
     draftRestored: 'We kept what you had entered.',
     from: 'From',

@@ -1,6 +1,5 @@
 export const photos = {
   label: 'Photos',
-  count: '%{current} of %{total}',
   addOne: 'Add a photo',
   addSeveral: 'Add photos',
   library: 'Choose from library',

@@ -44,6 +44,8 @@ export const common: Translation<typeof source> = {
   form: {
     choose: 'Оберіть',
     choiceRequired: 'Оберіть один із варіантів.',
+    clearField: 'Очистити поле «%{label}»',
+    itemCount: '%{current} з %{total}',
     discardDraft: 'Скинути',
     draftRestored: 'Ми зберегли те, що ви вводили.',
     from: 'Від',

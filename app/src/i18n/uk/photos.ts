@@ -3,7 +3,6 @@ import type { photos as source } from '../en/photos';
 
 export const photos: Translation<typeof source> = {
   label: 'Фото',
-  count: '%{current} з %{total}',
   addOne: 'Додати фото',
   addSeveral: 'Додати фото',
   library: 'Обрати з галереї',

@@ -12,6 +12,7 @@ import { Row } from '../../../components/primitives/Flex';
 import { Text } from '../../../components/primitives/Text';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { NO_DATES } from '../searchCriteria';
 import { useCriteriaLabels } from '../useCriteriaLabels';
 import { DateRangeSheet, getDatesTitleKey } from './DateRangeSheet';
 import { useCategoryFilterOptions } from './useCategoryFilterOptions';
@@ -65,6 +66,7 @@ export function CityFilter({ search, onChange }: FilterFieldProps) {
             <CitySheet allowsAllCities onSelect={(city) => onChange({ ...search, city })} />,
           )
         }
+        onClear={() => onChange({ ...search, city: null })}
       />
     </FieldFrame>
   );
@@ -85,6 +87,7 @@ export function DateFilter({ search, onChange }: FilterFieldProps) {
         icon={Calendar}
         hasChevron
         onPress={() => openSheet(<DateRangeSheet search={search} onApply={onChange} />)}
+        onClear={() => onChange({ ...search, ...NO_DATES })}
       />
     </FieldFrame>
   );

@@ -110,6 +110,18 @@ describe('filter sheet', () => {
     expect(getLastSearch(server, 'GET /services')).toEqual({ query: 'harp' });
   });
 
+  test.each([
+    ['City', { city: 'Львів' }],
+    ['Rental dates', { startDate: '2027-05-20', endDate: '2027-05-22' }],
+  ])('the × of the field %s removes its filter', async (label, criteria) => {
+    const { server } = await openFilterSheet({ listingType: 'equipment', ...criteria });
+
+    await pressButton(`Clear “${label}”`);
+    await pressButton('Show results');
+
+    expect(getLastSearch(server, 'GET /equipment')).toEqual({});
+  });
+
   test('closing the sheet discards its changes', async () => {
     const { server } = await openFilterSheet();
     await pressButton('Music');

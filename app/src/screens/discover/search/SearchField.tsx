@@ -1,14 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 
 import type { ListingType } from '../../../api/generated';
 import { API_LIMITS } from '../../../api/generatedLimits';
+import { ClearButton } from '../../../components/forms/ClearButton';
 import { Input } from '../../../components/forms/Input';
 import { Column } from '../../../components/primitives/Flex';
-import { Icon } from '../../../components/primitives/Icon';
-import { Touchable } from '../../../components/primitives/Touchable';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { size } from '../../../theme/tokens';
 
 interface SearchFieldProps {
   listingType: ListingType;
@@ -48,17 +45,7 @@ export function SearchField({
         onFocus={onStartEditing}
         onBlur={hasText ? onFinishEditing : undefined}
         onSubmitEditing={onFinishEditing}
-        trailing={
-          hasText && (
-            <Touchable
-              aria-label={t('discover.clearSearch')}
-              hitSlop={(size.touchTarget - size.iconMedium) / 2}
-              onPress={onClear}
-            >
-              <Icon icon={X} size={size.iconMedium} color="textMuted" />
-            </Touchable>
-          )
-        }
+        trailing={hasText && <ClearButton label={t('discover.clearSearch')} onPress={onClear} />}
       />
     </Column>
   );

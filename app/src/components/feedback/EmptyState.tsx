@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, isValidElement, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, tones } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
@@ -8,8 +8,12 @@ import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TintedCover } from '../primitives/TintedCover';
 
+// Below this window height the regular size pushes the buttons out of view.
+const MIN_REGULAR_HEIGHT = 700;
+const MAX_CONTENT_WIDTH = 310;
+
 type EmptyStateProps = PropsWithChildren<{
-  icon: IconComponent;
+  icon?: IconComponent;
   title: string;
   message: string;
   tone?: Tone;
@@ -26,34 +30,52 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps) {
-  const coverSize = isCompact ? 72 : 112;
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || height / fontScale < MIN_REGULAR_HEIGHT;
+  const coverSize = isSmall ? 72 : 112;
   return (
-    <Column align="center" gap="lg" style={isCompact ? styles.compact : styles.regular}>
-      <TintedCover
-        tone={tone}
-        style={{ width: coverSize, height: coverSize, borderRadius: coverSize * 0.3 }}
-      >
-        <Icon icon={icon} size={coverSize * 0.42} color={tones[tone].foreground} />
-      </TintedCover>
+    <Column align="center" gap="lg" style={isSmall ? styles.compact : styles.regular}>
+      {icon && (
+        <TintedCover
+          tone={tone}
+          style={{ width: coverSize, height: coverSize, borderRadius: coverSize * 0.3 }}
+        >
+          <Icon icon={icon} size={coverSize * 0.42} color={tones[tone].foreground} />
+        </TintedCover>
+      )}
       <Column gap="sm" style={styles.text}>
-        <Text role="heading" variant={isCompact ? 'bodyStrong' : 'section'} align="center">
+        <Text role="heading" variant={isSmall ? 'bodyStrong' : 'section'} align="center">
           {title}
         </Text>
-        <Text variant={isCompact ? 'small' : 'body'} color="textSecondary" align="center">
+        <Text variant={isSmall ? 'small' : 'body'} color="textSecondary" align="center">
           {message}
         </Text>
       </Column>
-      {children && (
-        <Row wrap gap="sm" justify="center">
-          {children}
-        </Row>
-      )}
+      <Buttons>{children}</Buttons>
     </Column>
+  );
+}
+
+/** Several buttons fill one line, or get a line each at the same width. */
+function Buttons({ children }: PropsWithChildren) {
+  const buttons = Children.toArray(children).filter(isValidElement);
+  if (buttons.length < 2) return buttons;
+
+  return (
+    <Row wrap gap="sm" style={styles.buttons}>
+      {buttons.map((button) => (
+        <View key={button.key} style={styles.button}>
+          {button}
+        </View>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   regular: { paddingHorizontal: spacing.xl, paddingTop: 64, paddingBottom: spacing.xxl },
   compact: { padding: spacing.sm },
-  text: { maxWidth: 310 },
+  text: { maxWidth: MAX_CONTENT_WIDTH },
+  buttons: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -11,8 +11,8 @@ import { useRoleGate } from '../../../components/users/useRoleGate';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { hasCriteriaBesides } from '../searchCriteria';
 
-// Below this window height the regular size pushes the buttons under the tab bar.
-const MIN_REGULAR_HEIGHT = 700;
+// Below this window height the icon pushes the buttons under the tab bar.
+const MIN_HEIGHT_WITH_ICON = 640;
 
 interface NoResultsProps {
   search: ListingSearch;
@@ -24,7 +24,7 @@ export function NoResults({ search, onClearFilters, onClearQuery }: NoResultsPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runWithRole = useRoleGate();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_WITH_ICON;
   const hasFilters = hasCriteriaBesides(search, 'query');
   const isEventSearch = search.listingType === 'event';
 
@@ -42,8 +42,7 @@ export function NoResults({ search, onClearFilters, onClearQuery }: NoResultsPro
 
   return (
     <EmptyState
-      icon={Search}
-      isCompact={isCompact}
+      icon={hasIcon ? Search : undefined}
       title={t('discover.empty.title')}
       message={t(`discover.empty.${search.listingType}`)}
     >

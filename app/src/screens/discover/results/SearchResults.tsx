@@ -55,7 +55,9 @@ export function SearchResults({
 
   function renderHeader() {
     if (activePlanLink) return <PlanBanner planLink={activePlanLink} onRemove={onRemovePlanLink} />;
-    return hasCriteriaBesides(search, 'city') ? <SaveSearchBanner search={search} /> : undefined;
+    const isEmpty = listingsQuery.currentData?.pages[0]?.items.length === 0;
+    const offersSaving = isEmpty || hasCriteriaBesides(search, 'city');
+    return offersSaving ? <SaveSearchBanner search={search} /> : undefined;
   }
 
   return (

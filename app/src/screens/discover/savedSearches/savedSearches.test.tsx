@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../../../test-support/factories';
 import { NETWORK_FAILURE } from '../../../../test-support/fakeServer';
-import { buildSavedSearch } from '../../../../test-support/listingFactories';
+import { buildSavedSearch, buildService } from '../../../../test-support/listingFactories';
 import { pressButton, pressElement, renderApp } from '../../../../test-support/renderApp';
 import { enterQuery, getLastSearch, renderDiscover } from '../../../../test-support/renderDiscover';
 
@@ -31,8 +31,14 @@ describe('saving in Discover', () => {
     expect(await screen.findByText('This search is saved')).toBeOnTheScreen();
   });
 
-  test('the initial list does not offer saving', async () => {
+  test('a city without listings offers saving', async () => {
     await renderDiscover();
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
+  test('the initial list does not offer saving', async () => {
+    await renderDiscover({ 'GET /services': buildPage([buildService()]) });
 
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });

@@ -33,6 +33,7 @@ export function createDateFormatters(language: Language) {
   const formatDate = createFormatter(language, DATE_OPTIONS[language]);
   const formatTime = createFormatter(language, TIME_OPTIONS[language]);
   const formatDayAndMonth = createFormatter(language, { day: 'numeric', month: 'long' });
+  const formatDayAndShortMonth = createFormatter(language, { day: 'numeric', month: 'short' });
   const formatDateWithoutYear = createFormatter(language, {
     ...DATE_OPTIONS[language],
     year: undefined,
@@ -64,8 +65,15 @@ export function createDateFormatters(language: Language) {
       `${capitalizeText(formatMonth(date))} ${date.slice(0, 4)}`,
     /** Formats `instant` as a time if it is today, and as a date otherwise. */
     formatTimeOrDate: (instant: number) =>
-      getLocalDate(instant) === getLocalDate() ? formatTime(instant) : formatDate(instant),
+      isToday(instant) ? formatTime(instant) : formatDate(instant),
+    /** As formatTimeOrDate, without the year. */
+    formatRecentInstant: (instant: number) =>
+      isToday(instant) ? formatTime(instant) : formatDayAndShortMonth(instant),
   };
+}
+
+function isToday(instant: number): boolean {
+  return getLocalDate(instant) === getLocalDate();
 }
 
 function capitalizeText(text: string): string {

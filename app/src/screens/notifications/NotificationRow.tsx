@@ -5,6 +5,7 @@ import type { NotificationResponse } from '../../api/generated';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
 import { Divider } from '../../components/primitives/Card';
+import { Row } from '../../components/primitives/Flex';
 import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Text } from '../../components/primitives/Text';
@@ -29,7 +30,7 @@ export function NotificationRow({
   isFirstInGroup,
   isLastInGroup,
 }: NotificationRowProps) {
-  const { t, formatTimeOrDate } = useTranslation();
+  const { t, formatRecentInstant } = useTranslation();
   const styles = useStyles();
   const openLink = useOpenLink();
   const [markRead] = useMarkNotificationsReadMutation();
@@ -47,14 +48,14 @@ export function NotificationRow({
         leading={<IconTile {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />}
         title={title}
         subtitle={
-          <>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Row gap="xs">
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
               {body}
             </Text>
-            <Text variant="caption" color="textMuted">
-              {formatTimeOrDate(createdAt)}
+            <Text variant="caption" color="textMuted" style={styles.time}>
+              · {formatRecentInstant(createdAt)}
             </Text>
-          </>
+          </Row>
         }
         trailing={
           !isRead && (
@@ -87,6 +88,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  time: { flexShrink: 0 },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,

@@ -38,6 +38,12 @@ test('each of Today and Earlier has one heading', async () => {
   expect(headings.map((heading) => heading.props.children)).toEqual(['Today', 'Earlier']);
 });
 
+test('an earlier notification shows its day and month', async () => {
+  await renderNotifications([buildNotification({ createdAt: Date.UTC(2027, 3, 20, 12) })]);
+
+  expect(await screen.findByText('· Apr 20')).toBeOnTheScreen();
+});
+
 test('only an unread notification has the dot', async () => {
   await renderNotifications([buildNotification(), buildNotification({ isRead: true })]);
 

@@ -9,9 +9,16 @@ import { type ActionProps, useAction } from './useAction';
 export interface TextButtonProps extends ActionProps {
   label: string;
   color?: ColorName;
+  /** Distinguishes it from adjacent text of the same color. */
+  isUnderlined?: boolean;
 }
 
-export function TextButton({ label, color = 'accentText', ...actionProps }: TextButtonProps) {
+export function TextButton({
+  label,
+  color = 'accentText',
+  isUnderlined,
+  ...actionProps
+}: TextButtonProps) {
   const { runAction, isRunning, isUnavailable } = useAction(actionProps);
   return (
     <Touchable
@@ -19,7 +26,7 @@ export function TextButton({ label, color = 'accentText', ...actionProps }: Text
       onPress={runAction}
       style={[styles.button, (isRunning || isUnavailable) && styles.dimmed]}
     >
-      <Text variant="smallStrong" color={color}>
+      <Text variant="smallStrong" color={color} style={isUnderlined && styles.underlined}>
         {label}
       </Text>
     </Touchable>
@@ -33,5 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  underlined: { textDecorationLine: 'underline' },
   dimmed: { opacity: opacity.disabled },
 });

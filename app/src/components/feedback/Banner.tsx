@@ -28,7 +28,7 @@ export function Banner({ icon, message, tone = 'info', action }: BannerProps) {
         </Text>
         {action && (
           <View style={styles.action}>
-            <TextButton color={foreground} {...action} />
+            <TextButton color={foreground} isUnderlined={!action.color} {...action} />
           </View>
         )}
       </Row>

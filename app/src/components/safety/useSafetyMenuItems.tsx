@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useBlockUserMutation } from '../../api/blocks';
 import type { ReportTargetType, UserSummary } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
+import { showToast } from '../feedback/toast';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItem } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
@@ -37,6 +38,12 @@ export function useBlockMenuItem(
   const openSheet = useOpenSheet();
   const [blockUser] = useBlockUserMutation();
 
+  async function confirmBlock() {
+    await blockUser({ userId: user.id }).unwrap();
+    showToast('success', t('safety.block.done'));
+    onBlocked?.();
+  }
+
   return {
     label: t('safety.block.action'),
     icon: Ban,
@@ -50,7 +57,7 @@ export function useBlockMenuItem(
           title={t('safety.block.title', { name: user.displayName })}
           message={t('safety.block.message')}
           confirmLabel={t('safety.block.action')}
-          onConfirm={() => blockUser({ userId: user.id }).unwrap().then(onBlocked)}
+          onConfirm={confirmBlock}
         />,
       ),
   };

@@ -15,6 +15,7 @@ export const safety = {
   },
   block: {
     action: 'Block',
+    done: 'User blocked',
     title: 'Block %{name}?',
     message:
       'You will not see each other’s listings or be able to write to each other. You can undo this in Settings.',

@@ -79,6 +79,16 @@ test('blocking the user leaves the profile', async () => {
   expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
 });
 
+test('a block is confirmed with a toast', async () => {
+  await renderProfile({}, { [`PUT /me/blocks/${PROFILE.id}`]: '' });
+
+  await pressButton('More actions');
+  await pressButton('Block');
+  await pressButton('Block');
+
+  expect(screen.getByText('User blocked')).toBeOnTheScreen();
+});
+
 test('the menu offers to report the user', async () => {
   await renderProfile();
 

@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type PropsWithChildren, useRef } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
@@ -12,9 +13,12 @@ export function ScrollContent({
 }: PropsWithChildren<{ onRefresh?: () => unknown }>) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}

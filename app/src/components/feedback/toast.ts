@@ -16,3 +16,7 @@ export function showToast(type: ToastType, message: string, onPress?: () => void
   AccessibilityInfo.announceForAccessibility(message);
   void Haptics.notificationAsync(HAPTIC_TYPES[type]);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../controls/Button';
@@ -44,11 +45,15 @@ export function QuestionSheet({
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  // Above the keyboard of a small phone, the icon and two buttons leave no room for a field.
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible) && children !== undefined;
 
   return (
     <Sheet
       title={title}
-      illustration={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />}
+      illustration={
+        !isTyping && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={56} />
+      }
       footer={
         <>
           <Button
@@ -57,11 +62,13 @@ export function QuestionSheet({
             requiresConnection={requiresConnection}
             onPress={onConfirm}
           />
-          <Button
-            label={dismissLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={closeSheet}
-          />
+          {!isTyping && (
+            <Button
+              label={dismissLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={closeSheet}
+            />
+          )}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -52,11 +52,18 @@ export function Sheet({
   const keyboard = useReanimatedKeyboardAnimation();
   const dragOffset = useSharedValue(0);
   const { scrollViewRef, contentRef } = useScrollToFocusedInput();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight - viewportHeight) > 0;
   useHardwareBack(closeSheet);
   // A sheet is not a native modal, so screen readers do not announce it by themselves.
   useEffect(() => {
     if (title) AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
+
+  useEffect(() => {
+    if (isScrollable) scrollViewRef.current?.flashScrollIndicators();
+  }, [isScrollable, scrollViewRef]);
 
   const dragGesture = usePanGesture({
     onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
@@ -114,13 +121,20 @@ export function Sheet({
             ref={scrollViewRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
-            <View ref={contentRef} collapsable={false} style={styles.content}>
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.content, footer !== undefined && styles.contentAboveFooter]}
+            >
               {children}
             </View>
           </ScrollView>
           {footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={[styles.footer, isScrollable && styles.dividedFooter]}>
               {footer}
             </Column>
           )}
@@ -151,5 +165,12 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   content: { gap: spacing.lg, paddingHorizontal: SCREEN_PADDING },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  dividedFooter: { borderColor: colors.border },
 }));

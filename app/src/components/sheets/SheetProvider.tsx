@@ -12,6 +12,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
+import { hideToast } from '../feedback/toast';
 
 const OpenSheetContext = createContext<(sheet: ReactElement) => void>(() => {});
 const CloseSheetContext = createContext<() => void>(() => {});
@@ -36,6 +37,8 @@ export function SheetProvider({ children }: PropsWithChildren) {
   const openSheet = useCallback((element: ReactElement) => {
     const id = nextIdRef.current++;
     Keyboard.dismiss();
+    // The toast of the previous action would cover the sheet's confirm button.
+    hideToast();
     setSheets((openSheets) => [...openSheets, { id, element }]);
   }, []);
 

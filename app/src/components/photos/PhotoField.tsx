@@ -45,6 +45,8 @@ export function PhotoField<Values extends FieldValues>({
   const { photos, errorMessage, focusRef, addPhotos, retryUpload, removePhoto, movePhotoToStart } =
     usePhotoField({ control, name });
   const isSingle = maxCount === 1;
+  const isEmpty = photos.length === 0;
+  const addLabel = t(isSingle ? 'photos.addOne' : 'photos.addSeveral');
   const tileSize = getTileSize(useWindowDimensions().width);
   const tileStyle = [
     styles.tile,
@@ -91,14 +93,14 @@ export function PhotoField<Values extends FieldValues>({
       <Row wrap style={styles.grid}>
         {photos.length < maxCount && (
           <Touchable
-            aria-label={t(isSingle ? 'photos.addOne' : 'photos.addSeveral')}
+            aria-label={addLabel}
             onPress={() => pickPhotos(maxCount - photos.length, addPhotos)}
-            style={tileStyle}
+            style={[tileStyle, isEmpty && styles.fullWidth]}
           >
             <Icon icon={ImagePlus} color="textSecondary" />
-            {isSingle && (
+            {isEmpty && (
               <Text variant="smallStrong" color="textSecondary">
-                {t('photos.addOne')}
+                {addLabel}
               </Text>
             )}
           </Touchable>
@@ -155,6 +157,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   wideTile: { width: '100%', aspectRatio: 2.2 },
+  fullWidth: { width: '100%' },
   photo: { flex: 1 },
   coverBadge: { left: spacing.xs, bottom: spacing.xs },
   removeButton: {

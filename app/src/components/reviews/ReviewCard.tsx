@@ -46,7 +46,7 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
       <Text variant="caption" color="textMuted">
         {joinDetails(
           t(`reviews.authorRoleBySubjectRole.${review.subjectRole}`),
-          formatDate(review.createdAt),
+          formatDate(review.publishedAt ?? review.createdAt),
         )}
       </Text>
       {children}

@@ -29,6 +29,12 @@ test('a review shows its rating', async () => {
   expect(await screen.findByLabelText('3 stars')).toBeOnTheScreen();
 });
 
+test('a review shows its publication date, by which the list is sorted', async () => {
+  await renderList([buildReview({ publishedAt: Date.UTC(2027, 4, 9, 18) })]);
+
+  expect(await screen.findByText('Client · May 9, 2027')).toBeOnTheScreen();
+});
+
 test('a deleted author reads "Deleted user"', async () => {
   await renderList([buildReview({ author: buildUser({ isDeleted: true }) })]);
 

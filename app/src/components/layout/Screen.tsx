@@ -30,7 +30,7 @@ export function Screen({ title, isModal, headerActions, children }: ScreenProps)
       <Row justify="space-between" style={styles.header}>
         <BackButton isModal={isModal} />
         {title !== undefined && (
-          <Text role="heading" variant="bodyStrong" align="center" fill>
+          <Text role="heading" variant="bodyStrong" align="center" numberOfLines={2} fill>
             {title}
           </Text>
         )}

@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 import { usePullToRefresh } from './usePullToRefresh';
 
+type ScrollContentProps = PropsWithChildren<{
+  onRefresh?: () => unknown;
+  onScroll?: (offset: number) => void;
+}>;
+
 /** The padded, scrolling body of a screen. */
-export function ScrollContent({
-  onRefresh,
-  children,
-}: PropsWithChildren<{ onRefresh?: () => unknown }>) {
+export function ScrollContent({ onRefresh, onScroll, children }: ScrollContentProps) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const scrollViewRef = useRef<ScrollViewInstance>(null);
@@ -19,6 +21,8 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={scrollViewRef}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}

@@ -89,7 +89,6 @@ export function OwnProfileScreen() {
             query={listingQueries[listingType]}
           />
         ))}
-        <UserReviewsSection user={account} />
         <CardList>
           <ListRow
             title={t('discover.savedSearches.title')}
@@ -104,6 +103,7 @@ export function OwnProfileScreen() {
             onPress={() => navigation.navigate('PublicProfile', { userId: account.id })}
           />
         </CardList>
+        <UserReviewsSection key={account.reviewCount} user={account} />
         <RoleSuggestions />
       </ScrollContent>
     </TabScreen>

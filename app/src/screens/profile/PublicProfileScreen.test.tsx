@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildPage, buildUser, VIEWER } from '../../../test-support/factories';
 import { buildErrorReply } from '../../../test-support/fakeServer';
 import { buildService } from '../../../test-support/listingFactories';
 import { buildPhotoUrl } from '../../../test-support/photos';
-import { pressButton, renderApp } from '../../../test-support/renderApp';
+import { flushUpdates, pressButton, renderApp } from '../../../test-support/renderApp';
 
 const PROFILE = buildUser({
   bio: null,
@@ -30,6 +31,27 @@ test('the rating shows with its review count', async () => {
 
   expect(screen.getByText('4.9')).toBeOnTheScreen();
   expect(screen.getByText('38 reviews')).toBeOnTheScreen();
+});
+
+test('the header shows the name once it has scrolled away', async () => {
+  await renderProfile();
+
+  await fireEvent.scroll(screen.getByText(PROFILE.displayName), {
+    nativeEvent: { contentOffset: { y: 300 } },
+  });
+
+  expect(screen.getAllByRole('heading', { name: PROFILE.displayName })).toHaveLength(2);
+});
+
+test('pull to refresh shows a service that was published meanwhile', async () => {
+  const { server } = await renderProfile({ serviceCount: 1 });
+  server.routes[`GET /users/${PROFILE.id}`] = { ...PROFILE, serviceCount: 2 };
+  server.routes['GET /services'] = buildPage([buildService({ title: 'DJ for parties' })]);
+
+  await act(() => RefreshControl.latestRef.props.onRefresh());
+  await flushUpdates();
+
+  expect(await screen.findByText('DJ for parties')).toBeOnTheScreen();
 });
 
 test('the services section lists the services of this user', async () => {

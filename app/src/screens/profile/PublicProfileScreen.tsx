@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProfileResponse } from '../../api/generated';
@@ -29,21 +30,32 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { SCREEN_PADDING, spacing } from '../../theme/tokens';
 import type { RootScreenProps } from '../routes';
-import { PROFILE_LISTING_TYPES } from './listingTypes';
+import { PROFILE_LISTING_TYPES, type ProfileListingType } from './listingTypes';
 import { ProfileAbout } from './ProfileAbout';
 import { ProfileStats } from './ProfileStats';
 import { PublicListingSection } from './PublicListingSection';
 
 const AVATAR_SIZE = 88;
+const NAME_BOTTOM_OFFSET = AVATAR_SIZE + spacing.huge;
 
 export function PublicProfileScreen({ route }: RootScreenProps<'PublicProfile'>) {
   const profileQuery = useGetProfileQuery({ userId: route.params.userId });
   const visibleProfile = getVisibleData(profileQuery);
+  const [isNameHidden, setIsNameHidden] = useState(false);
 
   return (
-    <Screen headerActions={visibleProfile && <ProfileMenu profile={visibleProfile} />}>
+    <Screen
+      title={isNameHidden ? visibleProfile?.displayName : undefined}
+      headerActions={visibleProfile && <ProfileMenu profile={visibleProfile} />}
+    >
       <QueryState query={profileQuery} skeleton={<ProfileSkeleton />}>
-        {(profile) => <ProfileDetails profile={profile} onRefresh={profileQuery.refetch} />}
+        {(profile) => (
+          <ProfileDetails
+            profile={profile}
+            onRefresh={profileQuery.refetch}
+            onScroll={(offset) => setIsNameHidden(offset > NAME_BOTTOM_OFFSET)}
+          />
+        )}
       </QueryState>
     </Screen>
   );
@@ -52,22 +64,25 @@ export function PublicProfileScreen({ route }: RootScreenProps<'PublicProfile'>)
 function ProfileDetails({
   profile,
   onRefresh,
+  onScroll,
 }: {
   profile: ProfileResponse;
   onRefresh: () => unknown;
+  onScroll: (offset: number) => void;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getCityName = useCityName();
   const isViewer = useAccount().id === profile.id;
   const memberSince = t('profile.memberSince', { year: new Date(profile.createdAt).getFullYear() });
+  const getListingCount = (listingType: ProfileListingType) => profile[`${listingType}Count`];
   const listingTypes = PROFILE_LISTING_TYPES.filter(
-    (listingType) => profile[`${listingType}Count`] > 0,
+    (listingType) => getListingCount(listingType) > 0,
   );
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={onRefresh} onScroll={onScroll}>
         <Column align="center" gap="sm">
           <Avatar user={profile} size={AVATAR_SIZE} />
           <Text role="heading" variant="title" align="center" style={styles.name}>
@@ -77,10 +92,15 @@ function ProfileDetails({
         </Column>
         <ProfileStats user={profile} />
         <ProfileAbout user={profile} />
+        {/* A changed count in a key remounts its section, which refetches it. */}
         {listingTypes.map((listingType) => (
-          <PublicListingSection key={listingType} ownerId={profile.id} listingType={listingType} />
+          <PublicListingSection
+            key={`${listingType}/${getListingCount(listingType)}`}
+            ownerId={profile.id}
+            listingType={listingType}
+          />
         ))}
-        <UserReviewsSection user={profile} />
+        <UserReviewsSection key={profile.reviewCount} user={profile} />
         {listingTypes.length === 0 && profile.reviewCount === 0 && (
           <Card>
             <EmptyState

@@ -50,6 +50,10 @@ async function requestPushPermission(): Promise<PushPermission> {
   return permission;
 }
 
+async function isCameraDenied(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
+}
+
 /** The device services, with an adapter for each one that a browser lacks. */
 export function createPreviewServices(apiUrl: string): AppServices {
   const deviceServices = createDeviceServices(apiUrl);
@@ -62,6 +66,11 @@ export function createPreviewServices(apiUrl: string): AppServices {
     dateTimePicker: { presentation: 'inline', Picker: PreviewDateTimePicker },
     photoService: {
       ...deviceServices.photoService,
+      // The picker's web version reports the camera as always allowed.
+      pickPhotos: async (source, maxCount) =>
+        source === 'camera' && (await isCameraDenied())
+          ? 'permissionDenied'
+          : deviceServices.photoService.pickPhotos(source, maxCount),
       createUploadPart: async (uri) => (await fetch(uri)).blob(),
       // A page has no access to the browser's image cache.
       eraseLocalPhotos: async () => {},

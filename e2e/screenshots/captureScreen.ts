@@ -1,5 +1,6 @@
 import { en } from '../../app/src/i18n/en';
 import { uk } from '../../app/src/i18n/uk';
+import { palettes } from '../../app/src/theme/colors';
 import { API_URL, ROOT_DIRECTORY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { scaleText } from './scaleText';
@@ -41,11 +42,31 @@ async function reloadWithoutCache(page, handleApiRequest) {
   await page.reload();
 }
 
+/** Runs in the page. */
+function hasBackgroundColor(color) {
+  // A style converts `color` to the notation of computed styles.
+  const { style } = document.createElement('div');
+  style.backgroundColor = color;
+  return [...document.querySelectorAll('div')].some(
+    (element) => getComputedStyle(element).backgroundColor === style.backgroundColor,
+  );
+}
+
+/** The page sometimes misses an emulated change of the color scheme, so it is repeated. */
+function switchToDarkTheme(page) {
+  return expect(async () => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.waitForFunction(hasBackgroundColor, palettes.dark.background, { timeout: 3000 });
+  }).toPass();
+}
+
 async function saveThemesAndSizes(page, name) {
   const regularViewport = page.viewportSize();
   await saveScreenshot(page, name);
 
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await switchToDarkTheme(page);
   await page.waitForTimeout(SETTLE_MILLISECONDS);
   await saveScreenshot(page, `${name}.dark`);
 

@@ -36,6 +36,10 @@ captureScreen('discover-empty', (context) =>
   }),
 );
 
+captureState('discover-empty-city', (context) =>
+  openDiscover(context, { listingType: 'order', city: 'Ворохта' }),
+);
+
 captureScreen('discover-event-plan', async (context) => {
   const event = await createEvent(await createUser({ city: generateCity() }));
   return openDiscover(context, {

@@ -62,6 +62,23 @@ captureState('moderation-empty', async (context) => {
   return page;
 });
 
+captureState('moderation-deleted-user-longest-text', async (context) => {
+  const author = await createUser({ displayName: 'Ш'.repeat(50), bio: 'Довгий опис. '.repeat(76) });
+  const report = await callApi(await createUser({ displayName: 'Щ'.repeat(50) }), 'POST /reports', {
+    targetType: 'user',
+    targetId: author.id,
+    reason: 'Spam',
+  });
+  await callApi(
+    await signInByApi('moderator@example.com'),
+    `POST /moderation/reports/${report.id}/dismiss`,
+  );
+  await callApi(author, 'DELETE /me');
+  const page = await openQueue(context);
+  await selectSegment(page, 'Decided');
+  return page;
+});
+
 for (const action of ['remove', 'suspend']) {
   captureScreen(`moderation-${action}-sheet`, async (context) => {
     const page = await openQueue(context);

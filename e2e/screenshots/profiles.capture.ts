@@ -1,5 +1,5 @@
 import { callApi, createUser, signInByApi } from '../support/api';
-import { findField, findText, pressButton } from '../support/screen';
+import { findButton, findField, findText, pressButton } from '../support/screen';
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 const LONGEST_PROFILE = {
@@ -43,8 +43,8 @@ async function scrollToHeading(page, name) {
   return page;
 }
 
-captureQueryScreen('profile', openSeededProfile);
-captureScreen('profile-new-performer', (context) =>
+captureScreen('profile', openSeededProfile);
+captureQueryScreen('profile-new-performer', (context) =>
   openNewProfile(context, { roles: ['performer'] }),
 );
 captureScreen('profile-new-client', (context) => openNewProfile(context, { roles: [] }));
@@ -95,4 +95,19 @@ captureState('public-profile-deleted-user', async (context) => {
   const user = await createUser();
   await callApi(user, 'DELETE /me');
   return openPublicProfile(context, user);
+});
+
+captureScreen('profile-moderator', (context) => openSeededProfile(context, 'moderator'));
+
+captureScreen('role-gate-sheet', async (context) => {
+  const page = await openNewProfile(context, { roles: [] });
+  await page.getByRole('button', { name: context.t('account.roles.organizer.title') }).click();
+  return page;
+});
+
+captureScreen('block-sheet', async (context) => {
+  const page = await openPerformerProfile(context);
+  await findButton(page, context.t('common.moreActions')).first().click();
+  await pressButton(page, context.t('safety.block.action'));
+  return page;
 });

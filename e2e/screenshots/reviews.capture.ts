@@ -17,6 +17,14 @@ async function openReturnedBooking({ openApp }, authors = []) {
   return openApp({ user: parties.renter, path });
 }
 
+async function createReviewedRental(renterText) {
+  const parties = await createRentalParties();
+  const route = `POST /bookings/${(await createReturnedBooking(parties)).id}/reviews`;
+  await callApi(parties.renter, route, { rating: 2, text: renterText });
+  await callApi(parties.owner, route, REVIEWS_BY_AUTHOR.owner);
+  return parties;
+}
+
 async function openForm(context) {
   const page = await openReturnedBooking(context);
   await pressButton(page, context.t('reviews.leave'));
@@ -47,3 +55,14 @@ captureQueryScreen('reviews', async (context) =>
   openUserReviews(context, await signInByApi('rental@example.com')),
 );
 captureState('reviews-empty', async (context) => openUserReviews(context, await createUser()));
+
+captureState('reviews-longest-text', async (context) => {
+  const { owner } = await createReviewedRental('Довгий відгук. '.repeat(66));
+  return openUserReviews(context, owner);
+});
+
+captureState('reviews-deleted-user', async (context) => {
+  const { owner, renter } = await createReviewedRental('');
+  await callApi(renter, 'DELETE /me');
+  return openUserReviews(context, owner);
+});

@@ -1,13 +1,17 @@
 import { callApi, createUser, signInByApi } from '../support/api';
 import { API_URL } from '../support/environment';
 import { chooseFromLibrary, generatePhoto } from '../support/photos';
-import { findText, pressButton } from '../support/screen';
+import { findField, findText, pressButton } from '../support/screen';
 import { createService } from '../support/services';
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
-async function openSeededService({ openApp }) {
+async function findSeededService() {
   const { items } = await callApi(await signInByApi('performer@example.com'), 'GET /me/services');
-  const service = items.find(({ photos, active }) => active && photos.length > 1);
+  return items.find(({ photos, active }) => active && photos.length > 1);
+}
+
+async function openSeededService({ openApp }) {
+  const service = await findSeededService();
   return openApp({ user: await createUser(), path: `services/${service.id}` });
 }
 
@@ -96,5 +100,35 @@ captureScreen('service-delete-sheet', async (context) => {
   const page = await openOwnService(context);
   await pressButton(page, context.t('common.moreActions'));
   await pressButton(page, context.t('common.delete'));
+  return page;
+});
+
+captureScreen('camera-denied-sheet', async (context) => {
+  const page = await openEditor(context);
+  await pressButton(page, context.t('photos.addSeveral'));
+  await pressButton(page, context.t('photos.camera'));
+  await findText(page, context.t('photos.permission.title')).waitFor();
+  return page;
+});
+
+captureScreen('category-sheet', async (context) => {
+  const page = await openEditor(context);
+  await page.getByRole('button', { name: context.t('listings.category') }).click();
+  return page;
+});
+
+captureScreen('service-edit', async ({ openApp, t }) => {
+  const user = await signInByApi('performer@example.com');
+  const page = await openApp({ user, path: `services/${(await findSeededService()).id}` });
+  await pressButton(page, t('services.edit'));
+  return page;
+});
+
+captureState('service-editor-draft', async (context) => {
+  const page = await openEditor(context);
+  await findField(page, 'What do you offer?').fill('Saxophone for a wedding');
+  await findField(page, 'Price').fill('1,500');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add service');
   return page;
 });

@@ -5,6 +5,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppSelector } from '../../store/hooks';
 import { useCityName } from '../cities/cityNames';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { ListingThumbnail } from '../listings/ListingCover';
 import { useBudgetText } from '../listings/useBudgetText';
 import { useOpenListing } from '../listings/useOpenListing';
@@ -20,6 +21,7 @@ export function OrderCard({ order }: { order: OrderResponse }) {
   const getCityName = useCityName();
   const getBudgetText = useBudgetText();
   const openListing = useOpenListing();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Card onPress={() => openListing(order)}>
@@ -28,7 +30,7 @@ export function OrderCard({ order }: { order: OrderResponse }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {order.title}
           </Text>
-          <Text variant="section">{getBudgetText(order)}</Text>
+          <Text variant={isNarrowWindow ? 'price' : 'section'}>{getBudgetText(order)}</Text>
         </Column>
         <ListingThumbnail
           url={order.photos[0]}

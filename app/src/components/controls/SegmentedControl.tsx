@@ -23,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const trackRef = useRef<ScrollViewInstance>(null);
   const isSelectionNearEnd =
     segments.findIndex((segment) => segment.value === value) >= segments.length / 2;
@@ -44,6 +45,7 @@ export function SegmentedControl<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={scrollToSelection}
+      onContentSizeChange={scrollToSelection}
       style={styles.track}
       contentContainerStyle={styles.trackContent}
     >
@@ -56,9 +58,16 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isNarrowWindow && styles.narrowSegment,
+              isSelected && styles.selected,
+            ]}
           >
-            <Text variant="smallStrong" color={isSelected ? 'textInverse' : 'textSecondary'}>
+            <Text
+              variant={isNarrowWindow ? 'captionStrong' : 'smallStrong'}
+              color={isSelected ? 'textInverse' : 'textSecondary'}
+            >
               {segment.label}
             </Text>
             <SegmentBadge count={segment.badgeCount ?? 0} />
@@ -98,6 +107,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 6,
     borderRadius: radius.field - TRACK_PADDING,
   },
+  narrowSegment: { paddingHorizontal: spacing.xxs },
   selected: { backgroundColor: colors.text },
   dot: {
     position: 'absolute',

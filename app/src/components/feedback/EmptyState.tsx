@@ -1,15 +1,14 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Tone, tones } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { Column, Row } from '../primitives/Flex';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TintedCover } from '../primitives/TintedCover';
 
-// Below this window height the regular size pushes the buttons out of view.
-const MIN_REGULAR_HEIGHT = 700;
 const MAX_CONTENT_WIDTH = 310;
 
 type EmptyStateProps = PropsWithChildren<{
@@ -30,11 +29,12 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const isSmall = isCompact || height / fontScale < MIN_REGULAR_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isSmall = isCompact || isShortWindow;
+  const screenStyle = isShortWindow ? styles.short : styles.regular;
   const coverSize = isSmall ? 72 : 112;
   return (
-    <Column align="center" gap="lg" style={isSmall ? styles.compact : styles.regular}>
+    <Column align="center" gap="lg" style={isCompact ? styles.compact : screenStyle}>
       {icon && (
         <TintedCover
           tone={tone}
@@ -74,6 +74,7 @@ function Buttons({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   regular: { paddingHorizontal: spacing.xl, paddingTop: 64, paddingBottom: spacing.xxl },
+  short: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
   compact: { padding: spacing.sm },
   text: { maxWidth: MAX_CONTENT_WIDTH },
   buttons: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },

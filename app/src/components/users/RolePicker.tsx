@@ -6,6 +6,7 @@ import type { Role } from '../../api/generated';
 import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme/createStyles';
 import { size } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Card } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
@@ -56,9 +57,10 @@ export function RolePicker({
 
 function RoleDescription({ role, children }: PropsWithChildren<{ role: Role }>) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Row gap="md">
-      <IconTile {...ROLE_APPEARANCES[role]} size={48} />
+      <IconTile {...ROLE_APPEARANCES[role]} size={isNarrowWindow ? 32 : 48} />
       <Column fill gap="xxs">
         <Text variant="bodyStrong">{t(`account.roles.${role}.title`)}</Text>
         <Text variant="caption" color="textMuted">

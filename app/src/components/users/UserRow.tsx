@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { UserSummary } from '../../api/generated';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
@@ -57,7 +58,7 @@ export function Reputation({ user }: { user: UserSummary }) {
       {(user.rating !== null || counts.length === 0) && <Rating user={user} />}
       {counts.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {counts.join(' · ')}
+          {joinDetails(...counts)}
         </Text>
       )}
     </Row>

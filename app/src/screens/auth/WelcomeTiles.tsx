@@ -2,47 +2,57 @@ import Camera from 'lucide-react-native/icons/camera';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Speaker from 'lucide-react-native/icons/speaker';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { ListingType } from '../../api/generated';
+import { useIsShortWindow } from '../../components/layout/useIsShortWindow';
 import { Column, Row } from '../../components/primitives/Flex';
-import { Icon, type IconComponent } from '../../components/primitives/Icon';
+import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { TintedCover } from '../../components/primitives/TintedCover';
 import { useTranslation } from '../../i18n/useTranslation';
-import { type Tone, tones } from '../../theme/colors';
+import { tones } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 
-// On a shorter screen the tiles would push the sign-in form out of view.
-const MIN_WINDOW_HEIGHT = 660;
+const TILES = {
+  service: { icon: Camera, tone: 'accent' },
+  order: { icon: ClipboardList, tone: 'success' },
+  event: { icon: Ticket, tone: 'danger' },
+  equipment: { icon: Speaker, tone: 'info' },
+} as const;
 
 export function WelcomeTiles() {
-  const isWindowTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT;
-  if (!isWindowTall) return <Column fill />;
+  const isShortWindow = useIsShortWindow();
+  if (isShortWindow) return <IconTileRow />;
 
   return (
     <Column gap="sm" style={styles.growing}>
       <Row gap="sm" align="stretch" style={styles.growing}>
-        <Tile listingType="service" icon={Camera} tone="accent" isWide />
-        <Tile listingType="order" icon={ClipboardList} tone="success" />
+        <Tile listingType="service" isWide />
+        <Tile listingType="order" />
       </Row>
       <Row gap="sm" align="stretch" style={styles.growing}>
-        <Tile listingType="event" icon={Ticket} tone="danger" />
-        <Tile listingType="equipment" icon={Speaker} tone="info" isWide />
+        <Tile listingType="event" />
+        <Tile listingType="equipment" isWide />
       </Row>
     </Column>
   );
 }
 
-interface TileProps {
-  listingType: ListingType;
-  icon: IconComponent;
-  tone: Tone;
-  isWide?: boolean;
+function IconTileRow() {
+  return (
+    <Row gap="sm" align="stretch" style={styles.growing}>
+      {Object.entries(TILES).map(([listingType, { icon, tone }]) => (
+        <TintedCover key={listingType} tone={tone} style={styles.iconTile}>
+          <Icon icon={icon} color={tones[tone].foreground} />
+        </TintedCover>
+      ))}
+    </Row>
+  );
 }
 
-function Tile({ listingType, icon, tone, isWide }: TileProps) {
+function Tile({ listingType, isWide }: { listingType: keyof typeof TILES; isWide?: boolean }) {
   const { t } = useTranslation();
+  const { icon, tone } = TILES[listingType];
   const color = tones[tone].foreground;
   return (
     <TintedCover tone={tone} style={[styles.tile, isWide && styles.wideTile]}>
@@ -64,4 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   wideTile: { flex: 3 },
+  iconTile: { flex: 1, minHeight: spacing.huge, borderRadius: radius.photo },
 });

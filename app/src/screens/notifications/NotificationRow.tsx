@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { NotificationResponse } from '../../api/generated';
 import { useMarkNotificationsReadMutation } from '../../api/notifications';
+import { useIsNarrowWindow } from '../../components/layout/useIsNarrowWindow';
 import { useOpenLink } from '../../components/notifications/useOpenLink';
 import { Divider } from '../../components/primitives/Card';
 import { Row } from '../../components/primitives/Flex';
@@ -14,6 +15,7 @@ import { createStyles } from '../../theme/createStyles';
 import { radius, size, spacing } from '../../theme/tokens';
 import { KIND_APPEARANCES } from './kindAppearances';
 
+const NARROW_TILE_SIZE = 32;
 const UNREAD_DOT_SIZE = 10;
 // A newer server can send a kind that this version of the app does not know.
 const UNKNOWN_KIND_APPEARANCE = { icon: Bell, tone: 'neutral' } as const;
@@ -32,6 +34,7 @@ export function NotificationRow({
 }: NotificationRowProps) {
   const { t, formatRecentInstant } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const openLink = useOpenLink();
   const [markRead] = useMarkNotificationsReadMutation();
   const { id, kind, title, body, link, isRead, createdAt } = notification;
@@ -45,7 +48,12 @@ export function NotificationRow({
     <View style={[styles.row, isFirstInGroup && styles.firstRow, isLastInGroup && styles.lastRow]}>
       {!isFirstInGroup && <Divider />}
       <ListRow
-        leading={<IconTile {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />}
+        leading={
+          <IconTile
+            {...(KIND_APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)}
+            size={isNarrowWindow ? NARROW_TILE_SIZE : undefined}
+          />
+        }
         title={title}
         subtitle={
           <Row gap="xs">
@@ -62,7 +70,7 @@ export function NotificationRow({
             <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
           )
         }
-        hasChevron={isRead}
+        hasChevron={isRead && !isNarrowWindow}
         onPress={openNotification}
       />
     </View>

@@ -8,6 +8,7 @@ import type { EquipmentResponse, EventResponse, ServiceResponse } from '../../ap
 import { getEventState } from '../../components/events/eventSchedule';
 import { EventStateTag } from '../../components/events/StatusTags';
 import { useOrganizerMenuItems } from '../../components/events/useOrganizerMenuItems';
+import { useIsNarrowWindow } from '../../components/layout/useIsNarrowWindow';
 import { getListingContent, type ProfileListing } from '../../components/listings/listingContent';
 import { ListingThumbnail } from '../../components/listings/ListingCover';
 import { useOpenListing } from '../../components/listings/useOpenListing';
@@ -19,7 +20,7 @@ import { Text } from '../../components/primitives/Text';
 import { MenuButton, type MenuItems } from '../../components/sheets/MenuSheet';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useTranslation } from '../../i18n/useTranslation';
-import { spacing } from '../../theme/tokens';
+import { size, spacing } from '../../theme/tokens';
 
 export function OwnListingRow({ listing }: { listing: ProfileListing }) {
   return listing.listingType === 'event' ? (
@@ -64,12 +65,13 @@ interface RowLayoutProps {
 
 function RowLayout({ listing, caption, status, menuItems }: RowLayoutProps) {
   const openListing = useOpenListing();
+  const thumbnailSize = useIsNarrowWindow() ? size.touchTarget : undefined;
   const { title, category, photos } = getListingContent(listing);
 
   return (
     <ListRow
       title={title}
-      leading={<ListingThumbnail url={photos[0]} category={category} />}
+      leading={<ListingThumbnail url={photos[0]} category={category} size={thumbnailSize} />}
       subtitle={
         <Column gap="xs">
           <Text variant="caption" color="textMuted">

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ServiceResponse, useGetServiceQuery } from '../../api/generated';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { useIsNarrowWindow } from '../../components/layout/useIsNarrowWindow';
 import {
   ListingDetailLayout,
   ListingDetailState,
@@ -49,6 +50,7 @@ function ClientServiceView({ service, onRefresh }: ServiceViewProps) {
   const navigation = useNavigation();
   const shareItem = useShareMenuItem(service.title, `services/${service.id}`);
   const reportItem = useReportMenuItem('service', service.id, navigation.goBack);
+  const isNarrowWindow = useIsNarrowWindow();
 
   function requestOrder() {
     navigation.navigate('NewOrder', {
@@ -68,7 +70,11 @@ function ClientServiceView({ service, onRefresh }: ServiceViewProps) {
       actions={
         <>
           <ServicePrice service={service} />
-          <MessageButton participantId={service.ownerId} context={service} variant="secondary" />
+          <MessageButton
+            participantId={service.ownerId}
+            context={service}
+            variant={isNarrowWindow ? 'icon' : 'secondary'}
+          />
           <Button label={t('services.requestOrder')} requiresConnection onPress={requestOrder} />
         </>
       }

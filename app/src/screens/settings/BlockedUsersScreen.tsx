@@ -25,7 +25,7 @@ export function BlockedUsersScreen() {
       <PagedList
         query={useBlocksInfiniteQuery()}
         renderItem={renderBlock}
-        skeleton={<RowListSkeleton rowCount={3} />}
+        skeleton={<BlockListSkeleton />}
         emptyState={
           <EmptyState
             icon={Ban}
@@ -36,6 +36,16 @@ export function BlockedUsersScreen() {
         }
       />
     </Screen>
+  );
+}
+
+function BlockListSkeleton() {
+  return (
+    <Column gap="md">
+      <RowListSkeleton rowCount={1} />
+      <RowListSkeleton rowCount={1} />
+      <RowListSkeleton rowCount={1} />
+    </Column>
   );
 }
 

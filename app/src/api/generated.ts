@@ -2132,6 +2132,7 @@ export type SuspendedUserPage = {
 export type NotificationKind =
   | 'order_requested'
   | 'order_request_declined'
+  | 'order_request_withdrawn'
   | 'order_updated'
   | 'offer_received'
   | 'offer_updated'

@@ -25,6 +25,7 @@ import type { TagAppearance } from '../../components/primitives/Tag';
 export const KIND_APPEARANCES: Record<NotificationKind, Required<TagAppearance>> = {
   order_requested: { icon: ClipboardList, tone: 'accent' },
   order_request_declined: { icon: CircleX, tone: 'neutral' },
+  order_request_withdrawn: { icon: Undo, tone: 'neutral' },
   order_updated: { icon: Pencil, tone: 'info' },
   offer_received: { icon: TagIcon, tone: 'accent' },
   offer_updated: { icon: Pencil, tone: 'accent' },

@@ -4,7 +4,14 @@ import { invalidateTags } from './tags';
 export const accountApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getAccount: { providesTags: ['Account', 'Project', 'Booking', 'Review'] },
-    updateAccount: invalidateTags('Profile', 'Service', 'Order', 'Event', 'Equipment', 'Notification'),
+    updateAccount: invalidateTags(
+      'Profile',
+      'Service',
+      'Order',
+      'Event',
+      'Equipment',
+      'Notification',
+    ),
     getActionCounts: { providesTags: ['Order', 'Offer', 'Project', 'Booking', 'Application'] },
   },
 });

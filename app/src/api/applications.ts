@@ -1,4 +1,8 @@
-import { type ApplicationResponse, generatedApi, type ListEventApplicationsApiArg } from './generated';
+import {
+  type ApplicationResponse,
+  generatedApi,
+  type ListEventApplicationsApiArg,
+} from './generated';
 import { definePagedQuery } from './pagination';
 import { invalidateTags } from './tags';
 
@@ -17,10 +21,16 @@ const applicationsApi = generatedApi
         buildRequest: () => ({ url: '/me/applications' }),
         providesTags: ['Application', 'Event'],
       }),
-      eventApplications: definePagedQuery<ApplicationResponse, ListEventApplicationsApiArg>(builder, {
-        buildRequest: ({ eventId, ...params }) => ({ url: `/events/${eventId}/applications`, params }),
-        providesTags: ['Application', 'Event'],
-      }),
+      eventApplications: definePagedQuery<ApplicationResponse, ListEventApplicationsApiArg>(
+        builder,
+        {
+          buildRequest: ({ eventId, ...params }) => ({
+            url: `/events/${eventId}/applications`,
+            params,
+          }),
+          providesTags: ['Application', 'Event'],
+        },
+      ),
     }),
   });
 

@@ -20,12 +20,21 @@ const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
 export type BaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError>;
 
 const sendApiRequest: BaseQuery = ({ body, ...request }, { extra, getState, dispatch }) =>
-  sendRequest({ ...request, data: body }, { services: extra, getState, dispatch } as RequestContext);
+  sendRequest({ ...request, data: body }, {
+    services: extra,
+    getState,
+    dispatch,
+  } as RequestContext);
 
 function extractStoredCache(action: UnknownAction) {
   if (action.type !== REHYDRATE || action.key !== CACHE_STORAGE_KEY) return undefined;
   // Only `queries` is stored; the tags are provided again by the refetch on mount.
-  return { queries: {}, mutations: {}, provided: { tags: {}, keys: {} }, ...(action.payload as object) };
+  return {
+    queries: {},
+    mutations: {},
+    provided: { tags: {}, keys: {} },
+    ...(action.payload as object),
+  };
 }
 
 /** `generated.ts` adds the endpoints; one module per resource adds their cache rules. */

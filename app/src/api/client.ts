@@ -18,7 +18,8 @@ export interface RequestContext {
   dispatch: Dispatch;
 }
 
-type RequestResult<Data> = { data: Data; error?: undefined } | { error: ApiError; data?: undefined };
+type RequestResult<Data> =
+  { data: Data; error?: undefined } | { error: ApiError; data?: undefined };
 
 /** The server rejected the current token. */
 export const sessionExpired = createAction('api/sessionExpired');

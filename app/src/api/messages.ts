@@ -8,7 +8,9 @@ export interface MessageHistory {
 }
 
 export function isMessageHistory(data: unknown): data is MessageHistory {
-  return typeof data === 'object' && data !== null && 'messages' in data && Array.isArray(data.messages);
+  return (
+    typeof data === 'object' && data !== null && 'messages' in data && Array.isArray(data.messages)
+  );
 }
 
 export function getFirstSequence(messages: MessageResponse[]): number {

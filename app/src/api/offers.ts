@@ -15,7 +15,10 @@ const offersApi = generatedApi
   })
   .injectEndpoints({
     endpoints: (builder) => ({
-      ownOffers: definePagedQuery<OfferResponse>(builder, { buildRequest: () => ({ url: '/me/offers' }), providesTags: ['Offer'] }),
+      ownOffers: definePagedQuery<OfferResponse>(builder, {
+        buildRequest: () => ({ url: '/me/offers' }),
+        providesTags: ['Offer'],
+      }),
       orderOffers: definePagedQuery<OfferResponse, ListOrderOffersApiArg>(builder, {
         buildRequest: ({ orderId, ...params }) => ({ url: `/orders/${orderId}/offers`, params }),
         providesTags: ['Offer'],

@@ -16,8 +16,14 @@ const ordersApi = generatedApi
   })
   .injectEndpoints({
     endpoints: (builder) => ({
-      ownOrders: definePagedQuery<OrderResponse>(builder, { buildRequest: () => ({ url: '/me/orders' }), providesTags: ['Order'] }),
-      receivedOrders: definePagedQuery<OrderResponse>(builder, { buildRequest: () => ({ url: '/me/received-orders' }), providesTags: ['Order'] }),
+      ownOrders: definePagedQuery<OrderResponse>(builder, {
+        buildRequest: () => ({ url: '/me/orders' }),
+        providesTags: ['Order'],
+      }),
+      receivedOrders: definePagedQuery<OrderResponse>(builder, {
+        buildRequest: () => ({ url: '/me/received-orders' }),
+        providesTags: ['Order'],
+      }),
     }),
   });
 

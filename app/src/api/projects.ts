@@ -14,7 +14,10 @@ const projectsApi = generatedApi
   })
   .injectEndpoints({
     endpoints: (builder) => ({
-      ownProjects: definePagedQuery<ProjectResponse>(builder, { buildRequest: () => ({ url: '/me/projects' }), providesTags: ['Project'] }),
+      ownProjects: definePagedQuery<ProjectResponse>(builder, {
+        buildRequest: () => ({ url: '/me/projects' }),
+        providesTags: ['Project'],
+      }),
     }),
   });
 

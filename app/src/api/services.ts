@@ -1,5 +1,3 @@
-
-
 import { generatedApi, type ServiceResponse } from './generated';
 import { definePagedQuery } from './pagination';
 import { invalidateTags } from './tags';

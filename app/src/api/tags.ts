@@ -31,6 +31,7 @@ export type Tag = (typeof TAG_TYPES)[number];
  */
 export function invalidateTags(...tags: Tag[]) {
   return {
-    invalidatesTags: (_result: unknown, error: unknown) => (getErrorCode(error) === 'offline' ? [] : tags),
+    invalidatesTags: (_result: unknown, error: unknown) =>
+      getErrorCode(error) === 'offline' ? [] : tags,
   };
 }

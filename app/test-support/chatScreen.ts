@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { advanceTime, createFakeChatServer } from './fakeChatServer';
@@ -14,6 +14,17 @@ export async function renderConversation(fields = {}, appOptions = {}) {
 export async function sendText(text) {
   await fillField('Message', text);
   await pressButton('Send');
+}
+
+export async function scrollToTop() {
+  await fireEvent.scroll(screen.getByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 0 },
+      contentSize: { width: 400, height: 5000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+  await advanceTime();
 }
 
 function getCellOffset(element) {

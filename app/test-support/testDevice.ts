@@ -1,3 +1,4 @@
+import { CACHE_WRITE_INTERVAL_MILLISECONDS } from '../src/store/cachePersistence';
 import { startSession } from '../src/store/session';
 import { loadStore } from '../src/store/store';
 import { buildPage, VIEWER } from './factories';
@@ -74,7 +75,7 @@ export async function createTestDevice({
   return { server, services, store };
 }
 
-/** Lets redux-persist write its pending changes. */
+/** Lets redux-persist write its pending changes. It takes one interval for each changed field. */
 export function flushStorage() {
-  return jest.advanceTimersByTimeAsync(2000);
+  return jest.advanceTimersByTimeAsync(2 * CACHE_WRITE_INTERVAL_MILLISECONDS);
 }

@@ -6,6 +6,7 @@ import { createTestDevice, flushStorage } from '../../test-support/testDevice';
 import { generatedApi } from '../api/generated';
 import { MAX_CACHE_BYTES } from './cachePersistence';
 import { draftSaved } from './drafts';
+import { signOut } from './session';
 import { loadStore } from './store';
 
 const CACHE_KEY = 'persist:cache';
@@ -93,4 +94,36 @@ test('a damaged cache costs no draft', async () => {
   const state = await restartApp(device);
 
   expect(state.drafts.byKey.order.values.title).toBe('Unsent title');
+});
+
+test('a minute with a response every second writes the cache twice', async () => {
+  const device = await createTestDevice();
+  await flushStorage();
+  AsyncStorage.setItem.mockClear();
+
+  setInterval(() => fetchOrder(device, buildOrder()), 1000);
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  expect(AsyncStorage.setItem.mock.calls.filter(([key]) => key === CACHE_KEY)).toHaveLength(2);
+});
+
+test('moving to the background writes the cache at once', async () => {
+  const device = await createTestDevice();
+  const order = buildOrder();
+  await fetchOrder(device, order);
+
+  device.store.dispatch(generatedApi.internalActions.onFocusLost());
+
+  expect(await AsyncStorage.getItem(CACHE_KEY)).toContain(order.id);
+});
+
+test('signing out erases the stored cache at once', async () => {
+  const device = await createTestDevice();
+  const order = buildOrder();
+  await fetchOrder(device, order);
+  await flushStorage();
+
+  await device.store.dispatch(signOut());
+
+  expect(await AsyncStorage.getItem(CACHE_KEY)).not.toContain(order.id);
 });

@@ -15,7 +15,8 @@ const CACHE_VERSION = 1;
 export const MAX_CACHE_BYTES = 1_500_000;
 const MAX_STORED_PAGE_COUNT = 2;
 const MAX_STORED_MESSAGE_COUNT = 100;
-const WRITE_INTERVAL_MILLISECONDS = 250;
+// A write serializes the whole cache on the JavaScript thread. `loadStore` adds the urgent writes.
+export const CACHE_WRITE_INTERVAL_MILLISECONDS = 30_000;
 
 const byteCounts = new WeakMap<QueryEntry, number>();
 
@@ -73,7 +74,7 @@ export function createCacheReducer() {
       migrate: async (state) => (state?._persist.version === CACHE_VERSION ? state : undefined),
       whitelist: ['queries'],
       transforms: [createTransform(selectStoredQueries, null, { whitelist: ['queries'] })],
-      throttle: WRITE_INTERVAL_MILLISECONDS,
+      throttle: CACHE_WRITE_INTERVAL_MILLISECONDS,
       // RTK Query merges the stored state itself, through `extractRehydrationInfo`.
       stateReconciler: false,
     },

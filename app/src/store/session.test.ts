@@ -90,6 +90,15 @@ test('signing out erases shared calendar files', async () => {
   expect(services.fileSharer.eraseSharedFiles).toHaveBeenCalled();
 });
 
+test('signing out erases local photos', async () => {
+  const { services, store } = await createTestDevice();
+  services.photoService.eraseLocalPhotos = jest.fn();
+
+  await store.dispatch(signOut());
+
+  expect(services.photoService.eraseLocalPhotos).toHaveBeenCalled();
+});
+
 test('a slow response for the previous user is discarded', async () => {
   const slowResponse = Promise.withResolvers();
   const { store } = await createTestDevice({ routes: { 'PATCH /me': () => slowResponse.promise } });

@@ -1,4 +1,5 @@
 import {
+  addListener,
   configureStore,
   createListenerMiddleware,
   isAnyOf,
@@ -18,6 +19,8 @@ import { discardSession, restoreSession, revokeSignedOutSession } from './sessio
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 export type AppStore = ReturnType<typeof createStore>;
 
+const { onFocus, onFocusLost, onOnline } = baseApi.internalActions;
+
 function createStore(services: AppServices) {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
   listener.startListening({
@@ -25,7 +28,7 @@ function createStore(services: AppServices) {
     effect: (_action, { dispatch }) => dispatch(discardSession()),
   });
   listener.startListening({
-    matcher: isAnyOf(baseApi.internalActions.onOnline, baseApi.internalActions.onFocus),
+    matcher: isAnyOf(onOnline, onFocus),
     effect: (_action, { dispatch }) => dispatch(revokeSignedOutSession()),
   });
   listener.startListening({ actionCreator: conversationsChanged, effect: refetchConversations });
@@ -42,10 +45,24 @@ function createStore(services: AppServices) {
   });
 }
 
+/** Resolves once the stored state is loaded. */
+function startPersistence(store: AppStore): Promise<void> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, resolve);
+    // The system can kill an app in the background, and an ended session must leave no cache.
+    store.dispatch(
+      addListener({
+        matcher: isAnyOf(onFocusLost, baseApi.util.resetApiState),
+        effect: () => persistor.flush(),
+      }),
+    );
+  });
+}
+
 /** Creates the store, and resolves once the stored state and the token are loaded. */
 export async function loadStore(services: AppServices): Promise<AppStore> {
   const store = createStore(services);
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  await startPersistence(store);
   await store.dispatch(restoreSession());
   void store.dispatch(revokeSignedOutSession());
   return store;

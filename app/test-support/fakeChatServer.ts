@@ -106,8 +106,20 @@ export function createFakeChatServer() {
     return Array.from({ length: messageCount }, () => storeMessage(conversation));
   }
 
+  /** Removes a message as a moderator does, without emitting `message:removed`. */
+  function removeMessage({ messages }, sequence) {
+    messages[sequence - 1] = { ...messages[sequence - 1], text: '', isHidden: true };
+    return messages[sequence - 1];
+  }
+
   async function deliverMessage(conversation, fields = {}) {
     await act(() => socket.receiveEvent('message:new', storeMessage(conversation, fields)));
+    await advanceTime();
+  }
+
+  async function reconnectSocket() {
+    await act(() => socket.loseConnection());
+    await act(() => socket.connect());
     await advanceTime();
   }
 
@@ -128,7 +140,9 @@ export function createFakeChatServer() {
     createConversation,
     storeMessage,
     storeMessages,
+    removeMessage,
     deliverMessage,
+    reconnectSocket,
     startApp,
     openList: (options = {}) =>
       startApp({ screenName: 'Home', params: { screen: 'Messages' }, ...options }),

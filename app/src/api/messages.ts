@@ -5,6 +5,8 @@ export const MESSAGE_PAGE_SIZE = 50;
 /** The loaded messages of a conversation, in ascending order of `sequence` and without a gap. */
 export interface MessageHistory {
   messages: MessageResponse[];
+  /** A moderator may have removed messages up to this sequence since they were fetched. */
+  lastStaleSequence?: number;
 }
 
 export function isMessageHistory(data: unknown): data is MessageHistory {
@@ -22,7 +24,7 @@ export function getLastSequence(messages: MessageResponse[]): number {
 }
 
 /** Joins two ranges of consecutive messages. Returns null if there is a gap between them. */
-export function joinMessages(
+function joinMessages(
   cachedMessages: MessageResponse[],
   newMessages: MessageResponse[],
 ): MessageResponse[] | null {
@@ -41,6 +43,21 @@ export function joinMessages(
   return [...messagesBySequence.values()].sort((first, second) => first.sequence - second.sequence);
 }
 
+/** Returns `history` with the consecutive `newMessages`, or null if there is a gap between them. */
+export function extendHistory(
+  { messages: cachedMessages, lastStaleSequence }: MessageHistory,
+  newMessages: MessageResponse[],
+): MessageHistory | null {
+  const messages = joinMessages(cachedMessages, newMessages);
+  if (!messages) return null;
+
+  const isRefetch = newMessages.some(({ sequence }) => sequence === lastStaleSequence);
+  return {
+    messages,
+    lastStaleSequence: isRefetch ? getFirstSequence(newMessages) - 1 : lastStaleSequence,
+  };
+}
+
 export const messagesApi = generatedApi.injectEndpoints({
   endpoints: (builder) => ({
     // It provides no tag, because invalidation would evict the histories that are kept for offline use.
@@ -52,6 +69,7 @@ export const messagesApi = generatedApi.injectEndpoints({
       transformResponse: ({ items }: MessagePage) => ({ messages: items }),
       merge(history, { messages: latestMessages }) {
         history.messages = joinMessages(history.messages, latestMessages) ?? latestMessages;
+        history.lastStaleSequence = getFirstSequence(latestMessages) - 1;
       },
     }),
   }),

@@ -4,6 +4,7 @@ import type { Socket } from 'socket.io-client';
 import { useServices } from '../services/AppServices';
 import type { MessageResponse, NotificationResponse } from './generated';
 import type {
+  ConversationChangedEvent,
   ErrorAcknowledgement,
   MessageAcknowledgement,
   MessageReadEvent,
@@ -17,6 +18,8 @@ interface ServerEvents {
   connect: () => void;
   'message:new': (message: MessageResponse) => void;
   'message:read': (event: MessageReadEvent) => void;
+  'message:removed': (message: MessageResponse) => void;
+  'conversation:changed': (event: ConversationChangedEvent) => void;
   'conversation:typing': (event: TypingEvent) => void;
   'notification:new': (notification: NotificationResponse) => void;
 }

@@ -3,13 +3,13 @@ import { createAction, type ListenerEffectAPI, type Dispatch } from '@reduxjs/to
 import { baseApi } from '../api/baseApi';
 import { sendRequest } from '../api/client';
 import type { ListMessagesApiArg, MessagePage, MessageResponse } from '../api/generated';
-import { joinMessages, MESSAGE_PAGE_SIZE, messagesApi } from '../api/messages';
+import { extendHistory, getLastSequence, MESSAGE_PAGE_SIZE, messagesApi } from '../api/messages';
 import type { AppThunk, RootState } from './rootReducer';
 import { messagesReceived } from './unsentMessages';
 
 const REFETCH_DELAY_MILLISECONDS = 300;
 
-/** A message or a read receipt has outdated the conversation list, details and unread count. */
+/** The conversation list, the conversation details and the unread count are outdated. */
 export const conversationsChanged = createAction('chat/conversationsChanged');
 
 /** The listener of `conversationsChanged`. A burst of changes shares one refetch. */
@@ -28,12 +28,10 @@ function addToHistory(conversationId: string, messages: MessageResponse[]): AppT
   return async (dispatch, getState) => {
     const history = messagesApi.endpoints.messageHistory.select(conversationId)(getState()).data;
     // Joining outside the recipe avoids an Immer draft for each cached message.
-    const joinedMessages = history && joinMessages(history.messages, messages);
-    if (joinedMessages) {
+    const extendedHistory = history && extendHistory(history, messages);
+    if (extendedHistory) {
       dispatch(
-        messagesApi.util.updateQueryData('messageHistory', conversationId, () => ({
-          messages: joinedMessages,
-        })),
+        messagesApi.util.updateQueryData('messageHistory', conversationId, () => extendedHistory),
       );
     }
     dispatch(messagesReceived({ messages }));
@@ -51,6 +49,12 @@ export function hideMessage(message: MessageResponse): AppThunk {
   return addToHistory(message.conversationId, [
     { ...message, isHidden: true, text: '', photoUrl: null },
   ]);
+}
+
+export function markHistoryStale(conversationId: string) {
+  return messagesApi.util.updateQueryData('messageHistory', conversationId, (history) => {
+    history.lastStaleSequence = getLastSequence(history.messages);
+  });
 }
 
 /** Extends the cached history by the page that is `before` or `after` a sequence. */

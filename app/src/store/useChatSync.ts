@@ -10,6 +10,8 @@ export function useChatSync(): void {
   conversationsApi.endpoints.conversations.useInfiniteQuerySubscription();
 
   useSocketEvent('connect', () => dispatch(conversationsChanged()));
+  useSocketEvent('conversation:changed', () => dispatch(conversationsChanged()));
   useSocketEvent('message:read', () => dispatch(conversationsChanged()));
   useSocketEvent('message:new', (message) => dispatch(receiveMessage(message)));
+  useSocketEvent('message:removed', (message) => dispatch(receiveMessage(message)));
 }

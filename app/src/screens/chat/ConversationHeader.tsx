@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ConversationResponse } from '../../api/generated';
 import { useCityName } from '../../components/cities/cityNames';
+import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { BackButton } from '../../components/layout/BackButton';
 import { Column, Row } from '../../components/primitives/Flex';
 import { Text } from '../../components/primitives/Text';
@@ -17,10 +18,16 @@ import { useIsParticipantTyping } from './typing';
 
 const AVATAR_SIZE = 40;
 
-export function ConversationHeader({ conversation }: { conversation?: ConversationResponse }) {
+interface ConversationHeaderProps {
+  conversation: ConversationResponse | undefined;
+  isFetching: boolean;
+}
+
+export function ConversationHeader({ conversation, isFetching }: ConversationHeaderProps) {
   return (
     <Row gap="sm" style={styles.header}>
       <BackButton />
+      {!conversation && isFetching && <ParticipantSkeleton />}
       {conversation && <ParticipantLink conversation={conversation} />}
       {conversation && !conversation.participant.isDeleted && (
         <ParticipantMenu conversation={conversation} />
@@ -55,6 +62,15 @@ function ParticipantLink({ conversation }: { conversation: ConversationResponse 
         )}
       </Column>
     </Touchable>
+  );
+}
+
+function ParticipantSkeleton() {
+  return (
+    <>
+      <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} isRound />
+      <SkeletonBlock width="35%" />
+    </>
   );
 }
 

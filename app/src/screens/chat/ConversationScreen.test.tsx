@@ -10,6 +10,8 @@ import { pressButton, pressElement } from '../../../test-support/renderApp';
 jest.mock('expo-clipboard');
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
+const DAY_MILLISECONDS = 86_400_000;
+
 test('links to the listing that it is about', async () => {
   await renderConversation({ context: buildListingSummary() });
 

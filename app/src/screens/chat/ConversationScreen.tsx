@@ -11,8 +11,10 @@ import { useListItemFallback } from '../../store/useListItemFallback';
 import type { RootScreenProps } from '../routes';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
-import { MessageList, MessageListSkeleton } from './MessageList';
+import { ConversationSkeleton, MessageListSkeleton } from './ConversationSkeleton';
+import { MessageList } from './MessageList';
 import { SendRestrictionBar } from './SendRestrictionBar';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useMessageHistory } from './useMessageHistory';
 import { useReadReceipts } from './useReadReceipts';
 
@@ -22,12 +24,14 @@ export function ConversationScreen({ route }: RootScreenProps<'Conversation'>) {
 
   return (
     <ScreenFrame>
-      <ConversationHeader conversation={getVisibleData(query)} />
-      <QueryState query={query} skeleton={<MessageListSkeleton />}>
-        {(conversation) => (
-          <ConversationContent conversation={conversation} fetchedAt={query.fulfilledTimeStamp} />
-        )}
-      </QueryState>
+      <ConversationHeader conversation={getVisibleData(query)} isFetching={query.isFetching} />
+      <View style={[styles.fill, query.isFetching && styles.bottomAligned]}>
+        <QueryState query={query} skeleton={<ConversationSkeleton />}>
+          {(conversation) => (
+            <ConversationContent conversation={conversation} fetchedAt={query.fulfilledTimeStamp} />
+          )}
+        </QueryState>
+      </View>
     </ScreenFrame>
   );
 }
@@ -42,6 +46,7 @@ function ConversationContent({ conversation, fetchedAt }: ConversationContentPro
   const { context, participant, sendRestriction } = conversation;
   const historyQuery = useMessageHistory(conversation, fetchedAt);
   useReadReceipts(conversation, historyQuery.currentData, fetchedAt);
+  useMessageAnnouncements(conversation);
 
   return (
     <>
@@ -58,9 +63,11 @@ function ConversationContent({ conversation, fetchedAt }: ConversationContentPro
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
-        <View style={styles.fill}>
+        <View
+          style={[styles.fill, historyQuery.isFetching ? styles.bottomAligned : styles.centered]}
+        >
           <QueryState query={historyQuery} skeleton={<MessageListSkeleton />} isCompact>
-            {({ messages }) => <MessageList conversation={conversation} messages={messages} />}
+            {(history) => <MessageList conversation={conversation} history={history} />}
           </QueryState>
         </View>
         {sendRestriction ? (
@@ -73,4 +80,9 @@ function ConversationContent({ conversation, fetchedAt }: ConversationContentPro
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  // Loaded content fills its container, so these position only a skeleton and an error.
+  bottomAligned: { justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+});

@@ -1,4 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useMemo, useRef, useState } from 'react';
@@ -11,14 +16,12 @@ import {
 } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import type { ConversationResponse, MessageResponse } from '../../api/generated';
-import { getFirstSequence } from '../../api/messages';
+import type { ConversationResponse } from '../../api/generated';
+import { getFirstSequence, type MessageHistory } from '../../api/messages';
 import { IconButton } from '../../components/controls/IconButton';
 import { useAction } from '../../components/controls/useAction';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { SkeletonBlock } from '../../components/feedback/Skeleton';
 import { NextPageFooter } from '../../components/layout/PagedList';
-import { Column } from '../../components/primitives/Flex';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fetchMessagePage } from '../../store/messageSync';
@@ -31,6 +34,7 @@ import {
   isUnsent,
 } from './chatMessages';
 import { MessageRow } from './MessageRow';
+import { useStaleMessageRefetch } from './useStaleMessageRefetch';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -40,10 +44,11 @@ const SCROLL_ANCHORING = {
 
 interface MessageListProps {
   conversation: ConversationResponse;
-  messages: MessageResponse[];
+  history: MessageHistory;
 }
 
-export function MessageList({ conversation, messages }: MessageListProps) {
+export function MessageList({ conversation, history }: MessageListProps) {
+  const { messages } = history;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
@@ -64,6 +69,9 @@ export function MessageList({ conversation, messages }: MessageListProps) {
       dispatch(fetchMessagePage({ conversationId: conversation.id, before: firstSequence })),
   });
 
+  const [firstVisibleSequence, setFirstVisibleSequence] = useState(Infinity);
+  useStaleMessageRefetch(conversation.id, history, firstVisibleSequence);
+
   const sendingId = unsentMessages.findLast(({ status }) => status === 'sending')?.clientMessageId;
   useEffect(() => {
     if (sendingId) listRef.current?.scrollToEnd({ animated: false });
@@ -74,6 +82,11 @@ export function MessageList({ conversation, messages }: MessageListProps) {
     const distanceToEnd =
       nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
     setIsScrolledUp(distanceToEnd > viewportHeight / 2);
+  }
+
+  function handleViewableItems({ viewableItems }: { viewableItems: ViewToken<ChatMessage>[] }) {
+    const message = viewableItems[0]?.item;
+    if (message && !isUnsent(message)) setFirstVisibleSequence(message.sequence);
   }
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>) {
@@ -100,6 +113,7 @@ export function MessageList({ conversation, messages }: MessageListProps) {
         onStartReached={hasOlderMessages ? loadOlderMessages : undefined}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onViewableItemsChanged={handleViewableItems}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -141,18 +155,6 @@ function EmptyConversation() {
         isCompact
       />
     </ScrollView>
-  );
-}
-
-export function MessageListSkeleton() {
-  return (
-    <Column gap="sm" style={styles.content}>
-      {[76, 52, 100, 52, 76].map((height, index) => (
-        <Column key={index} align={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
-          <SkeletonBlock width={index % 2 === 0 ? '72%' : '56%'} height={height} />
-        </Column>
-      ))}
-    </Column>
   );
 }
 

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderConversation } from '../../../test-support/chatScreen';
 import { VIEWER } from '../../../test-support/factories';
+import { advanceTime } from '../../../test-support/fakeChatServer';
 import { pressButton } from '../../../test-support/renderApp';
 
 test('a reported message becomes a placeholder', async () => {
@@ -55,4 +56,14 @@ test('an unavailable participant is explained without the cause', async () => {
   await renderConversation({ sendRestriction: 'unavailable' });
 
   expect(screen.getByText('You cannot write to this user right now.')).toBeOnTheScreen();
+});
+
+test('a block by the participant replaces the composer at once', async () => {
+  const { conversation, receiveSocketEvent } = await renderConversation();
+
+  conversation.sendRestriction = 'unavailable';
+  await receiveSocketEvent('conversation:changed', { conversationId: conversation.id });
+  await advanceTime();
+
+  expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
 });

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { showToast } from '../../components/feedback/toast';
 import { useErrorToast } from '../../components/feedback/useErrorToast';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -13,9 +15,13 @@ export function useSendMessages() {
 
   return async function sendMessages(messages: OutgoingMessage[]): Promise<void> {
     const error = await dispatch(deliverMessages(messages));
-    // The message's own "Not sent" mark reports a network failure.
-    if (!error || error.code === 'offline') return;
-    if (error.code === 'photo_unreadable') showToast('error', t('chat.message.photoUnreadable'));
-    else showErrorToast(error);
+    if (error?.code === 'offline') {
+      // The message's own "Not sent" mark shows a network failure, so it needs no toast.
+      AccessibilityInfo.announceForAccessibility(t('chat.status.failed'));
+    } else if (error?.code === 'photo_unreadable') {
+      showToast('error', t('chat.message.photoUnreadable'));
+    } else if (error) {
+      showErrorToast(error);
+    }
   };
 }

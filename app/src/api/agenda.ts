@@ -1,11 +1,17 @@
 import { generatedApi } from './generated';
 
+const AGENDA_TAGS = ['Event', 'Application', 'Project', 'Booking'] as const;
+
 const agendaApi = generatedApi.enhanceEndpoints({
-  endpoints: { getAgenda: { providesTags: ['Event', 'Application', 'Project', 'Booking'] } },
+  endpoints: {
+    getAgenda: { providesTags: AGENDA_TAGS },
+    getFirstAgendaDate: { providesTags: AGENDA_TAGS },
+  },
 });
 
 export const {
   useGetAgendaQuery,
+  useGetFirstAgendaDateQuery,
   useLazyGetEventCalendarFileQuery,
   useLazyGetProjectCalendarFileQuery,
   useLazyGetBookingCalendarFileQuery,

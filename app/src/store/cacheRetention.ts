@@ -12,6 +12,7 @@ const ALWAYS_RETAINED_ENDPOINTS = [
   'getAgenda',
   'getBooking',
   'getEventPlan',
+  'getFirstAgendaDate',
   'getProject',
   'ownBookings',
   'ownProjects',

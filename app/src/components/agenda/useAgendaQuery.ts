@@ -1,7 +1,9 @@
 import { useCalendars } from 'expo-localization';
 
-import { useGetAgendaQuery } from '../../api/agenda';
-import type { CalendarDate } from '../../i18n/calendarDates';
+import { useGetAgendaQuery, useGetFirstAgendaDateQuery } from '../../api/agenda';
+import { addDays, type CalendarDate } from '../../i18n/calendarDates';
+
+const LOOKAHEAD_DAY_COUNT = 365;
 
 /** Returns `timeZone` if it is an IANA name, and otherwise the zone with the nearest UTC offset. */
 function getIanaTimeZone(timeZone: string | null): string {
@@ -15,4 +17,15 @@ function getIanaTimeZone(timeZone: string | null): string {
 export function useAgendaQuery(startDate: CalendarDate, endDate: CalendarDate) {
   const [{ timeZone }] = useCalendars();
   return useGetAgendaQuery({ startDate, endDate, timeZone: getIanaTimeZone(timeZone) });
+}
+
+/** Returns the first day after `date` that has an entry: null if none does, undefined if unknown. */
+export function useNextAgendaDate(date: CalendarDate): CalendarDate | null | undefined {
+  const [{ timeZone }] = useCalendars();
+  const { currentData } = useGetFirstAgendaDateQuery({
+    startDate: addDays(date, 1),
+    endDate: addDays(date, LOOKAHEAD_DAY_COUNT),
+    timeZone: getIanaTimeZone(timeZone),
+  });
+  return currentData?.firstDate;
 }

@@ -3,6 +3,7 @@ export const agenda = {
   today: 'Today',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
+  goToDate: 'Go to %{date}',
   entryCount: {
     one: '%{count} entry',
     other: '%{count} entries',
@@ -37,6 +38,5 @@ export const agenda = {
   empty: {
     title: 'The rest of this week is free',
     message: 'Your projects, rentals and events appear here by date.',
-    next: 'Go to %{date}',
   },
 };

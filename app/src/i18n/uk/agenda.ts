@@ -6,6 +6,7 @@ export const agenda: Translation<typeof source> = {
   today: 'Сьогодні',
   previousWeek: 'Попередній тиждень',
   nextWeek: 'Наступний тиждень',
+  goToDate: 'Перейти до %{date}',
   entryCount: {
     one: '%{count} запис',
     few: '%{count} записи',
@@ -21,7 +22,7 @@ export const agenda: Translation<typeof source> = {
   conflict: {
     oneDay: 'На цей день у вас уже є робота: «%{title}».',
     severalDays: 'На ці дні у вас уже є робота: «%{title}».',
-    otherCount: 'Інших робіт: %{count}.',
+    otherCount: 'І ще %{count}.',
   },
   booking: {
     renter: {
@@ -42,6 +43,5 @@ export const agenda: Translation<typeof source> = {
   empty: {
     title: 'До кінця тижня планів немає',
     message: 'Тут за датами з’являються ваші проєкти, оренда та події.',
-    next: 'Перейти до %{date}',
   },
 };

@@ -18,14 +18,17 @@ beforeEach(() => {
 });
 
 function renderAgenda(entries, conflictDates = []) {
-  const getAgenda = ({ params }) =>
-    buildAgenda(
-      entries.filter(
-        (entry) => entry.endDate >= params.startDate && entry.startDate <= params.endDate,
-      ),
-      conflictDates,
-    );
-  return renderApp({ screenName: 'Agenda', routes: { 'GET /me/agenda': getAgenda } });
+  const findEntries = ({ startDate, endDate }) =>
+    entries.filter((entry) => entry.endDate >= startDate && entry.startDate <= endDate);
+  return renderApp({
+    screenName: 'Agenda',
+    routes: {
+      'GET /me/agenda': ({ params }) => buildAgenda(findEntries(params), conflictDates),
+      'GET /me/agenda/first-date': ({ params }) => ({
+        firstDate: findEntries(params)[0]?.startDate ?? null,
+      }),
+    },
+  });
 }
 
 test('the current week is requested in the time zone of the device', async () => {
@@ -118,6 +121,21 @@ test('a week with only earlier entries leads to the next entry', async () => {
   await pressElement('tab', 'Thursday, May 13');
 
   expect(await screen.findByRole('button', { name: 'Go to May 19' })).toBeOnTheScreen();
+});
+
+test('the entries of a week end with the way to the next entry', async () => {
+  await renderAgenda([
+    buildAgendaEntry({ startDate: '2027-05-16' }),
+    buildAgendaEntry({ startDate: '2027-05-17' }),
+  ]);
+
+  expect(await screen.findByRole('button', { name: 'Go to May 17' })).toBeOnTheScreen();
+});
+
+test('an agenda without any entry leads to the events', async () => {
+  await renderAgenda([]);
+
+  expect(await screen.findByRole('button', { name: 'Browse events' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAgendaQuery } from '../../../components/agenda/useAgendaQuery';
+import { useAgendaQuery, useNextAgendaDate } from '../../../components/agenda/useAgendaQuery';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextButton } from '../../../components/controls/TextButton';
@@ -19,12 +19,7 @@ import { CardList } from '../../../components/primitives/Card';
 import { Column, Row } from '../../../components/primitives/Flex';
 import { Tag } from '../../../components/primitives/Tag';
 import { Text } from '../../../components/primitives/Text';
-import {
-  addDays,
-  type CalendarDate,
-  getLocalDate,
-  getWeekStart,
-} from '../../../i18n/calendarDates';
+import { addDays, getLocalDate, getWeekStart } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { spacing } from '../../../theme/tokens';
 import { BrowseEventsButton } from '../BrowseEventsButton';
@@ -32,17 +27,15 @@ import { type AgendaDay, DAYS_PER_WEEK, getConflictLabel, listWeekDays } from '.
 import { AgendaRow } from './AgendaRows';
 import { DayStrip } from './DayStrip';
 
-// How far past the selected week the screen searches for the next entry.
-const LOOKAHEAD_DAY_COUNT = 365;
-
 export function AgendaScreen() {
-  const { t, formatMonthAndYear } = useTranslation();
+  const { t, formatDayAndMonth, formatMonthAndYear } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
   const today = getLocalDate();
   const [selectedDate, setSelectedDate] = useState(today);
   const weekStart = getWeekStart(selectedDate);
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
   const agendaQuery = useAgendaQuery(weekStart, weekEnd);
+  const nextDate = useNextAgendaDate(weekEnd);
   const days = listWeekDays(weekStart, agendaQuery.currentData);
   const listedDays = days.filter(
     ({ date, entries }) => date === selectedDate || (date > selectedDate && entries.length > 0),
@@ -57,6 +50,14 @@ export function AgendaScreen() {
     <View style={styles.todayButton}>
       <TextButton label={t('agenda.today')} onPress={() => setSelectedDate(today)} />
     </View>
+  );
+  const nextDateButton = nextDate && (
+    <Button
+      label={t('agenda.goToDate', { date: formatDayAndMonth(nextDate) })}
+      variant="secondary"
+      isCompact
+      onPress={() => setSelectedDate(nextDate)}
+    />
   );
 
   return (
@@ -86,9 +87,20 @@ export function AgendaScreen() {
         <QueryState query={agendaQuery} skeleton={<AgendaSkeleton />}>
           {() =>
             listedDays.every((day) => day.entries.length === 0) ? (
-              <EmptyRestOfWeek weekEnd={weekEnd} onSelectDate={setSelectedDate} />
+              <EmptyState
+                icon={CalendarDays}
+                title={t('agenda.empty.title')}
+                message={t('agenda.empty.message')}
+              >
+                {nextDate === null ? <BrowseEventsButton /> : nextDateButton}
+              </EmptyState>
             ) : (
-              listedDays.map((day) => <DaySection key={day.date} day={day} />)
+              <>
+                {listedDays.map((day) => (
+                  <DaySection key={day.date} day={day} />
+                ))}
+                {nextDateButton}
+              </>
             )
           }
         </QueryState>
@@ -123,38 +135,6 @@ function DaySection({ day }: { day: AgendaDay }) {
         </CardList>
       )}
     </Column>
-  );
-}
-
-interface EmptyRestOfWeekProps {
-  weekEnd: CalendarDate;
-  onSelectDate: (date: CalendarDate) => void;
-}
-
-function EmptyRestOfWeek({ weekEnd, onSelectDate }: EmptyRestOfWeekProps) {
-  const { t, formatDayAndMonth } = useTranslation();
-  const { currentData: laterAgenda } = useAgendaQuery(
-    addDays(weekEnd, 1),
-    addDays(weekEnd, LOOKAHEAD_DAY_COUNT),
-  );
-  const nextDate = laterAgenda?.items[0]?.startDate;
-
-  return (
-    <EmptyState
-      icon={CalendarDays}
-      title={t('agenda.empty.title')}
-      message={t('agenda.empty.message')}
-    >
-      {nextDate && (
-        <Button
-          label={t('agenda.empty.next', { date: formatDayAndMonth(nextDate) })}
-          variant="solid"
-          isCompact
-          onPress={() => onSelectDate(nextDate)}
-        />
-      )}
-      {laterAgenda?.items.length === 0 && <BrowseEventsButton />}
-    </EmptyState>
   );
 }
 

@@ -21,11 +21,19 @@ async function createOrderWithOffers() {
     proposedDate,
     message: 'Six hours, 300 edited photos. I know the venue well.',
   });
-  await createOffer(await signInByApi('performer@example.com'), order, {
+  // A seeded performer who has a rating, and whose own lists no capture shows.
+  await createOffer(await signInByApi('solomiia@example.com'), order, {
     proposedDate,
     message: 'Eight hours with a second camera and a printed album.',
   });
   return { client, performer, order, offer };
+}
+
+async function createPrivateOrder() {
+  const client = await createUser({ displayName: 'Maria H.' });
+  const performer = await createUser({ displayName: 'Olena K.' });
+  const order = await createOrder(client, { ...ORDER_FIELDS, targetPerformerId: performer.id });
+  return { client, performer, order };
 }
 
 async function openOwnOrder({ openApp }) {
@@ -110,18 +118,40 @@ for (const status of ['draft', 'open']) {
   });
 }
 
+captureState('order-in-progress', async ({ openApp }) => {
+  const { client, order, offer } = await createOrderWithOffers();
+  await callApi(client, `POST /offers/${offer.id}/accept`, { expectedPrice: offer.price });
+  return openApp({ user: client, path: `orders/${order.id}` });
+});
+
 captureState('order-own-offer', async ({ openApp }) => {
   const { performer, order } = await createOrderWithOffers();
   return openApp({ user: performer, path: `orders/${order.id}` });
 });
 
 captureState('order-private', async ({ openApp }) => {
-  const performer = await createUser();
-  const order = await createOrder(await createUser({ displayName: 'Maria H.' }), {
-    ...ORDER_FIELDS,
-    targetPerformerId: performer.id,
-  });
+  const { performer, order } = await createPrivateOrder();
   return openApp({ user: performer, path: `orders/${order.id}` });
+});
+
+captureScreen('order-private-sent', async ({ openApp }) => {
+  const { client, order } = await createPrivateOrder();
+  return openApp({ user: client, path: `orders/${order.id}` });
+});
+
+captureScreen('order-private-declined', async ({ openApp }) => {
+  const { client, performer, order } = await createPrivateOrder();
+  await callApi(performer, `POST /orders/${order.id}/decline`);
+  return openApp({ user: client, path: `orders/${order.id}` });
+});
+
+captureScreen('order-past-date', async ({ openApp }) => {
+  const client = await createUser();
+  const order = await createOrder(client, { ...ORDER_FIELDS, neededDate: getFutureDate(0) });
+  const page = await openApp({ user: client, path: `orders/${order.id}` });
+  await page.clock.setSystemTime(getFutureDate(2));
+  await page.reload();
+  return page;
 });
 
 captureScreen('order-longest-text', async ({ openApp }) => {
@@ -173,6 +203,16 @@ captureState('project-active', async ({ openApp }) => {
   const performer = await createUser();
   const project = await createProject(await createUser({ displayName: 'Maria H.' }), performer);
   return openApp({ user: performer, path: `projects/${project.id}` });
+});
+
+captureState('project-cancelled', async ({ openApp }) => {
+  const client = await createUser({ displayName: 'Maria H.' });
+  const performer = await createUser({ displayName: 'Olena K.' });
+  const project = await createProject(client, performer, ORDER_FIELDS);
+  await callApi(performer, `POST /projects/${project.id}/cancel`, {
+    reason: 'My camera is being repaired until the end of the month.',
+  });
+  return openApp({ user: client, path: `projects/${project.id}` });
 });
 
 captureScreen('project-cancel-sheet', async (context) => {

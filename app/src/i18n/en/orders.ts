@@ -1,6 +1,7 @@
 export const orders = {
   anyDate: 'Any date',
   flexibleDate: 'Flexible',
+  awaitingTarget: 'Has not answered yet',
   browse: 'Browse open orders',
   budget: 'Budget',
   draftNotice: 'Only you can see this draft.',
@@ -10,7 +11,9 @@ export const orders = {
     one: '%{count} offer',
     other: '%{count} offers',
   },
+  pastDate: 'The date has passed, so this order is no longer in Discover.',
   post: 'Post an order',
+  postAgain: 'Post again',
   postedOn: 'Posted on %{date}',
   privateForTarget: 'A private order: only %{name} can see it and reply.',
   privateForViewer: 'The client sent this order to you alone.',
@@ -53,9 +56,12 @@ export const orders = {
     message: 'Describe what you need, and performers will send you their offers.',
   },
   noOffers: {
+    title: 'No offers yet',
+    message: 'We will notify you when the first one arrives.',
+  },
+  closedWithoutOffers: {
     title: 'No offers',
-    open: 'We will notify you when the first one arrives.',
-    closed: 'This order was closed before any arrived.',
+    message: 'This order was closed before any arrived.',
   },
   noRequests: {
     title: 'No requests waiting',

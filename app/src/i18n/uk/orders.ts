@@ -4,6 +4,7 @@ import type { orders as source } from '../en/orders';
 export const orders: Translation<typeof source> = {
   anyDate: 'Будь-коли',
   flexibleDate: 'Гнучка',
+  awaitingTarget: 'Відповіді ще немає',
   browse: 'Переглянути замовлення',
   budget: 'Бюджет',
   draftNotice: 'Цю чернетку бачите лише ви.',
@@ -14,7 +15,9 @@ export const orders: Translation<typeof source> = {
     few: '%{count} пропозиції',
     many: '%{count} пропозицій',
   },
+  pastDate: 'Дата минула, тому замовлення більше немає в пошуку.',
   post: 'Створити замовлення',
+  postAgain: 'Опублікувати знову',
   postedOn: 'Опубліковано %{date}',
   privateForTarget: 'Приватне замовлення: лише %{name} може побачити його й відповісти.',
   privateForViewer: 'Це замовлення надіслано лише вам.',
@@ -49,7 +52,7 @@ export const orders: Translation<typeof source> = {
   delete: {
     title: 'Видалити замовлення?',
     message: 'Пропозиції без відповіді буде відхилено. Розмови й минулі проєкти залишаться.',
-    blocked: 'За цим замовленням триває проєкт. Спершу скасуйте його.',
+    blocked: 'За цим замовленням триває робота. Спершу скасуйте проєкт.',
     done: 'Замовлення видалено',
   },
   empty: {
@@ -57,9 +60,12 @@ export const orders: Translation<typeof source> = {
     message: 'Опишіть, що вам потрібно, і виконавці надішлють свої пропозиції.',
   },
   noOffers: {
+    title: 'Пропозицій поки немає',
+    message: 'Ми сповістимо вас, щойно надійде перша.',
+  },
+  closedWithoutOffers: {
     title: 'Пропозицій немає',
-    open: 'Ми сповістимо вас, щойно надійде перша.',
-    closed: 'Замовлення закрили раніше, ніж вони надійшли.',
+    message: 'Замовлення закрили раніше, ніж вони надійшли.',
   },
   noRequests: {
     title: 'Нових запитів немає',

@@ -28,8 +28,7 @@ export function OrderActivityCard({ order }: { order: OrderResponse }) {
     <ActivityCard
       listing={{ ...order, coverUrl: order.photos[0] ?? null }}
       subtitle={joinDetails(
-        otherParty && getUserName(otherParty),
-        getCityName(order.city),
+        otherParty ? getUserName(otherParty) : getCityName(order.city),
         order.neededDate && formatDate(order.neededDate),
       )}
       status={<OrderActivityTag order={order} isOwner={isOwner} />}

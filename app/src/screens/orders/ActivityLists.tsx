@@ -14,6 +14,7 @@ import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { useRoleGate } from '../../components/users/useRoleGate';
 import { useTranslation } from '../../i18n/useTranslation';
+import { useAccount } from '../../store/hooks';
 import { OfferActivityCard, OrderActivityCard, ProjectActivityCard } from './ActivityCards';
 
 const renderOrder = (order: OrderResponse) => <OrderActivityCard order={order} />;
@@ -22,7 +23,6 @@ const renderProject = (project: ProjectResponse) => <ProjectActivityCard project
 
 export function OwnOrderList() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const ordersQuery = useOwnOrdersInfiniteQuery();
 
   const emptyState = (
@@ -32,13 +32,7 @@ export function OwnOrderList() {
       title={t('orders.empty.title')}
       message={t('orders.empty.message')}
     >
-      <Button
-        label={t('orders.post')}
-        variant="solid"
-        isCompact
-        requiresConnection
-        onPress={() => navigation.navigate('NewOrder')}
-      />
+      <PostOrderButton />
     </EmptyState>
   );
   return (
@@ -104,6 +98,7 @@ export function OwnOfferList() {
 
 export function OwnProjectList() {
   const { t } = useTranslation();
+  const isPerformer = useAccount().roles.includes('performer');
   const projectsQuery = useOwnProjectsInfiniteQuery();
 
   const emptyState = (
@@ -113,7 +108,7 @@ export function OwnProjectList() {
       title={t('projects.empty.title')}
       message={t('projects.empty.message')}
     >
-      <BrowseOrdersButton />
+      {isPerformer ? <BrowseOrdersButton /> : <PostOrderButton />}
     </EmptyState>
   );
   return (
@@ -122,6 +117,20 @@ export function OwnProjectList() {
       renderItem={renderProject}
       skeleton={<CardListSkeleton />}
       emptyState={emptyState}
+    />
+  );
+}
+
+function PostOrderButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('orders.post')}
+      variant="solid"
+      isCompact
+      requiresConnection
+      onPress={() => navigation.navigate('NewOrder')}
     />
   );
 }

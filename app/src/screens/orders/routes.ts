@@ -7,12 +7,15 @@ import { OrderDetailScreen } from './order/OrderDetailScreen';
 import { EditOrderScreen, NewOrderScreen } from './order/OrderEditorScreens';
 import { ProjectDetailScreen } from './project/ProjectDetailScreen';
 
-/** Pre-fills a new order from a search, a service or an event. */
+/** Pre-fills a new order from a search, a service, an event or a closed order. */
 interface NewOrderParams {
   title?: string;
   category?: WorkCategory;
+  description?: string;
+  budgetMin?: number | null;
+  budgetMax?: number | null;
   city?: string;
-  neededDate?: CalendarDate;
+  neededDate?: CalendarDate | null;
   targetPerformerId?: string;
   targetPerformerName?: string;
   eventId?: string;

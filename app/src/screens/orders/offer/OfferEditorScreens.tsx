@@ -11,10 +11,10 @@ import { FormSkeleton } from '../../../components/forms/FormContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ListingLinkCard } from '../../../components/listings/ListingLinkCard';
 import { useBudgetText } from '../../../components/listings/useBudgetText';
-import { getKyivDate } from '../../../i18n/calendarDates';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useListItemFallback } from '../../../store/useListItemFallback';
 import type { RootScreenProps } from '../../routes';
+import { hasPastDate } from '../order/neededDate';
 import { OfferForm } from './OfferForm';
 
 export function NewOfferScreen({ route, navigation }: RootScreenProps<'NewOffer'>) {
@@ -36,10 +36,7 @@ export function NewOfferScreen({ route, navigation }: RootScreenProps<'NewOffer'
         {(order) => (
           <OfferForm
             draftKey={`newOffer:${orderId}`}
-            initialValues={{
-              proposedDate:
-                order.neededDate && order.neededDate >= getKyivDate() ? order.neededDate : null,
-            }}
+            initialValues={{ proposedDate: hasPastDate(order) ? null : order.neededDate }}
             priceHint={
               order.budgetMin || order.budgetMax
                 ? `${t('orders.budget')}: ${getBudgetText(order)}`

@@ -115,6 +115,47 @@ describe('owner', () => {
   });
 });
 
+describe('an own order without offers', () => {
+  test('that is private offers to message its target', async () => {
+    const targetPerformer = buildUser();
+    await renderOrder(
+      buildOrder({ owner: VIEWER, targetPerformer, targetPerformerId: targetPerformer.id }),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Message' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-05-09', 1],
+    ['2027-05-10', 0],
+  ])('that is needed on %s has %i notices of a past date', async (neededDate, expectedCount) => {
+    await renderOrder(buildOrder({ owner: VIEWER, neededDate }));
+
+    await screen.findByText('No offers yet');
+
+    expect(screen.queryAllByText(/^The date has passed/)).toHaveLength(expectedCount);
+  });
+
+  test('that is closed can be posted again, without its past date', async () => {
+    const fields = { title: 'Band', description: 'Two sets', budgetMax: 9000 };
+    const order = buildOrder({
+      ...fields,
+      owner: VIEWER,
+      status: 'closed',
+      neededDate: '2027-05-09',
+    });
+    const { server } = await renderOrder(order, { routes: { 'POST /orders': order } });
+
+    await pressButton('Post again');
+    await pressButton('Publish');
+
+    expect(server.getRequests('POST /orders')[0].body).toMatchObject({
+      ...fields,
+      neededDate: null,
+    });
+  });
+});
+
 describe('performer', () => {
   const order = buildOrder({ neededDate: '2027-06-12' });
 

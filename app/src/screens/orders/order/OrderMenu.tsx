@@ -14,6 +14,7 @@ import { MenuButton, type MenuItems } from '../../../components/sheets/MenuSheet
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useAccount } from '../../../store/hooks';
+import { usePostAgainMenuItem } from './usePostAgainMenuItem';
 
 export function OrderMenu({ order }: { order: OrderResponse }) {
   const navigation = useNavigation();
@@ -26,12 +27,14 @@ export function OrderMenu({ order }: { order: OrderResponse }) {
   return <MenuButton items={[isPublic && shareItem, ...(isOwner ? ownerItems : [reportItem])]} />;
 }
 
-function useOwnerMenuItems({ id: orderId, status, eventId }: OrderResponse): MenuItems {
+function useOwnerMenuItems(order: OrderResponse): MenuItems {
+  const { id: orderId, status, eventId } = order;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const [closeOrder] = useCloseOrderMutation();
   const [deleteOrder] = useDeleteOrderMutation();
+  const postAgainItem = usePostAgainMenuItem(order);
 
   function confirmClosing() {
     openSheet(
@@ -82,6 +85,7 @@ function useOwnerMenuItems({ id: orderId, status, eventId }: OrderResponse): Men
       requiresConnection: true,
       onPress: confirmClosing,
     },
+    status === 'closed' && postAgainItem,
     {
       label: t('common.delete'),
       icon: Trash,

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { OfferSort, OrderResponse } from '../../../api/generated';
 import { useOrderOffersInfiniteQuery } from '../../../api/offers';
@@ -11,20 +12,21 @@ import { getPageItems } from '../../../api/pagination';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
 import { Banner } from '../../../components/feedback/Banner';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { CardListSkeleton } from '../../../components/feedback/Skeleton';
 import { showToast } from '../../../components/feedback/toast';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { PagedList } from '../../../components/layout/PagedList';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Section } from '../../../components/layout/Section';
-import { Card } from '../../../components/primitives/Card';
 import { Column } from '../../../components/primitives/Flex';
 import { OptionsSheet } from '../../../components/sheets/OptionsSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useTranslation } from '../../../i18n/useTranslation';
+import { spacing } from '../../../theme/tokens';
 import { OfferCard } from '../offer/OfferCard';
 import { findOfferHighlight } from '../offer/offerHighlight';
+import { hasPastDate } from './neededDate';
+import { NoOffersState } from './NoOffersState';
 import { OrderSummary } from './OrderSummary';
 import { getSavedMessageKey } from './savedMessage';
 
@@ -92,8 +94,9 @@ function OfferComparison({ order, onRefresh }: OwnerOrderViewProps) {
     <PagedList
       query={{ ...offersQuery, refetch }}
       header={
-        <Column gap="md">
+        <Column gap="md" style={styles.header}>
           <OrderSummary order={order} />
+          <PastDateBanner order={order} />
           <Section
             title={
               order.offerCount > 0
@@ -116,16 +119,24 @@ function OfferComparison({ order, onRefresh }: OwnerOrderViewProps) {
         <OfferCard offer={offer} highlight={findOfferHighlight(offer, offers)} />
       )}
       skeleton={<CardListSkeleton cardCount={2} />}
-      emptyState={
-        <Card>
-          <EmptyState
-            isCompact
-            icon={Hourglass}
-            title={t('orders.noOffers.title')}
-            message={t(order.status === 'open' ? 'orders.noOffers.open' : 'orders.noOffers.closed')}
-          />
-        </Card>
-      }
+      emptyState={<NoOffersState order={order} />}
     />
   );
 }
+
+function PastDateBanner({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (order.status !== 'open' || order.targetPerformerId || !hasPastDate(order)) return null;
+
+  const editAction = {
+    label: t('common.edit'),
+    requiresConnection: true,
+    onPress: () => navigation.navigate('EditOrder', { orderId: order.id }),
+  };
+  return (
+    <Banner icon={CalendarX} tone="accent" message={t('orders.pastDate')} action={editAction} />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.xs } });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import type { ProjectResponse } from '../../../api/generated';
@@ -20,7 +21,24 @@ export function ProjectActionBar({ project }: { project: ProjectResponse }) {
     return <ClientActionBar projectId={project.id} />;
   if (!isClient && project.status === 'active')
     return <PerformerActionBar projectId={project.id} />;
+  if (isClient && project.status === 'cancelled' && !project.order.isDeleted)
+    return <OrderActionBar orderId={project.orderId} />;
   return null;
+}
+
+/** A cancellation reopens the order, where the client can hire someone else. */
+function OrderActionBar({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ActionBar>
+      <Button
+        label={t('projects.viewOrder')}
+        onPress={() => navigation.navigate('OrderDetail', { orderId }, { pop: true })}
+      />
+    </ActionBar>
+  );
 }
 
 function PerformerActionBar({ projectId }: { projectId: string }) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser, VIEWER } from '../../../../test-support/factories';
-import { buildProject } from '../../../../test-support/orderFactories';
+import { buildOrder, buildProject } from '../../../../test-support/orderFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
 
 function renderProject(project) {
@@ -45,6 +45,16 @@ test('cancelling sends the reason', async () => {
   expect(server.getRequests(`POST /projects/${project.id}/cancel`)[0].body).toEqual({
     reason: 'The wedding is postponed',
   });
+});
+
+test('a cancelled project leads its client to the order', async () => {
+  const project = buildProject({ client: VIEWER, status: 'cancelled' });
+  const { server } = await renderProject(project);
+  server.routes[`GET /orders/${project.orderId}`] = buildOrder({ description: 'Sixty guests' });
+
+  await pressButton('View order');
+
+  expect(await screen.findByText('Sixty guests')).toBeOnTheScreen();
 });
 
 test('a deleted party cannot be messaged', async () => {

@@ -1,6 +1,7 @@
 import { type Control, type FieldPath, useController, useWatch } from 'react-hook-form';
 
 import type { EquipmentResponse } from '../../../api/generated';
+import { API_LIMITS } from '../../../api/generatedLimits';
 import { type DateRange, includesDate } from '../../../components/calendar/dateRange';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { countDays } from '../../../i18n/calendarDates';
@@ -9,7 +10,7 @@ import { parseQuantity, QuantityField } from '../QuantityField';
 import { getBookableRange, useAvailabilityQuery, useShortageText } from './availability';
 import { AvailabilityCalendar } from './AvailabilityCalendar';
 
-const MAX_RESERVATION_DAY_COUNT = 365;
+const MAX_RESERVATION_DAY_COUNT = API_LIMITS.BookingResponse.dayCount.maximum;
 
 export interface ReservationValues {
   range: DateRange | null;

@@ -1,7 +1,7 @@
 import { callApi, createUser, signInByApi } from '../support/api';
 import { createConversation, sendMessages } from '../support/chat';
 import { createOrder } from '../support/orders';
-import { findButton, findField, pressButton } from '../support/screen';
+import { findButton, findField, findText, pressButton } from '../support/screen';
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function createChat({ displayName = 'Olena K.', title = 'Photographer for a wedding' } = {}) {
@@ -91,6 +91,26 @@ captureScreen('conversation-blocked', (context) =>
 captureState('conversation-deleted-user', (context) =>
   openChat(context, ({ participant }) => callApi(participant, 'DELETE /me')),
 );
+
+captureState('conversation-history-error', async (context) => {
+  const page = await openChat(context);
+  await page.route('**/messages?*', (route) =>
+    route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.addInitScript(() => localStorage.removeItem('persist:cache'));
+  await page.reload();
+  return page;
+});
+
+captureState('conversation-typing', async ({ openApp }) => {
+  const { user, participant, path } = await createChat();
+  const page = await openApp({ user, path });
+  const participantPage = await openApp({ user: participant, path });
+  await page.getByRole('article', { name: /^That works.*Read$/ }).waitFor();
+  await findField(participantPage, 'Message').fill('Great');
+  await findText(page, 'typing…').waitFor();
+  return page;
+});
 
 captureState('conversation-empty', async ({ openApp }) => {
   const user = await createUser();

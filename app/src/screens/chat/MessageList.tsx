@@ -115,6 +115,7 @@ export function MessageList({ conversation, history }: MessageListProps) {
         onScroll={handleScroll}
         onViewableItemsChanged={handleViewableItems}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           hasOlderMessages ? (

@@ -58,7 +58,7 @@ export const bookings = {
       owner: 'Approve or decline',
       renter: 'Waiting for the owner',
     },
-    approvalHint: 'Declined automatically after %{date}',
+    approvalHint: 'The request expires after %{date}',
     approved: 'Booking approved',
     pickUp: 'Pick-up',
     return: 'Return',

@@ -3,7 +3,7 @@ export const equipment = {
   dailyPrice: 'Per day',
   deposit: 'Deposit per unit',
   noDeposit: 'None',
-  units: 'Units',
+  units: 'Quantity',
   availability: 'Availability',
   paused: 'This equipment is paused and takes no new requests.',
   published: 'Equipment published',

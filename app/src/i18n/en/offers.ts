@@ -30,7 +30,7 @@ export const offers = {
   accept: {
     action: 'Accept offer',
     title: 'Accept this offer for %{price}?',
-    message: 'A project with %{name} will start, and the other offers will be declined.',
+    message: 'A project with %{name} will start, and any other offers will be declined.',
     done: 'The project has started',
   },
   decline: {

@@ -9,7 +9,7 @@ export const chat: Translation<typeof source> = {
   hiddenMessage: 'Повідомлення приховано',
   list: {
     emptyTitle: 'Повідомлень поки немає',
-    emptyMessage: 'Щоб почати розмову, торкніться «Написати» в оголошенні чи профілі.',
+    emptyMessage: 'Щоб почати розмову, натисніть «Написати» в оголошенні чи профілі.',
     browse: 'Переглянути оголошення',
     ownPreview: 'Ви: %{text}',
     unreadCount: {

@@ -6,7 +6,7 @@ export const offers: Translation<typeof source> = {
   own: 'Ваша пропозиція',
   openProject: 'Відкрити проєкт',
   price: 'Ціна',
-  proposedDate: 'Пропонована дата',
+  proposedDate: 'Дата виконання',
   send: 'Надіслати пропозицію',
   sent: 'Пропозицію надіслано',
   sentOn: 'Надіслано %{date}',

@@ -16,7 +16,7 @@ export function PlanSummaryCard({ plan }: { plan: EventPlanResponse }) {
 
   return (
     <Card>
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap gap="md" justify="space-between">
         <Text variant="bodyStrong">{progressText}</Text>
         <Text variant="section">{formatPrice(agreedCost)}</Text>
       </Row>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { BookingResponse } from '../../../api/generated';
 import { Card, Divider } from '../../../components/primitives/Card';
 import { Row } from '../../../components/primitives/Flex';
@@ -33,9 +35,9 @@ export function PriceBreakdown({ terms }: { terms: BookingTerms }) {
     <Card>
       <BreakdownLine label={factors.join(' × ')} amountText={totalText} />
       <Divider />
-      <Row accessible wrap gap="sm" justify="space-between">
+      <Row accessible wrap gap="sm">
         <Text variant="bodyStrong">{t('bookings.total')}</Text>
-        <Text testID="booking-total" variant="section">
+        <Text testID="booking-total" variant="section" style={styles.amount}>
           {totalText}
         </Text>
       </Row>
@@ -51,13 +53,15 @@ export function PriceBreakdown({ terms }: { terms: BookingTerms }) {
 
 function BreakdownLine({ label, amountText }: { label: string; amountText: string }) {
   return (
-    <Row accessible wrap gap="xs" justify="space-between">
+    <Row accessible wrap gap="xs">
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.amount}>
         {amountText}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' } });

@@ -9,6 +9,7 @@ import {
 import { VIEWER } from '../../../test-support/factories';
 import { advanceTime } from '../../../test-support/fakeChatServer';
 import { NETWORK_FAILURE } from '../../../test-support/fakeServer';
+import { createPhotoService, pickFromLibrary } from '../../../test-support/photos';
 import { pressButton } from '../../../test-support/renderApp';
 import { baseApi } from '../../api/baseApi';
 import { eraseLocalData } from '../../store/session';
@@ -217,12 +218,8 @@ describe('catch-up', () => {
 });
 
 describe('photos', () => {
-  async function renderPhotoConversation(compressPhoto = async (uri) => uri) {
-    const photoService = {
-      pickPhotos: async () => ['file:///arch.heic'],
-      compressPhoto,
-      createUploadPart: async (uri) => uri,
-    };
+  async function renderPhotoConversation(photoServiceOverrides = {}) {
+    const photoService = createPhotoService(photoServiceOverrides);
     const { chat, conversation, server } = await renderConversation(
       {},
       { services: { photoService } },
@@ -239,15 +236,10 @@ describe('photos', () => {
     return { handleUpload };
   }
 
-  async function sendPhoto() {
-    await pressButton('Send a photo');
-    await pressButton(/library/i);
-  }
-
   test('a chosen photo is sent', async () => {
     await renderPhotoConversation();
 
-    await sendPhoto();
+    await pickFromLibrary('Send a photo');
 
     expect(screen.getByRole('button', { name: /^Photo/ })).toHaveAccessibleName(/Sent$/);
   });
@@ -255,7 +247,7 @@ describe('photos', () => {
   test('a failed upload can be retried', async () => {
     const { handleUpload } = await renderPhotoConversation();
     handleUpload.mockReturnValueOnce(NETWORK_FAILURE);
-    await sendPhoto();
+    await pickFromLibrary('Send a photo');
 
     await pressButton('Retry');
 
@@ -263,9 +255,11 @@ describe('photos', () => {
   });
 
   test('an unreadable file is explained', async () => {
-    await renderPhotoConversation(() => Promise.reject(new Error('No such file')));
+    await renderPhotoConversation({
+      compressPhoto: () => Promise.reject(new Error('No such file')),
+    });
 
-    await sendPhoto();
+    await pickFromLibrary('Send a photo');
 
     expect(screen.getByText('Could not read this photo. Choose it again.')).toBeOnTheScreen();
   });

@@ -64,14 +64,14 @@ describe('states', () => {
 
 describe('owner', () => {
   const order = buildOrder({ owner: VIEWER, offerCount: 2 });
+  const offer = buildOffer({ client: VIEWER, price: 9500 });
+  const acceptRoute = `POST /offers/${offer.id}/accept`;
 
   test('a draft says that only its owner sees it', async () => {
     await renderOrder(buildOrder({ owner: VIEWER, status: 'draft' }));
 
     expect(await screen.findByText('Only you can see this draft.')).toBeOnTheScreen();
   });
-  const offer = buildOffer({ client: VIEWER, price: 9500 });
-  const acceptRoute = `POST /offers/${offer.id}/accept`;
 
   test.each(['Lowest price', 'Top rated'])('sees which offer is "%s"', async (highlight) => {
     const ratedOffer = buildOffer({ client: VIEWER, performer: buildUser({ rating: 4.9 }) });
@@ -135,24 +135,25 @@ describe('an own order without offers', () => {
 
     expect(screen.queryAllByText(/^The date has passed/)).toHaveLength(expectedCount);
   });
+});
 
-  test('that is closed can be posted again, without its past date', async () => {
-    const fields = { title: 'Band', description: 'Two sets', budgetMax: 9000 };
-    const order = buildOrder({
-      ...fields,
-      owner: VIEWER,
-      status: 'closed',
-      neededDate: '2027-05-09',
-    });
+describe('posting a closed order again', () => {
+  async function postOrderAgain(fields) {
+    const order = buildOrder({ ...fields, owner: VIEWER, status: 'closed' });
     const { server } = await renderOrder(order, { routes: { 'POST /orders': order } });
-
     await pressButton('Post again');
     await pressButton('Publish');
+    return server.getRequests('POST /orders')[0].body;
+  }
 
-    expect(server.getRequests('POST /orders')[0].body).toMatchObject({
-      ...fields,
-      neededDate: null,
-    });
+  test('keeps its details', async () => {
+    const fields = { title: 'Band', description: 'Two sets', budgetMax: 9000 };
+
+    expect(await postOrderAgain(fields)).toMatchObject(fields);
+  });
+
+  test('drops a date that has passed', async () => {
+    expect(await postOrderAgain({ neededDate: '2027-05-09' })).toMatchObject({ neededDate: null });
   });
 });
 

@@ -22,7 +22,7 @@ export const agenda: Translation<typeof source> = {
   conflict: {
     oneDay: 'На цей день у вас уже є робота: «%{title}».',
     severalDays: 'На ці дні у вас уже є робота: «%{title}».',
-    otherCount: 'І ще %{count}.',
+    otherCount: 'І\u00A0ще\u00A0%{count}.',
   },
   booking: {
     renter: {

@@ -31,7 +31,7 @@ function createFormatter(language: Language, options: Intl.DateTimeFormatOptions
 
 export function createDateFormatters(language: Language) {
   const formatDate = createFormatter(language, DATE_OPTIONS[language]);
-  const formatTime = createFormatter(language, TIME_OPTIONS[language]);
+  const formatClockTime = createFormatter(language, TIME_OPTIONS[language]);
   const formatDayAndMonth = createFormatter(language, { day: 'numeric', month: 'long' });
   const formatDayAndShortMonth = createFormatter(language, { day: 'numeric', month: 'short' });
   const formatDateWithoutYear = createFormatter(language, {
@@ -40,6 +40,11 @@ export function createDateFormatters(language: Language) {
   });
   const formatMonth = createFormatter(language, { month: 'long' });
   const formatShortWeekday = createFormatter(language, { weekday: 'short' });
+
+  /** Keeps "PM" on the line of its hour. */
+  function formatTime(value: DateValue): string {
+    return formatClockTime(value).replace(/\s/g, '\u00A0');
+  }
 
   function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
     if (startDate === endDate) return formatDate(startDate);

@@ -41,3 +41,9 @@ test.each([
 ])('formats a range in %s from %s to %s', (language, startDate, endDate, expectedText) => {
   expect(createDateFormatters(language).formatDateRange(startDate, endDate)).toBe(expectedText);
 });
+
+test('a time has no line break before PM', () => {
+  const instant = new Date(2027, 5, 19, 14).getTime();
+
+  expect(createDateFormatters('en').formatTime(instant)).toBe('2:00\u00A0PM');
+});

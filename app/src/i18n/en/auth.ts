@@ -10,7 +10,7 @@ export const auth = {
     prefix: 'By continuing you accept the',
     conjunction: 'and',
     terms: 'Terms',
-    privacy: 'Privacy policy',
+    privacy: 'Privacy\u00A0policy',
   },
   code: {
     title: 'Check your email',

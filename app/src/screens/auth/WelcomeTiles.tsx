@@ -2,9 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Speaker from 'lucide-react-native/icons/speaker';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useIsShortWindow } from '../../components/layout/useIsShortWindow';
 import { Column, Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
@@ -12,6 +11,9 @@ import { TintedCover } from '../../components/primitives/TintedCover';
 import { useTranslation } from '../../i18n/useTranslation';
 import { tones } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
+
+// On a shorter screen two rows would push the sign-in form out of view.
+const MIN_WINDOW_HEIGHT = 660;
 
 const TILES = {
   service: { icon: Camera, tone: 'accent' },
@@ -21,8 +23,8 @@ const TILES = {
 } as const;
 
 export function WelcomeTiles() {
-  const isShortWindow = useIsShortWindow();
-  if (isShortWindow) return <IconTileRow />;
+  const isWindowTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT;
+  if (!isWindowTall) return <IconTileRow />;
 
   return (
     <Column gap="sm" style={styles.growing}>
@@ -40,13 +42,15 @@ export function WelcomeTiles() {
 
 function IconTileRow() {
   return (
-    <Row gap="sm" align="stretch" style={styles.growing}>
-      {Object.entries(TILES).map(([listingType, { icon, tone }]) => (
-        <TintedCover key={listingType} tone={tone} style={styles.iconTile}>
-          <Icon icon={icon} color={tones[tone].foreground} />
-        </TintedCover>
-      ))}
-    </Row>
+    <Column justify="center" style={styles.growing}>
+      <Row gap="sm" align="stretch" style={styles.iconRow}>
+        {Object.entries(TILES).map(([listingType, { icon, tone }]) => (
+          <TintedCover key={listingType} tone={tone} style={styles.iconTile}>
+            <Icon icon={icon} color={tones[tone].foreground} />
+          </TintedCover>
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -74,5 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   wideTile: { flex: 3 },
-  iconTile: { flex: 1, minHeight: spacing.huge, borderRadius: radius.photo },
+  iconRow: { flexGrow: 1, minHeight: 40, maxHeight: 80 },
+  iconTile: { flex: 1, borderRadius: radius.photo },
 });

@@ -11,9 +11,11 @@ from sqlalchemy import (
     Integer,
     Select,
     SelectBase,
+    SQLColumnExpression,
     bindparam,
     func,
     select,
+    true,
     tuple_,
     union_all,
 )
@@ -23,6 +25,7 @@ from sprava.core.clock import get_current_time
 from sprava.core.pagination import SortKey, build_ordering
 from sprava.models.listing import Listing, ListingType, Visibility
 from sprava.models.user import USER_SUMMARY_COLUMNS
+from sprava.services.events import MAX_EVENT_DURATION
 from sprava.services.search_filters import build_search_filters
 from sprava.services.visibility import (
     BOUND_VIEWER,
@@ -31,13 +34,17 @@ from sprava.services.visibility import (
 
 # A text search reads up to WINDOW_SIZE listings in sort order if the first SAMPLE_SIZE of them
 # contain at least MIN_SAMPLE_MATCH_COUNT matches.
-WINDOW_SIZE = 3000
-SAMPLE_SIZE = 300
-MIN_SAMPLE_MATCH_COUNT = 2
+WINDOW_SIZE = 6000
+SAMPLE_SIZE = 500
+MIN_SAMPLE_MATCH_COUNT = 5
 # One city has fewer matches to sort, so the GIN index stays faster for more common words.
-MIN_CITY_SAMPLE_MATCH_COUNT = 6
+MIN_CITY_SAMPLE_MATCH_COUNT = 10
 _INDEXED_FILTER_NAMES = {"category", "city_key", "owner_id"}
-_SUBTYPE_FILTER_NAMES = {"start_date", "end_date", "is_opportunity"}
+# The filters that read tables other than `listings`.
+_SUBTYPE_FILTER_NAMES = {
+    ListingType.EVENT: {"is_opportunity"},
+    ListingType.EQUIPMENT: {"start_date", "end_date"},
+}
 _LIMIT = bindparam("limit", type_=Integer)
 
 
@@ -71,6 +78,10 @@ class StatementOptions:
         return self.model.get_listing_type()
 
     @property
+    def subtype_filter_names(self) -> frozenset[str]:
+        return self.parameter_names.intersection(_SUBTYPE_FILTER_NAMES.get(self.listing_type, ()))
+
+    @property
     def is_descending(self) -> bool:
         return self.sort_order in (SortOrder.NEWEST, SortOrder.PRICE_DESC)
 
@@ -100,9 +111,11 @@ def _select_page_keys(options: StatementOptions) -> SelectBase:
     So the statement reads a bounded window of the sort index if a sample suggests that matches are
     common, and sorts all matches unless that fills the page.
     """
-    matches = _select_sort_keys(options, options.parameter_names).where(
+    filter_names = options.parameter_names - options.subtype_filter_names
+    candidates = _select_sort_keys(options, filter_names).where(
         build_discoverable_listing_filter(BOUND_VIEWER)
     )
+    matches = candidates.where(_build_subtype_filter(options, Listing.id))
     if "text_query" not in options.parameter_names:
         return _apply_order(matches, options).limit(_LIMIT)
 
@@ -114,11 +127,23 @@ def _select_page_keys(options: StatementOptions) -> SelectBase:
     window = _select_window_matches(options, WINDOW_SIZE, matches.whereclause)
     window_page = window.where(are_matches_common).limit(_LIMIT).cte("window_page")
     is_page_full = select(func.count()).select_from(window_page).scalar_subquery() == _LIMIT
-    all_matches = matches.cte("all_matches").prefix_with("MATERIALIZED")
     return union_all(
         select(window_page).where(is_page_full),
-        _apply_order(select(all_matches), options).where(~is_page_full).limit(_LIMIT),
+        _select_sorted_matches(options, candidates).where(~is_page_full).limit(_LIMIT),
     )
+
+
+def _select_sorted_matches(
+    options: StatementOptions, candidates: Select[Any, Any]
+) -> Select[Any, Any]:
+    """Sort all `candidates` first, so that the subtype filters run only until the page is full."""
+    all_candidates = candidates.cte("all_candidates").prefix_with("MATERIALIZED")
+    # OFFSET keeps PostgreSQL from moving the outer filter into this subquery.
+    sort_value, listing_id = (
+        _apply_order(select(all_candidates), options).offset(0).subquery().columns
+    )
+    statement = select(sort_value, listing_id).where(_build_subtype_filter(options, listing_id))
+    return _apply_order(statement, options)
 
 
 def _select_window_matches(
@@ -144,15 +169,26 @@ def _select_sort_keys(options: StatementOptions, filter_names: frozenset[str]) -
         *(condition for name, condition in _build_filters(options).items() if name in filter_names),
     )
     if options.listing_type is ListingType.EVENT:
-        # Unlike the visibility filter, which allows NULL, this skips past events inside the index.
+        # Unlike the visibility filter, which allows NULL, these skip past events inside the index.
+        now = bindparam("now", callable_=get_current_time, type_=Listing.expires_at.type)
         statement = statement.where(
-            Listing.expires_at > bindparam("now", callable_=get_current_time)
+            Listing.expires_at > now, Listing.scheduled_at > now - MAX_EVENT_DURATION
         )
     if "cursor_id" in options.parameter_names:
         statement = statement.where(_build_cursor_filter(options))
-    if options.parameter_names & _SUBTYPE_FILTER_NAMES:
-        statement = statement.select_from(options.model)
     return statement
+
+
+def _build_subtype_filter(
+    options: StatementOptions, listing_id: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """Unlike a join, a subquery runs only for the rows that pass the other filters."""
+    if not options.subtype_filter_names:
+        return true()
+    filters = _build_filters(options)
+    conditions = [filters[name] for name in sorted(options.subtype_filter_names)]
+    table = options.model.__table__
+    return select(true()).where(table.c.id == listing_id, *conditions).scalar_subquery()
 
 
 def _build_filters(options: StatementOptions) -> dict[str, ColumnElement[bool]]:

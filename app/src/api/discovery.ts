@@ -45,10 +45,12 @@ const discoveryApi = generatedApi.injectEndpoints({
 
 /** Builds the cache rule of a detail query, whose 404 removes the listing from cached results. */
 function removeListingIfMissing<IdName extends string>(idName: IdName) {
-  const onQueryStarted: TypedQueryOnQueryStarted<unknown, Record<IdName, string>, BaseQuery, 'api'> = (
-    argument,
-    { dispatch, getState, queryFulfilled },
-  ) => {
+  const onQueryStarted: TypedQueryOnQueryStarted<
+    unknown,
+    Record<IdName, string>,
+    BaseQuery,
+    'api'
+  > = (argument, { dispatch, getState, queryFulfilled }) => {
     queryFulfilled.catch(({ error }) => {
       if (getErrorCode(error) !== 'not_found') return;
       for (const search of discoveryApi.util.selectCachedArgsForQuery(getState(), 'listings')) {

@@ -38,7 +38,10 @@ const favoritesApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       addFavorite: { ...invalidateTags('Favorite'), onQueryStarted: createOptimisticUpdate(true) },
-      removeFavorite: { ...invalidateTags('Favorite'), onQueryStarted: createOptimisticUpdate(false) },
+      removeFavorite: {
+        ...invalidateTags('Favorite'),
+        onQueryStarted: createOptimisticUpdate(false),
+      },
     },
   })
   .injectEndpoints({
@@ -50,7 +53,8 @@ const favoritesApi = generatedApi
     }),
   });
 
-export const { useFavoritesInfiniteQuery, useAddFavoriteMutation, useRemoveFavoriteMutation } = favoritesApi;
+export const { useFavoritesInfiniteQuery, useAddFavoriteMutation, useRemoveFavoriteMutation } =
+  favoritesApi;
 
 /** Re-renders its component only when the result for `listingId` changes. */
 export function useIsFavorite(listingId: string): boolean {

@@ -1,8 +1,4 @@
-import {
-  generatedApi,
-  type NotificationKind,
-  type NotificationResponse,
-} from './generated';
+import { generatedApi, type NotificationKind, type NotificationResponse } from './generated';
 import { definePagedQuery } from './pagination';
 import { type Tag, TAG_TYPES } from './tags';
 

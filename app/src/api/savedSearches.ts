@@ -27,7 +27,10 @@ const savedSearchesApi = savedSearchListApi.enhanceEndpoints({
     deleteSavedSearch: invalidateTags('SavedSearch'),
     updateSavedSearch: {
       ...invalidateTags('SavedSearch'),
-      onQueryStarted({ savedSearchId, savedSearchUpdateRequest: { active } }, { dispatch, queryFulfilled }) {
+      onQueryStarted(
+        { savedSearchId, savedSearchUpdateRequest: { active } },
+        { dispatch, queryFulfilled },
+      ) {
         dispatch(setCachedActive(savedSearchId, active));
         queryFulfilled.catch(() => dispatch(setCachedActive(savedSearchId, !active)));
       },

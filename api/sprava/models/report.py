@@ -66,3 +66,7 @@ class Report(Entity):
     reporter: Mapped[User] = relationship(foreign_keys=reporter_id, lazy="joined", innerjoin=True)
     author: Mapped[User] = relationship(foreign_keys=author_id, lazy="joined", innerjoin=True)
     moderator: Mapped[User | None] = relationship(foreign_keys=moderator_id, lazy="joined")
+
+    @property
+    def is_author_suspended(self) -> bool:
+        return self.author.suspended_at is not None

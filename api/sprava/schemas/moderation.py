@@ -24,6 +24,7 @@ class ModerationReportResponse(ResponseSchema):
     reason: str
     reporter: UserSummary
     author: UserSummary
+    is_author_suspended: bool
     snapshot_author_name: str
     snapshot_title: str | None
     snapshot_text: str

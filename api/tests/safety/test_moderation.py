@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from sprava.core.clock import get_current_time
 from sprava.models.report import ReportDecision
 from tests.factories.chat import ConversationFactory
 from tests.factories.safety import ReportFactory
@@ -45,6 +46,14 @@ def test_decided_reports_are_paged_latest_decision_first():
 
     assert get_item_ids(first_page) == [str(first_report.id)]
     assert get_item_ids(second_page) == [str(second_report.id)]
+
+
+def test_queue_marks_suspended_author():
+    ReportFactory(author__suspended_at=get_current_time())
+
+    [item] = create_moderator_client().get("/moderation/reports").json["items"]
+
+    assert item["isAuthorSuspended"] is True
 
 
 def test_queue_omits_reports_about_moderator():

@@ -2075,6 +2075,7 @@ export type ModerationReportResponse = {
   decidedAt: number | null;
   decision: ReportDecision | null;
   id: string;
+  isAuthorSuspended: boolean;
   moderator: UserSummary | null;
   reason: string;
   reporter: UserSummary;
@@ -2092,6 +2093,7 @@ export type ModerationReportResponseRead = {
   decidedAt: number | null;
   decision: ReportDecision | null;
   id: string;
+  isAuthorSuspended: boolean;
   moderator: UserSummary | null;
   reason: string;
   reporter: UserSummary;

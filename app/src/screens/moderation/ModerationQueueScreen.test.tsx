@@ -11,6 +11,7 @@ const REPORT = {
   reason: 'Scam or fraud',
   reporter: buildUser(),
   author: buildUser(),
+  isAuthorSuspended: false,
   snapshotAuthorName: 'Best Rent',
   snapshotTitle: 'Camera, prepayment only',
   snapshotText: 'Send the deposit to my card.',

@@ -48,7 +48,7 @@ def _create_spectree() -> SpecTree:
     return SpecTree(
         "flask",
         title="Sprava API",
-        version="1.0.0",
+        version="1.1.0",
         mode="strict",
         annotations=False,
         validation_error_model=ErrorResponse,

@@ -6,7 +6,11 @@ const equipmentApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getEquipment: { providesTags: ['Equipment'] },
-      getAvailability: { providesTags: ['Equipment', 'Booking'] },
+      getAvailability: {
+        providesTags: ['Equipment', 'Booking'],
+        // The range starts today, so a cache key with the dates would miss on the next day.
+        serializeQueryArgs: ({ queryArgs: { equipmentId } }) => ({ equipmentId }),
+      },
       createEquipment: invalidateTags('Equipment'),
       updateEquipment: invalidateTags('Equipment', 'Booking'),
       deleteEquipment: invalidateTags('Equipment', 'Booking', 'Conversation'),

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, VIEWER } from '../../../../test-support/factories';
-import { buildErrorReply } from '../../../../test-support/fakeServer';
+import { buildErrorReply, NETWORK_FAILURE } from '../../../../test-support/fakeServer';
 import { buildEquipment } from '../../../../test-support/listingFactories';
 import { fillField, pressButton, renderApp } from '../../../../test-support/renderApp';
 import { buildEquipmentRoutes } from '../../../../test-support/rentalFactories';
+import { flushStorage } from '../../../../test-support/testDevice';
 
 function renderEquipment(equipment, { params, routes, unitsLeftByDate } = {}) {
   return renderApp({
@@ -20,6 +21,25 @@ describe('for a renter', () => {
 
   test('a partly booked day shows the units left', async () => {
     await renderEquipment(equipment, { unitsLeftByDate: { '2027-05-20': 1 } });
+
+    expect(await screen.findByRole('button', { name: /May 20/ })).toHaveTextContent(/1 left/);
+  });
+
+  test('the cached calendar opens offline on the next day', async () => {
+    const { server, services } = await renderEquipment(equipment, {
+      unitsLeftByDate: { '2027-05-20': 1 },
+    });
+    await screen.unmount();
+    await flushStorage();
+    jest.setSystemTime(new Date('2027-05-11T18:00:00Z'));
+    server.routes[`GET /equipment/${equipment.id}/availability`] = NETWORK_FAILURE;
+
+    await renderApp({
+      screenName: 'EquipmentDetail',
+      params: { equipmentId: equipment.id },
+      account: null,
+      services,
+    });
 
     expect(await screen.findByRole('button', { name: /May 20/ })).toHaveTextContent(/1 left/);
   });

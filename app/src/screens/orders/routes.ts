@@ -19,6 +19,8 @@ interface NewOrderParams {
   targetPerformerId?: string;
   targetPerformerName?: string;
   eventId?: string;
+  /** The closed order that is posted again. It gives the form a draft of its own. */
+  sourceOrderId?: string;
 }
 
 export type OrderParams = {

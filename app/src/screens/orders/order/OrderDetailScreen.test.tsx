@@ -8,8 +8,10 @@ import {
   fillField,
   flushUpdates,
   pressButton,
+  pressTabBarItem,
   renderApp,
 } from '../../../../test-support/renderApp';
+import { draftSaved } from '../../../store/drafts';
 
 function renderOrder(order, { offers = [], routes = {}, account = VIEWER } = {}) {
   return renderApp({
@@ -154,6 +156,33 @@ describe('posting a closed order again', () => {
 
   test('drops a date that has passed', async () => {
     expect(await postOrderAgain({ neededDate: '2027-05-09' })).toMatchObject({ neededDate: null });
+  });
+
+  describe('with the draft of another new order', () => {
+    async function openEditorWithDraft() {
+      const order = buildOrder({ title: 'Band', owner: VIEWER, status: 'closed' });
+      const { store } = await renderOrder(order, { routes: { 'POST /orders': order } });
+      await act(() => store.dispatch(draftSaved({ key: 'newOrder:', values: { title: 'DJ' } })));
+      await pressButton('Post again');
+    }
+
+    test('shows the closed order', async () => {
+      await openEditorWithDraft();
+
+      expect(screen.getByLabelText('What do you need?')).toHaveDisplayValue('Band');
+    });
+
+    test('keeps the draft', async () => {
+      await openEditorWithDraft();
+      await pressButton('Publish');
+
+      await pressButton('Back');
+      await pressButton('Back');
+      await pressTabBarItem('Orders');
+      await pressButton('New order');
+
+      expect(screen.getByLabelText('What do you need?')).toHaveDisplayValue('DJ');
+    });
   });
 });
 

@@ -20,11 +20,12 @@ import { OrderFields, useOrderForm } from './OrderFields';
 import { getSavedMessageKey } from './savedMessage';
 
 export function NewOrderScreen({ route, navigation }: RootScreenProps<'NewOrder'>) {
-  const { targetPerformerId, targetPerformerName, eventId, ...initialValues } = route.params ?? {};
+  const { targetPerformerId, targetPerformerName, eventId, sourceOrderId, ...initialValues } =
+    route.params ?? {};
   const { t } = useTranslation();
   const [createOrder] = useCreateOrderMutation();
   const { form, buildRequest } = useOrderForm(
-    `newOrder:${targetPerformerId ?? eventId ?? ''}`,
+    `newOrder:${targetPerformerId ?? eventId ?? sourceOrderId ?? ''}`,
     initialValues,
   );
 

@@ -18,6 +18,6 @@ export function usePostAgainMenuItem(order: OrderResponse): MenuItem {
     label: t('orders.postAgain'),
     icon: Repeat,
     requiresConnection: true,
-    onPress: () => navigation.navigate('NewOrder', initialValues),
+    onPress: () => navigation.navigate('NewOrder', { ...initialValues, sourceOrderId: order.id }),
   };
 }

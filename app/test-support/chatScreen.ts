@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { advanceTime, createFakeChatServer } from './fakeChatServer';
 import { fillField, pressButton } from './renderApp';
+import { flushStorage } from './testDevice';
 
 /** Renders a conversation with `fields` on a new chat server. */
 export async function renderConversation(fields = {}, appOptions = {}) {
@@ -41,6 +42,6 @@ export function getMessageTexts() {
 
 /** Unmounts the app once its state is stored, so that the next render is a restart. */
 export async function quitApp() {
-  await advanceTime(1000);
   await screen.unmount();
+  await flushStorage();
 }

@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking';
 
 import { getMessageTexts, renderConversation, scrollToTop } from '../../../test-support/chatScreen';
 import { buildListingSummary } from '../../../test-support/factories';
-import { createFakeChatServer } from '../../../test-support/fakeChatServer';
+import { advanceTime, createFakeChatServer } from '../../../test-support/fakeChatServer';
 import { pressButton, pressElement } from '../../../test-support/renderApp';
 
 jest.mock('expo-clipboard');
@@ -16,6 +16,23 @@ test('links to the listing that it is about', async () => {
   await renderConversation({ context: buildListingSummary() });
 
   expect(screen.getByRole('button', { name: /Photographer for a wedding/ })).toBeOnTheScreen();
+});
+
+test('keeps the messages and drops the link once its listing is reported', async () => {
+  const context = buildListingSummary();
+  const { conversation, receiveSocketEvent } = await renderConversation({
+    context,
+    contextType: context.listingType,
+    contextId: context.id,
+    messageCount: 1,
+  });
+
+  conversation.context = null;
+  await receiveSocketEvent('conversation:changed', { conversationId: conversation.id });
+  await advanceTime();
+
+  expect(screen.queryByText(context.title)).not.toBeOnTheScreen();
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
 
 test('invites the first message', async () => {

@@ -6,7 +6,7 @@ import { createStyles } from '../../theme/createStyles';
 import { opacity, radius, size } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { type DateRange, includesDate } from './dateRange';
+import { type DateRange, includesDate, isRowEnd, isRowStart } from './dateRange';
 
 // Seven columns leave no room for larger text.
 const MAX_DAY_FONT_SCALE = 1.2;
@@ -47,8 +47,8 @@ export function CalendarDay({ date, range, note, isDisabled, onPress }: Calendar
       style={[
         styles.cell,
         isSelected && styles.selected,
-        isStart && styles.start,
-        isEnd && styles.end,
+        isSelected && (isStart || isRowStart(date)) && styles.start,
+        isSelected && (isEnd || isRowEnd(date)) && styles.end,
         isDisabled && styles.disabled,
       ]}
     >

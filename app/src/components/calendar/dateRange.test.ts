@@ -1,4 +1,11 @@
-import { getNextMonthStart, getPreviousMonthStart, removePastDays, selectDate } from './dateRange';
+import {
+  getNextMonthStart,
+  getPreviousMonthStart,
+  isRowEnd,
+  isRowStart,
+  removePastDays,
+  selectDate,
+} from './dateRange';
 
 test.each([
   ['one tap selects one day', ['07-05'], '07-05', '07-05'],
@@ -41,4 +48,20 @@ test.each([
   ['drops a past range', '2027-05-08', '2027-05-09', null],
 ])('removePastDays %s', (_name, startDate, endDate, expected) => {
   expect(removePastDays({ startDate, endDate })).toEqual(expected);
+});
+
+test.each([
+  ['a Monday', '2027-06-07', true],
+  ['the first day of a month', '2027-06-01', true],
+  ['another Tuesday', '2027-06-08', false],
+])('isRowStart of %s (%s) is %s', (_description, date, expected) => {
+  expect(isRowStart(date)).toBe(expected);
+});
+
+test.each([
+  ['a Sunday', '2027-06-06', true],
+  ['the last day of a month', '2027-06-30', true],
+  ['another Wednesday', '2027-06-23', false],
+])('isRowEnd of %s (%s) is %s', (_description, date, expected) => {
+  expect(isRowEnd(date)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, getKyivDate } from '../../i18n/calendarDates';
+import { addDays, type CalendarDate, getKyivDate, getWeekStart } from '../../i18n/calendarDates';
 
 const LONGEST_MONTH_DAY_COUNT = 31;
 
@@ -35,4 +35,13 @@ export function getPreviousMonthStart(monthStart: CalendarDate): CalendarDate {
 
 export function getNextMonthStart(monthStart: CalendarDate): CalendarDate {
   return getMonthStart(addDays(monthStart, LONGEST_MONTH_DAY_COUNT));
+}
+
+/** Returns true if `date` is the first day of its row in a month grid. */
+export function isRowStart(date: CalendarDate): boolean {
+  return date === getWeekStart(date) || date.endsWith('-01');
+}
+
+export function isRowEnd(date: CalendarDate): boolean {
+  return isRowStart(addDays(date, 1));
 }

@@ -28,8 +28,8 @@ export function OrderActivityCard({ order }: { order: OrderResponse }) {
     <ActivityCard
       listing={{ ...order, coverUrl: order.photos[0] ?? null }}
       subtitle={joinDetails(
-        otherParty ? getUserName(otherParty) : getCityName(order.city),
         order.neededDate && formatDate(order.neededDate),
+        otherParty ? getUserName(otherParty) : getCityName(order.city),
       )}
       status={<OrderActivityTag order={order} isOwner={isOwner} />}
       price={getBudgetText(order)}
@@ -61,8 +61,8 @@ export function OfferActivityCard({ offer }: { offer: OfferResponse }) {
     <ActivityCard
       listing={offer.order}
       subtitle={joinDetails(
-        getUserName(offer.client),
         offer.proposedDate && formatDate(offer.proposedDate),
+        getUserName(offer.client),
       )}
       status={<OfferStatusTag offer={offer} />}
       price={formatPrice(offer.price)}
@@ -84,7 +84,7 @@ export function ProjectActivityCard({ project }: { project: ProjectResponse }) {
   return (
     <ActivityCard
       listing={project.order}
-      subtitle={joinDetails(getUserName(otherParty), project.date && formatDate(project.date))}
+      subtitle={joinDetails(project.date && formatDate(project.date), getUserName(otherParty))}
       status={<ProjectStatusTag project={project} />}
       price={formatPrice(project.price)}
       actions={reviewAction && <TextButton {...reviewAction} />}

@@ -61,6 +61,7 @@ function RetryPrompt({ message }: { message: UnsentMessage }) {
       <TextButton
         label={t('common.retry')}
         color="dangerText"
+        isUnderlined
         requiresConnection
         onPress={() => sendMessages([message])}
       />

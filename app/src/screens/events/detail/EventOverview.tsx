@@ -136,6 +136,6 @@ function RolesCard({ roles }: { roles: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  factContent: { columnGap: spacing.sm },
+  factContent: { columnGap: spacing.lg },
   factText: { maxWidth: '100%', minHeight: size.touchTarget },
 });

@@ -65,7 +65,7 @@ export const orders: Translation<typeof source> = {
   },
   closedWithoutOffers: {
     title: 'Пропозицій немає',
-    message: 'Замовлення закрили раніше, ніж вони надійшли.',
+    message: 'До закриття замовлення не надійшло жодної.',
   },
   noRequests: {
     title: 'Нових запитів немає',

@@ -1,6 +1,6 @@
 import { callApi, createUser, generateCity, signInByApi } from '../support/api';
 import { createOrder } from '../support/orders';
-import { findButton, pressButton, selectSegment } from '../support/screen';
+import { findButton, findText, pressButton, selectSegment } from '../support/screen';
 import { captureQueryScreen, captureScreen, captureState } from './captureScreen';
 
 async function createFraudulentOrder() {
@@ -59,6 +59,20 @@ captureState('moderation-empty', async (context) => {
     }),
   );
   await page.reload();
+  return page;
+});
+
+captureScreen('moderation-suspended-author', async (context) => {
+  const page = await openQueue(context);
+  // A real suspension would change the seeded queue for the other captures.
+  await page.route('**/moderation/reports?*', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.items[0].isAuthorSuspended = true;
+    await route.fulfill({ response, json });
+  });
+  await page.reload();
+  await findText(page, context.t('moderation.authorSuspended')).waitFor();
   return page;
 });
 

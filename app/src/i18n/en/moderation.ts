@@ -2,6 +2,7 @@ export const moderation = {
   title: 'Moderation',
   reporter: 'Reported by %{name}',
   moderator: 'Decided by %{name}',
+  authorSuspended: 'Author suspended',
   dismiss: 'Dismiss',
   forbidden: {
     title: 'For moderators only',

@@ -5,6 +5,7 @@ export const moderation: Translation<typeof source> = {
   title: 'Модерація',
   reporter: 'Автор скарги: %{name}',
   moderator: 'Модератор: %{name}',
+  authorSuspended: 'Акаунт автора призупинено',
   dismiss: 'Відхилити',
   forbidden: {
     title: 'Лише для модераторів',

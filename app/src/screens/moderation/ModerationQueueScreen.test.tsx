@@ -117,6 +117,32 @@ test('a deleted author cannot be suspended', async () => {
   expect(screen.queryByRole('button', { name: 'Suspend user' })).not.toBeOnTheScreen();
 });
 
+describe('an open report with a suspended author', () => {
+  const routes = { 'GET /moderation/reports': buildPage([{ ...REPORT, isAuthorSuspended: true }]) };
+
+  test('shows the suspension', async () => {
+    await renderQueue(routes);
+
+    expect(await screen.findByText('Author suspended')).toBeOnTheScreen();
+  });
+
+  test('does not offer another suspension', async () => {
+    await renderQueue(routes);
+
+    await screen.findByText('Best Rent');
+
+    expect(screen.queryByRole('button', { name: 'Suspend user' })).not.toBeOnTheScreen();
+  });
+
+  test('does not link to the profile', async () => {
+    await renderQueue(routes);
+
+    await screen.findByText('Best Rent');
+
+    expect(screen.queryByRole('button', { name: /Best Rent/ })).not.toBeOnTheScreen();
+  });
+});
+
 test('a decided report shows its decision', async () => {
   const reportsByStatus = { open: [], decided: [{ ...REPORT, decision: 'content_removed' }] };
   await renderQueue({

@@ -47,7 +47,7 @@ export function ReportActions({ report }: { report: ModerationReport }) {
           onPress={() => openSheet(<RemoveContentSheet report={report} />)}
         />
       </CardActions>
-      {!report.author.isDeleted && (
+      {!report.author.isDeleted && !report.isAuthorSuspended && (
         <Column style={styles.suspension}>
           <Divider />
           <TextButton

@@ -53,6 +53,9 @@ export function ReportCard({ report }: { report: ModerationReport }) {
         {decision && (
           <Tag label={t(`moderation.decisions.${decision}`)} {...DECISION_APPEARANCES[decision]} />
         )}
+        {report.isAuthorSuspended && decision !== 'user_suspended' && (
+          <Tag icon={Ban} tone="neutral" label={t('moderation.authorSuspended')} />
+        )}
       </Row>
       <Column gap="xxs">
         <Text variant="bodyStrong">{reasonTitle}</Text>
@@ -96,8 +99,8 @@ function Snapshot({ report }: { report: ModerationReport }) {
 function SnapshotAuthor({ report }: { report: ModerationReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { author, snapshotAuthorName, decision } = report;
-  const isLink = decision === null && !author.isDeleted;
+  const { author, isAuthorSuspended, snapshotAuthorName, decision } = report;
+  const isLink = decision === null && !author.isDeleted && !isAuthorSuspended;
 
   const content = (
     <Row gap="sm">

@@ -107,3 +107,16 @@ test('other users see an edited profile', async ({ openApp }) => {
   await expect(findText(clientPage, 'Natural light, no staged poses.')).toBeVisible();
   await expect(findText(clientPage, 'Retouching')).toBeVisible();
 });
+
+test('blocking a performer reached from their service returns to Discover', async ({ openApp }) => {
+  const service = await createService(await createUser({ displayName: 'Danylo S.' }));
+  const page = await openApp({ user: await createUser(), path: `services/${service.id}` });
+  await page.getByRole('button', { name: 'Danylo S.' }).click();
+  await expect(page.getByRole('heading', { name: 'Danylo S.' })).toBeVisible();
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Block');
+  await pressButton(page.getByRole('dialog', { name: 'Block Danylo S.?' }), 'Block');
+
+  await expect(findField(page, 'Search services')).toBeVisible();
+});

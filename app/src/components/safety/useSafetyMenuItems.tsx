@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import type { MenuItem } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetProvider';
 import { ReportSheet } from './ReportSheet';
+import { useCloseUserScreens } from './useCloseUserScreens';
 
 /** `onReported` runs once the target is hidden, for instance to leave its screen. */
 export function useReportMenuItem(
@@ -18,6 +19,12 @@ export function useReportMenuItem(
 ): MenuItem {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
+  const closeUserScreens = useCloseUserScreens();
+
+  function handleReported() {
+    onReported?.();
+    if (targetType === 'user') closeUserScreens(targetId);
+  }
 
   return {
     label: t('safety.report.action'),
@@ -25,23 +32,21 @@ export function useReportMenuItem(
     requiresConnection: true,
     onPress: () =>
       openSheet(
-        <ReportSheet targetType={targetType} targetId={targetId} onReported={onReported} />,
+        <ReportSheet targetType={targetType} targetId={targetId} onReported={handleReported} />,
       ),
   };
 }
 
-export function useBlockMenuItem(
-  user: Pick<UserSummary, 'id' | 'displayName'>,
-  onBlocked?: () => void,
-): MenuItem {
+export function useBlockMenuItem(user: Pick<UserSummary, 'id' | 'displayName'>): MenuItem {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const [blockUser] = useBlockUserMutation();
+  const closeUserScreens = useCloseUserScreens();
 
   async function confirmBlock() {
     await blockUser({ userId: user.id }).unwrap();
     showToast('success', t('safety.block.done'));
-    onBlocked?.();
+    closeUserScreens(user.id);
   }
 
   return {

@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { buildPage, buildUser, VIEWER } from '../../../test-support/factories';
 import { buildErrorReply } from '../../../test-support/fakeServer';
 import { buildService } from '../../../test-support/listingFactories';
+import { buildProject } from '../../../test-support/orderFactories';
 import { buildPhotoUrl } from '../../../test-support/photos';
 import { flushUpdates, pressButton, renderApp } from '../../../test-support/renderApp';
 
@@ -99,6 +100,64 @@ test('blocking the user leaves the profile', async () => {
   await pressButton('Block');
 
   expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+});
+
+describe('a profile opened from a service', () => {
+  async function openProfileFromService() {
+    const service = buildService({ owner: PROFILE });
+    await renderApp({
+      screenName: 'ServiceDetail',
+      params: { serviceId: service.id },
+      routes: {
+        [`GET /services/${service.id}`]: service,
+        [`GET /users/${PROFILE.id}`]: PROFILE,
+        [`PUT /me/blocks/${PROFILE.id}`]: '',
+        'POST /reports': { id: 'report' },
+      },
+    });
+    await pressButton(new RegExp(PROFILE.displayName));
+  }
+
+  test('blocking the user also leaves the service', async () => {
+    await openProfileFromService();
+
+    await pressButton('More actions');
+    await pressButton('Block');
+    await pressButton('Block');
+
+    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+  });
+
+  test('reporting the user also leaves the service', async () => {
+    await openProfileFromService();
+
+    await pressButton('More actions');
+    await pressButton('Report');
+    await pressButton('Spam');
+    await pressButton('Report');
+
+    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+  });
+});
+
+test('blocking the other party of a project returns to the project', async () => {
+  const project = buildProject({ performer: PROFILE, performerId: PROFILE.id });
+  await renderApp({
+    screenName: 'ProjectDetail',
+    params: { projectId: project.id },
+    routes: {
+      [`GET /projects/${project.id}`]: project,
+      [`GET /users/${PROFILE.id}`]: PROFILE,
+      [`PUT /me/blocks/${PROFILE.id}`]: '',
+    },
+  });
+  await pressButton(/Performer/);
+
+  await pressButton('More actions');
+  await pressButton('Block');
+  await pressButton('Block');
+
+  expect(screen.getByText('Agreed price')).toBeOnTheScreen();
 });
 
 test('a block is confirmed with a toast', async () => {

@@ -130,11 +130,10 @@ function ProfileDetails({
 }
 
 function ProfileMenu({ profile }: { profile: ProfileResponse }) {
-  const navigation = useNavigation();
   const isViewer = useAccount().id === profile.id;
   const shareItem = useShareMenuItem(profile.displayName, `users/${profile.id}`);
-  const reportItem = useReportMenuItem('user', profile.id, navigation.goBack);
-  const blockItem = useBlockMenuItem(profile, navigation.goBack);
+  const reportItem = useReportMenuItem('user', profile.id);
+  const blockItem = useBlockMenuItem(profile);
   return <MenuButton items={isViewer ? [shareItem] : [shareItem, reportItem, blockItem]} />;
 }
 

@@ -1,10 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useState } from 'react';
 
 import type { ServiceResponse } from '../../api/generated';
 import { getPageItems } from '../../api/pagination';
 import { useSavedSearchesInfiniteQuery } from '../../api/savedSearches';
 import { useTranslation } from '../../i18n/useTranslation';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { orderAlertDismissed } from '../../store/preferences';
 import { useCityName } from '../cities/cityNames';
 import { Button } from '../controls/Button';
 import { Card, CardActions } from '../primitives/Card';
@@ -15,14 +16,15 @@ import { useSaveSearch } from './useSaveSearch';
 
 /**
  * Offers the owner of `service` a saved search for orders in its category and city. It renders
- * nothing for a user who already has a saved search for orders.
+ * nothing for a user who has dismissed it or already has a saved search for orders.
  */
 export function OrderAlertPrompt({ service: { category, city } }: { service: ServiceResponse }) {
   const { t } = useTranslation();
   const getCityName = useCityName();
   const { currentData: savedSearchPages } = useSavedSearchesInfiniteQuery();
   const saveSearch = useSaveSearch();
-  const [isDismissed, setIsDismissed] = useState(false);
+  const dispatch = useAppDispatch();
+  const isDismissed = useAppSelector((state) => state.preferences.isOrderAlertDismissed);
 
   const hasOrderSearch = getPageItems(savedSearchPages).some(
     ({ listingType }) => listingType === 'order',
@@ -48,7 +50,7 @@ export function OrderAlertPrompt({ service: { category, city } }: { service: Ser
           label={t('discover.orderAlert.dismiss')}
           variant="secondary"
           isCompact
-          onPress={() => setIsDismissed(true)}
+          onPress={() => dispatch(orderAlertDismissed())}
         />
         <Button
           label={t('discover.notifyMe')}

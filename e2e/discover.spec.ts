@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { createOrder } from './support/orders';
 import {
   backgroundAndResumeApp,
+  findButton,
   findField,
   findTabBarItem,
   findText,
@@ -123,4 +124,13 @@ test.describe('scroll position', () => {
 
     await expect(findCard(page, 'Newest service')).toBeInViewport();
   });
+});
+
+test('the chip of an 80-character city fits on a small phone', async ({ openApp }) => {
+  const user = await createUser({ city: generateCity().padEnd(80, 'Ю') });
+  const page = await openApp({ user });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(findButton(page, user.city)).toBeInViewport({ ratio: 1 });
 });

@@ -8,6 +8,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
 const HIT_SLOP = (size.touchTarget - size.chip) / 2;
+const MAX_TRUNCATED_WIDTH = 232;
 
 interface ChipProps {
   label: string;
@@ -15,10 +16,12 @@ interface ChipProps {
   isSelected?: boolean;
   /** Shows only `icon`; screen readers still announce `label`. */
   isIconOnly?: boolean;
+  /** Limits the width and ends a longer `label` with an ellipsis, for text that users enter. */
+  isTruncated?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, isSelected, isIconOnly, onPress }: ChipProps) {
+export function Chip({ label, icon, isSelected, isIconOnly, isTruncated, onPress }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'textInverse' : 'text';
 
@@ -28,11 +31,15 @@ export function Chip({ label, icon, isSelected, isIconOnly, onPress }: ChipProps
       aria-selected={isSelected}
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, isTruncated && styles.truncated]}
     >
       {icon && <Icon icon={icon} size={size.iconSmall} color={color} />}
       {!isIconOnly && (
-        <Text variant={isSelected ? 'smallStrong' : 'small'} color={color}>
+        <Text
+          variant={isSelected ? 'smallStrong' : 'small'}
+          color={color}
+          numberOfLines={isTruncated ? 1 : undefined}
+        >
           {label}
         </Text>
       )}
@@ -70,6 +77,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
+  truncated: { maxWidth: MAX_TRUNCATED_WIDTH },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

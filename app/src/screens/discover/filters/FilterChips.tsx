@@ -49,6 +49,7 @@ export function FilterChips({ search, onChange }: FilterChipsProps) {
         label={labels.city}
         icon={MapPin}
         isSelected={Boolean(search.city)}
+        isTruncated
         onPress={openCitySheet}
       />
       {search.listingType === 'event' && <EventChips search={search} onChange={onChange} />}

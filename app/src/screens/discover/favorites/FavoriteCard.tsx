@@ -8,6 +8,7 @@ import { UnitPrice } from '../../../components/cards/UnitPrice';
 import { useCityName } from '../../../components/cities/cityNames';
 import { getEventState } from '../../../components/events/eventSchedule';
 import { EVENT_APPEARANCES } from '../../../components/events/StatusTags';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { useBudgetText } from '../../../components/listings/useBudgetText';
 import { useOpenListing } from '../../../components/listings/useOpenListing';
 import { Tag } from '../../../components/primitives/Tag';
@@ -43,6 +44,7 @@ export function FavoriteCard({ listing }: { listing: Listing }) {
 function PriceOrDate({ listing }: { listing: Listing }) {
   const { formatDate } = useTranslation();
   const getBudgetText = useBudgetText();
+  const dateVariant = useIsNarrowWindow() ? 'smallStrong' : 'price';
 
   switch (listing.listingType) {
     case 'service':
@@ -52,7 +54,7 @@ function PriceOrDate({ listing }: { listing: Listing }) {
     case 'order':
       return <Text variant="price">{getBudgetText(listing)}</Text>;
     case 'event':
-      return <Text variant="price">{formatDate(listing.startsAt)}</Text>;
+      return <Text variant={dateVariant}>{formatDate(listing.startsAt)}</Text>;
   }
 }
 

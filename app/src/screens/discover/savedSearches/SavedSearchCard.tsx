@@ -34,14 +34,8 @@ export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchRespo
 
   const segmentName = t(`listings.segments.${listingType}`);
   const name = query ?? labels.category ?? segmentName;
-  const details = [
-    segmentName,
-    labels.category,
-    labels.opportunity,
-    labels.city,
-    labels.price,
-    labels.dates,
-  ];
+  const details = [segmentName, labels.category, labels.opportunity, labels.city, labels.price];
+  const summary = joinDetails(...details.filter((detail) => detail !== name));
 
   function confirmDeletion() {
     openSheet(
@@ -60,7 +54,7 @@ export function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearchRespo
     <CardList>
       <ListRow
         title={name}
-        subtitle={joinDetails(...details.filter((detail) => detail !== name))}
+        subtitle={labels.dates ? `${summary}\n${labels.dates}` : summary}
         leading={
           category ? <IconTile {...getCategoryAppearance(category)} /> : <IconTile icon={Search} />
         }

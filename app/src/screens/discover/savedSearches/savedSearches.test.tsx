@@ -61,6 +61,19 @@ describe('Saved searches screen', () => {
     expect(await screen.findByText('Orders · Music · All cities · From ₴500')).toBeOnTheScreen();
   });
 
+  test('the dates of a search start a new line', async () => {
+    const datedSearch = buildSavedSearch({
+      listingType: 'equipment',
+      startDate: '2027-07-01',
+      endDate: '2027-07-03',
+    });
+    await renderSavedSearches({ 'GET /me/saved-searches': buildPage([datedSearch]) });
+
+    expect(
+      await screen.findByText('All cities\nJuly 1 – 3, 2027', { normalizer: (text) => text }),
+    ).toBeOnTheScreen();
+  });
+
   test('a press runs the search in Discover', async () => {
     const { server } = await renderSavedSearches();
 

@@ -7,6 +7,7 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useAccount } from '../../store/hooks';
 import { size, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
+import { SkeletonBlock } from '../feedback/Skeleton';
 import { Card } from '../primitives/Card';
 import { Column, Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
@@ -51,6 +52,27 @@ export function ReviewCard({ review, children }: PropsWithChildren<{ review: Rev
       </Text>
       {children}
     </Card>
+  );
+}
+
+export function ReviewListSkeleton({ cardCount = 4 }: { cardCount?: number }) {
+  return (
+    <Column gap="md">
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index}>
+          <Row gap="md">
+            <SkeletonBlock width={size.chip} height={size.chip} isRound />
+            <Column fill gap="sm">
+              <SkeletonBlock width="50%" />
+              <SkeletonBlock width="30%" height={12} />
+            </Column>
+          </Row>
+          <SkeletonBlock height={12} />
+          <SkeletonBlock width="70%" height={12} />
+          <SkeletonBlock width="40%" height={12} />
+        </Card>
+      ))}
+    </Column>
   );
 }
 

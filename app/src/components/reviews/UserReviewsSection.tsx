@@ -6,10 +6,9 @@ import { useUserReviewsInfiniteQuery } from '../../api/reviews';
 import { useTranslation } from '../../i18n/useTranslation';
 import { TextButton } from '../controls/TextButton';
 import { QueryState } from '../feedback/QueryState';
-import { CardListSkeleton } from '../feedback/Skeleton';
 import { Section } from '../layout/Section';
 import { NoReviews } from './NoReviews';
-import { ReviewCard } from './ReviewCard';
+import { ReviewCard, ReviewListSkeleton } from './ReviewCard';
 
 const VISIBLE_REVIEW_COUNT = 2;
 
@@ -33,7 +32,7 @@ export function UserReviewsSection({ user }: { user: Pick<UserSummary, 'id' | 'r
         )
       }
     >
-      <QueryState query={reviewsQuery} skeleton={<CardListSkeleton cardCount={1} />} isCompact>
+      <QueryState query={reviewsQuery} skeleton={<ReviewListSkeleton cardCount={1} />} isCompact>
         {(pages) => {
           const reviews = getPageItems(pages).slice(0, VISIBLE_REVIEW_COUNT);
           if (reviews.length === 0) return <NoReviews isCompact />;

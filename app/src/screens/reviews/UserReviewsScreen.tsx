@@ -1,11 +1,10 @@
 import type { ReviewResponse } from '../../api/generated';
 import { useGetProfileQuery } from '../../api/profiles';
 import { useUserReviewsInfiniteQuery } from '../../api/reviews';
-import { CardListSkeleton } from '../../components/feedback/Skeleton';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { NoReviews } from '../../components/reviews/NoReviews';
-import { ReviewCard } from '../../components/reviews/ReviewCard';
+import { ReviewCard, ReviewListSkeleton } from '../../components/reviews/ReviewCard';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { RootScreenProps } from '../routes';
 import { RatingSummary } from './RatingSummary';
@@ -24,7 +23,7 @@ export function UserReviewsScreen({ route }: RootScreenProps<'UserReviews'>) {
         query={reviewsQuery}
         header={profile?.reviewCount ? <RatingSummary user={profile} /> : undefined}
         renderItem={renderReview}
-        skeleton={<CardListSkeleton />}
+        skeleton={<ReviewListSkeleton />}
         emptyState={<NoReviews />}
       />
     </Screen>

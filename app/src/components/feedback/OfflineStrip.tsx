@@ -66,16 +66,18 @@ function OfflineStrip({ fetchedAt }: { fetchedAt: number | undefined }) {
     <View style={[styles.strip, { paddingTop: insets.top }]}>
       <Row gap="sm" justify="center" style={styles.content}>
         <Icon icon={WifiOff} size={size.iconSmall} color="textSecondary" />
-        <Text variant="smallStrong" color="textSecondary">
-          {t('common.offline.strip')}
-        </Text>
-        {fetchedAt !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {getLocalDate(fetchedAt) === getLocalDate()
-              ? t('common.offline.savedAt', { time: formatTime(fetchedAt) })
-              : t('common.offline.savedOn', { date: formatDate(fetchedAt) })}
+        <Row wrap style={styles.labels}>
+          <Text variant="smallStrong" color="textSecondary">
+            {t('common.offline.strip')}
           </Text>
-        )}
+          {fetchedAt !== undefined && (
+            <Text variant="small" color="textSecondary">
+              {getLocalDate(fetchedAt) === getLocalDate()
+                ? t('common.offline.savedAt', { time: formatTime(fetchedAt) })
+                : t('common.offline.savedOn', { date: formatDate(fetchedAt) })}
+            </Text>
+          )}
+        </Row>
       </Row>
     </View>
   );
@@ -84,4 +86,5 @@ function OfflineStrip({ fetchedAt }: { fetchedAt: number | undefined }) {
 const useStyles = createStyles((colors) => ({
   strip: { backgroundColor: colors.surfaceMuted },
   content: { padding: spacing.sm },
+  labels: { flexShrink: 1, columnGap: spacing.xs },
 }));

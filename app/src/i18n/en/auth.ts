@@ -25,7 +25,7 @@ export const auth = {
   onboarding: {
     progress: 'Step %{position} of %{total}',
     profile: {
-      title: 'Tell us about you',
+      title: 'Tell us about yourself',
       subtitle: 'People see your name and city on your orders, offers and messages.',
     },
     roles: {

@@ -17,7 +17,7 @@ export const auth: Translation<typeof source> = {
   },
   code: {
     title: 'Перевірте пошту',
-    instruction: 'Ми надіслали код із шести цифр на',
+    instruction: 'Ми надіслали код із шести\u00A0цифр\u00A0на',
     label: 'Код для входу',
     resend: 'Надіслати новий код',
     resendIn: 'Надіслати ще раз через %{time}',

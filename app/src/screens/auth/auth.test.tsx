@@ -71,7 +71,7 @@ describe('code entry', () => {
 
     await fillField('Sign-in code', '482907');
 
-    expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
+    expect(await screen.findByText('Tell us about yourself')).toBeOnTheScreen();
   });
 
   test('resends the code after the countdown', async () => {

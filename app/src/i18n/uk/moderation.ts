@@ -5,7 +5,7 @@ export const moderation: Translation<typeof source> = {
   title: 'Модерація',
   reporter: 'Автор скарги: %{name}',
   moderator: 'Модератор: %{name}',
-  authorSuspended: 'Акаунт автора призупинено',
+  authorSuspended: 'Акаунт призупинено',
   dismiss: 'Відхилити',
   forbidden: {
     title: 'Лише для модераторів',

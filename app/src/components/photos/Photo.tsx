@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { duration } from '../../theme/tokens';
@@ -34,6 +34,13 @@ export function Photo({ url, size, isPrivate, fallback, style, ...imageProps }: 
   const token = useAppSelector((state) =>
     isPrivate && isRemoteUrl(url) ? state.auth.token : null,
   );
+  const source = useMemo(
+    () => ({
+      uri: getPhotoUrl(url, size),
+      headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+    }),
+    [url, size, token],
+  );
   // A recycled row or a restored connection changes the key, which starts a new attempt.
   const attemptKey = `${url}:${useIsOnline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
@@ -50,10 +57,7 @@ export function Photo({ url, size, isPrivate, fallback, style, ...imageProps }: 
   return (
     <Image
       testID="photo"
-      source={{
-        uri: getPhotoUrl(url, size),
-        headers: token ? { Authorization: `Bearer ${token}` } : undefined,
-      }}
+      source={source}
       recyclingKey={url}
       cachePolicy="memory-disk"
       transition={duration.medium}

@@ -4,6 +4,8 @@ import { type Tag, TAG_TYPES } from './tags';
 
 type KindPrefix = NotificationKind extends `${infer Prefix}_${string}` ? Prefix : never;
 
+export const UNREAD_COUNT_TAG = { type: 'Notification', id: 'unreadCount' } as const;
+
 const TAGS_BY_KIND_PREFIX: Record<KindPrefix, readonly Tag[]> = {
   order: ['Order', 'Offer'],
   offer: ['Order', 'Offer', 'Project'],
@@ -26,7 +28,7 @@ export function getChangedTags(kind: NotificationKind): Tag[] {
 const notificationsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      getUnreadNotificationCount: { providesTags: ['Notification'] },
+      getUnreadNotificationCount: { providesTags: [UNREAD_COUNT_TAG] },
       markNotificationsRead: {
         // Most opened screens have no unread notification, and must not evict the cached list.
         async onQueryStarted(_argument, { dispatch, getState, queryFulfilled }) {

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildUser, VIEWER } from '../../test-support/factories';
+import { createFakeSocket } from '../../test-support/fakeSocket';
 import { buildNotification, createFakePushService } from '../../test-support/notificationFactories';
 import { buildProject } from '../../test-support/orderFactories';
 import { flushUpdates, pressButton, renderApp } from '../../test-support/renderApp';
@@ -50,6 +51,22 @@ test('a new notification refreshes the open screen', async () => {
   await receiveSocketEvent('notification:new', NOTIFICATION);
 
   expect(await screen.findByText('Waiting for you')).toBeOnTheScreen();
+});
+
+test('the bell counts a notification that preceded the first connection', async () => {
+  const socket = createFakeSocket();
+  socket.refusalCode = 'service_unavailable';
+  const { server } = await renderApp({
+    services: { socket },
+    routes: { 'GET /notifications/unread-count': { unreadCount: 0 } },
+  });
+  server.routes['GET /notifications/unread-count'] = { unreadCount: 1 };
+  socket.refusalCode = null;
+
+  await act(() => socket.connect());
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Notifications, 1' })).toBeOnTheScreen();
 });
 
 describe('read state', () => {

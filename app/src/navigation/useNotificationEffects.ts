@@ -4,6 +4,7 @@ import { baseApi } from '../api/baseApi';
 import { LINK_PREFIX } from '../api/links';
 import {
   getChangedTags,
+  UNREAD_COUNT_TAG,
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,
 } from '../api/notifications';
@@ -24,6 +25,8 @@ export function useNotificationEffects(): void {
   useSocketEvent('notification:new', ({ kind }) => {
     dispatch(baseApi.util.invalidateTags(getChangedTags(kind)));
   });
+  // A notification created between the first fetch and the first connection has no event.
+  useSocketEvent('connect', () => dispatch(baseApi.util.invalidateTags([UNREAD_COUNT_TAG])));
   useMarkSubjectRead(subjectPath);
   usePushToasts(subjectPath);
 }

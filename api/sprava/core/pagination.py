@@ -11,7 +11,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import AfterValidator, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Select, any_, func, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from sprava.core.errors import InvalidFieldError
@@ -70,7 +70,9 @@ def fetch_page(
         # A computed key has no index. Choosing the page in a subquery keeps PostgreSQL from
         # joining the eagerly loaded relationships to every row before it sorts them.
         page_ids = statement.with_only_columns(sort_keys[-1], maintain_column_froms=True)
-        statement = statement.where(sort_keys[-1].in_(page_ids.correlate(None)))
+        # Unlike with IN, the planner cannot choose to run the subquery once per row.
+        page_id_array = func.array(page_ids.correlate(None).scalar_subquery())
+        statement = statement.where(sort_keys[-1] == any_(page_id_array))
     rows = session.execute(statement.add_columns(*sort_keys)).all()
 
     page_rows = rows[: page_request.limit]

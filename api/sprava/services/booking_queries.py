@@ -59,9 +59,10 @@ def list_own_bookings(
     session: Session, *, party: User, direction: BookingDirection | None, page_request: PageRequest
 ) -> Page[Booking]:
     """List ongoing bookings by urgency and then soonest first, and ended ones latest first."""
-    statement = select_own_bookings(party)
     if direction:
-        statement = statement.where(_PARTY_COLUMNS[direction] == party.id)
+        statement = select(Booking).where(_PARTY_COLUMNS[direction] == party.id)
+    else:
+        statement = select_own_bookings(party)
 
     is_ongoing = Booking.status.in_(ONGOING_BOOKING_STATUSES)
     urgency_rank = case(

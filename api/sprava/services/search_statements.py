@@ -12,6 +12,7 @@ from sqlalchemy import (
     Select,
     SelectBase,
     SQLColumnExpression,
+    and_,
     bindparam,
     func,
     select,
@@ -117,7 +118,8 @@ def _select_page_keys(options: StatementOptions) -> SelectBase:
     )
     matches = candidates.where(_build_subtype_filter(options, Listing.id))
     if "text_query" not in options.parameter_names:
-        return _apply_order(matches, options).limit(_LIMIT)
+        unended_matches = matches.where(_build_unended_event_filter(options))
+        return _apply_order(unended_matches, options).limit(_LIMIT)
 
     sample = _select_window_matches(options, SAMPLE_SIZE, _build_filters(options)["text_query"])
     has_city = "city_key" in options.parameter_names
@@ -154,7 +156,7 @@ def _select_window_matches(
     sort_value, listing_id, is_match = (
         _apply_order(sort_keys, options)
         .add_columns(condition.label("is_match"))
-        .where(Listing.visibility == Visibility.PUBLIC)
+        .where(Listing.visibility == Visibility.PUBLIC, _build_unended_event_filter(options))
         .limit(window_size)
         .subquery()
         .columns
@@ -168,15 +170,20 @@ def _select_sort_keys(options: StatementOptions, filter_names: frozenset[str]) -
         Listing.listing_type == options.listing_type,
         *(condition for name, condition in _build_filters(options).items() if name in filter_names),
     )
-    if options.listing_type is ListingType.EVENT:
-        # Unlike the visibility filter, which allows NULL, these skip past events inside the index.
-        now = bindparam("now", callable_=get_current_time, type_=Listing.expires_at.type)
-        statement = statement.where(
-            Listing.expires_at > now, Listing.scheduled_at > now - MAX_EVENT_DURATION
-        )
     if "cursor_id" in options.parameter_names:
         statement = statement.where(_build_cursor_filter(options))
     return statement
+
+
+def _build_unended_event_filter(options: StatementOptions) -> ColumnElement[bool]:
+    """Unlike the visibility filter, which allows NULL, this skips past events inside a sort index.
+
+    It makes that index look cheap to the planner, so a scan of the GIN index must not have it.
+    """
+    if options.listing_type is not ListingType.EVENT:
+        return true()
+    now = bindparam("now", callable_=get_current_time, type_=Listing.expires_at.type)
+    return and_(Listing.expires_at > now, Listing.scheduled_at > now - MAX_EVENT_DURATION)
 
 
 def _build_subtype_filter(

@@ -6,7 +6,7 @@ from uuid import UUID
 import jwt
 from blinker import Signal
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, literal, select
 from sqlalchemy.orm import Session
 
 from sprava.core.clock import get_current_time
@@ -101,7 +101,9 @@ def find_invalid_auth_session_ids(session: Session, auth_session_ids: set[UUID])
     """Return the members of `auth_session_ids` that are revoked or expired."""
     valid_ids = session.scalars(
         select(AuthSession.id).where(
-            AuthSession.id.in_(auth_session_ids), AuthSession.expires_at > get_current_time()
+            # Compiling thousands of separate parameters would pause every socket of the process.
+            AuthSession.id == any_(literal(list(auth_session_ids), ARRAY(Uuid))),
+            AuthSession.expires_at > get_current_time(),
         )
     )
     return auth_session_ids.difference(valid_ids)

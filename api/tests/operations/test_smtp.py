@@ -1,3 +1,4 @@
+import asyncio
 import ssl
 from contextlib import ExitStack
 
@@ -21,9 +22,8 @@ class DisconnectingHandler(RecordingHandler):
 
 
 class UnresponsiveHandler(RecordingHandler):
-    async def handle_MAIL(self, server, *_arguments):  # noqa: N802
-        server.transport.pause_reading()
-        return "250 OK"
+    async def handle_MAIL(self, *_arguments):  # noqa: N802
+        await asyncio.Event().wait()
 
 
 class RejectingHandler(RecordingHandler):

@@ -12,7 +12,9 @@ export const accountApi = generatedApi.enhanceEndpoints({
       'Equipment',
       'Notification',
     ),
-    getActionCounts: { providesTags: ['Order', 'Offer', 'Project', 'Booking', 'Application'] },
+    getActionCounts: {
+      providesTags: ['Badge', 'Order', 'Offer', 'Project', 'Booking', 'Application'],
+    },
   },
 });
 

@@ -4,8 +4,6 @@ import { type Tag, TAG_TYPES } from './tags';
 
 type KindPrefix = NotificationKind extends `${infer Prefix}_${string}` ? Prefix : never;
 
-export const UNREAD_COUNT_TAG = { type: 'Notification', id: 'unreadCount' } as const;
-
 const TAGS_BY_KIND_PREFIX: Record<KindPrefix, readonly Tag[]> = {
   order: ['Order', 'Offer'],
   offer: ['Order', 'Offer', 'Project'],
@@ -28,7 +26,7 @@ export function getChangedTags(kind: NotificationKind): Tag[] {
 const notificationsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      getUnreadNotificationCount: { providesTags: [UNREAD_COUNT_TAG] },
+      getUnreadNotificationCount: { providesTags: ['Badge', 'Notification'] },
       markNotificationsRead: {
         // Most opened screens have no unread notification, and must not evict the cached list.
         async onQueryStarted(_argument, { dispatch, getState, queryFulfilled }) {

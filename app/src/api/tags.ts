@@ -4,6 +4,7 @@ import { getErrorCode } from './errors';
 export const TAG_TYPES = [
   'Account',
   'Application',
+  'Badge',
   'Block',
   'Booking',
   'Conversation',

@@ -53,20 +53,20 @@ test('a new notification refreshes the open screen', async () => {
   expect(await screen.findByText('Waiting for you')).toBeOnTheScreen();
 });
 
-test('the bell counts a notification that preceded the first connection', async () => {
+test.each([
+  ['button', 'Notifications, 1', 'GET /notifications/unread-count', { unreadCount: 1 }],
+  ['tab', 'Orders, 1', 'GET /me/action-counts', { orders: 1 }],
+])('the %s "%s" counts what preceded the first connection', async (role, name, route, counts) => {
   const socket = createFakeSocket();
   socket.refusalCode = 'service_unavailable';
-  const { server } = await renderApp({
-    services: { socket },
-    routes: { 'GET /notifications/unread-count': { unreadCount: 0 } },
-  });
-  server.routes['GET /notifications/unread-count'] = { unreadCount: 1 };
+  const { server } = await renderApp({ services: { socket } });
+  server.routes[route] = { ...server.routes[route], ...counts };
   socket.refusalCode = null;
 
   await act(() => socket.connect());
   await flushUpdates();
 
-  expect(screen.getByRole('button', { name: 'Notifications, 1' })).toBeOnTheScreen();
+  expect(screen.getByRole(role, { name })).toBeOnTheScreen();
 });
 
 describe('read state', () => {

@@ -4,7 +4,6 @@ import { baseApi } from '../api/baseApi';
 import { LINK_PREFIX } from '../api/links';
 import {
   getChangedTags,
-  UNREAD_COUNT_TAG,
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,
 } from '../api/notifications';
@@ -26,7 +25,7 @@ export function useNotificationEffects(): void {
     dispatch(baseApi.util.invalidateTags(getChangedTags(kind)));
   });
   // A notification created between the first fetch and the first connection has no event.
-  useSocketEvent('connect', () => dispatch(baseApi.util.invalidateTags([UNREAD_COUNT_TAG])));
+  useSocketEvent('connect', () => dispatch(baseApi.util.invalidateTags(['Badge'])));
   useMarkSubjectRead(subjectPath);
   usePushToasts(subjectPath);
 }

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, literal, or_, select, update
+from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select, update
 from sqlalchemy.orm import Session, contains_eager
 
 from sprava.core.errors import ApiError, ErrorCode, InvalidFieldError
@@ -13,7 +13,6 @@ from sprava.models.notification import NotificationKind, NotificationSource
 from sprava.models.user import User
 from sprava.services import listings as listing_service
 from sprava.services.entities import fetch_entity, lock_entity
-from sprava.services.notification_list import build_announced_listing_filter
 from sprava.services.notifications import notify_user, notify_users
 from sprava.services.visibility import (
     ViewerExpression,
@@ -190,7 +189,10 @@ def update_application_counts(session: Session, event: Event) -> None:
 
 
 def notify_active_applicants(session: Session, event: Event, kind: NotificationKind) -> None:
-    """Notify the pending and accepted applicants, unless `kind` is hidden from them."""
+    """Notify the accepted applicants, and the pending ones from whom `event` is not hidden."""
+    is_event_visible = build_content_filter(
+        ViewerExpression(User.id), content_id=Event.id, author_id=Event.owner_id
+    )
     applicants = session.scalars(
         select(User)
         .join(Application)
@@ -198,7 +200,7 @@ def notify_active_applicants(session: Session, event: Event, kind: NotificationK
         .where(
             Application.event_id == event.id,
             Application.status.in_(ACTIVE_APPLICATION_STATUSES),
-            build_announced_listing_filter(ViewerExpression(User.id), literal(kind.value)),
+            or_(Application.status == ApplicationStatus.ACCEPTED, is_event_visible),
         )
     ).all()
     notify_users(session, applicants, kind, link_path=event.link_path, listing=event)

@@ -10,7 +10,6 @@ from tests.factories.events import ApplicationFactory
 from tests.factories.safety import BlockFactory, ReportFactory
 from tests.support.api_client import create_client, get_item_ids
 from tests.support.queries import get_notification_kinds
-from tests.support.reports import post_report
 
 
 def get_action_count(user):
@@ -69,7 +68,7 @@ def test_blocked_user_cannot_apply(event):
 def test_move_skips_only_the_applicant_who_reported_the_event(event):
     reporter = ApplicationFactory(event=event).applicant
     other_applicant = ApplicationFactory(event=event).applicant
-    post_report("event", event, reporter)
+    ReportFactory(reporter=reporter, target_type=ReportTargetType.EVENT, target_id=event.id)
 
     create_client(event.owner).patch(f"/events/{event.id}", json={"venue": "Atlas"})
 

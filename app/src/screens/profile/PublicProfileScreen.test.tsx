@@ -27,6 +27,12 @@ function renderProfile(fields = {}, routes = {}) {
   });
 }
 
+async function blockUser() {
+  await pressButton('More actions');
+  await pressButton('Block');
+  await pressButton('Block');
+}
+
 test('the rating shows with its review count', async () => {
   await renderProfile({ rating: 4.9, reviewCount: 38 });
 
@@ -95,9 +101,7 @@ test('"Message" opens a conversation without a context', async () => {
 test('blocking the user leaves the profile', async () => {
   await renderProfile({}, { [`PUT /me/blocks/${PROFILE.id}`]: '' });
 
-  await pressButton('More actions');
-  await pressButton('Block');
-  await pressButton('Block');
+  await blockUser();
 
   expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
 });
@@ -121,9 +125,7 @@ describe('a profile opened from a service', () => {
   test('blocking the user also leaves the service', async () => {
     await openProfileFromService();
 
-    await pressButton('More actions');
-    await pressButton('Block');
-    await pressButton('Block');
+    await blockUser();
 
     expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
   });
@@ -153,9 +155,7 @@ test('blocking the other party of a project returns to the project', async () =>
   });
   await pressButton(/Performer/);
 
-  await pressButton('More actions');
-  await pressButton('Block');
-  await pressButton('Block');
+  await blockUser();
 
   expect(screen.getByText('Agreed price')).toBeOnTheScreen();
 });
@@ -163,9 +163,7 @@ test('blocking the other party of a project returns to the project', async () =>
 test('a block is confirmed with a toast', async () => {
   await renderProfile({}, { [`PUT /me/blocks/${PROFILE.id}`]: '' });
 
-  await pressButton('More actions');
-  await pressButton('Block');
-  await pressButton('Block');
+  await blockUser();
 
   expect(screen.getByText('User blocked')).toBeOnTheScreen();
 });
